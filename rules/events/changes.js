@@ -1,0 +1,57 @@
+// What differs between two versions of an event, for its history.
+
+const EVENT_FIELDS = [
+  'name',
+  'clientName',
+  'clientContact',
+  'venue',
+  'notes',
+  'leavesAt',
+  'startAt',
+  'endAt',
+  'returnDueAt',
+  'discount',
+  'taxPct',
+  'deposit',
+  'services',
+  'status',
+]
+
+const LINE_FIELDS = [
+  'qty',
+  'unitPrice',
+  'subHiredQty',
+  'supplier',
+  'returnedQty',
+  'damagedQty',
+  'missingQty',
+  'writtenOffQty',
+  'repairQty',
+  'scrappedQty',
+]
+
+const differences = (fields, before, after) =>
+  fields
+    .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+    .map((field) => ({ field, from: before[field], to: after[field] }))
+
+function lineChanges(before, after) {
+  if (before === after) return []
+  const line = after ?? before
+  const absent = { ...line, qty: 0, subHiredQty: 0 }
+  return differences(LINE_FIELDS, before ?? absent, after ?? absent).map((change) => ({
+    itemName: line.itemName,
+    ...change,
+  }))
+}
+
+/** A list of `{ field, from, to, itemName? }`. A new event starts with the field `created`. */
+export function changesBetween(before, after) {
+  const linesBefore = new Map(before?.reservations.map((line) => [line.itemId, line]))
+  const linesAfter = new Map(after.reservations.map((line) => [line.itemId, line]))
+  const itemIds = new Set([...linesBefore.keys(), ...linesAfter.keys()])
+  return [
+    ...(before ? differences(EVENT_FIELDS, before, after) : [{ field: 'created' }]),
+    ...[...itemIds].flatMap((id) => lineChanges(linesBefore.get(id), linesAfter.get(id))),
+  ]
+}

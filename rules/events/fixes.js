@@ -1,0 +1,51 @@
+// Applies the Conflict sheet's choices to a change that would otherwise be short.
+import { invalid, notFound, Refusal } from '../refusal.js'
+import { withDetails } from './dates.js'
+import { canLowerLines, lineForItem, withAdded, withLowered, withSubHire } from './lines.js'
+import { isLive } from '../holds.js'
+
+function lowered(event, line, by, { saved, backdrop }) {
+  if (by < 0 || by > line.qty) throw invalid('qty', 'That is more than the line holds.')
+  // Units that have gone out stay on the event; only what this change adds can be taken back.
+  const goneOut = canLowerLines(event) ? 0 : (lineForItem(saved, line.itemId)?.qty ?? 0)
+  if (line.qty - by < goneOut) {
+    throw new Refusal('wrong_status', 'These items have gone out, so check them in instead.')
+  }
+  return withLowered(event, line, by, backdrop?.id)
+}
+
+const LINE_FIXES = {
+  reduce: (event, line, fix, context) => lowered(event, line, line.qty - fix.qty, context),
+  substitute: (event, line, fix, context) =>
+    withAdded(
+      lowered(event, line, fix.qty, context),
+      [{ item: context.items.get(fix.substituteId), qty: fix.qty }],
+      context.backdrop,
+    ),
+  subHire: (event, line, fix) => withSubHire(event, line, line.subHiredQty + fix.qty, fix.supplier),
+}
+
+export const isLineFix = (fix) => fix.type in LINE_FIXES
+
+/**
+ * `context` is `{ saved, items, backdrop? }`: the event before the change (null if new), the
+ * substitutes by id, and the backdrop being deployed.
+ */
+export function withFixes(event, fixes, context) {
+  const fixed = fixes.filter(isLineFix).reduce((rest, fix) => {
+    const line = lineForItem(rest, fix.itemId)
+    if (!line) throw notFound('line')
+    return LINE_FIXES[fix.type](rest, line, fix, context)
+  }, event)
+  // Dropping all that was added books nothing, so the event stays a draft.
+  const booksNothing = event.reservations.length > 0 && fixed.reservations.length === 0
+  const wasDraft = (context.saved?.status ?? 'draft') === 'draft'
+  return booksNothing && wasDraft ? { ...fixed, status: 'draft' } : fixed
+}
+
+/** The `returnEarly` fix, which changes the competing event. */
+export function withEarlierReturn(event, returnDueAt) {
+  if (!isLive(event)) throw new Refusal('wrong_status', `That event is already ${event.status}.`)
+  if (Date.parse(returnDueAt) >= Date.parse(event.returnDueAt)) return event
+  return withDetails(event, { returnDueAt })
+}

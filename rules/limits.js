@@ -1,0 +1,25 @@
+// Size limits on what people enter, set well above real use. docs/limits.md lists them.
+
+export const LIMITS = {
+  name: 80,
+  shortText: 200,
+  longText: 10_000,
+  tag: 60,
+  tagsPerItem: 50,
+  photosPerItem: 6,
+  photoEdge: 1600,
+  photoPixels: 100_000_000,
+  uploadBytes: 20 * 1024 * 1024,
+  requestBytes: 1024 * 1024,
+  quantity: 1_000_000,
+  amountDigits: 12,
+  turnaroundHours: 720,
+  lines: 1000,
+  serviceLines: 100,
+  damageReportsPerLine: 100,
+  synonymTerms: 30,
+  password: 200,
+  reminderLeadHours: 720,
+  firstYear: 1990,
+  lastYear: 2199,
+}

@@ -1,0 +1,35 @@
+// A workspace's settings, and joining one.
+import { z } from 'zod'
+import { LIMITS } from '../limits.js'
+import { clearableText, flag, percent, photoUrl, requiredText } from './fields.js'
+
+const name = requiredText('Enter your business name.')
+
+const currency = z
+  .string('Choose a currency.')
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'Choose a currency by its three-letter code.')
+
+export const newWorkspaceSchema = z.object({ name, currency: currency.default('USD') })
+
+export const workspaceChangesSchema = z
+  .object({
+    name,
+    currency,
+    taxPct: percent,
+    logoUrl: photoUrl.nullable(),
+    address: clearableText(LIMITS.shortText),
+    contact: clearableText(LIMITS.shortText),
+    terms: clearableText(LIMITS.longText),
+    reuseStock: flag,
+  })
+  .partial()
+
+export const joinSchema = z.object({
+  inviteCode: z
+    .string('Enter the invite code.')
+    .trim()
+    .toUpperCase()
+    .length(8, 'An invite code has 8 characters.'),
+})

@@ -1,0 +1,43 @@
+// How a saved line stands: facts such as a loss or a late return can leave it short.
+import { eventsHolding, holdsDuring, peakHeld } from './availability.js'
+import { eventWindow, isLive, isOverdue, ownUnits, withTurnaround } from './holds.js'
+import { FOREVER } from './time.js'
+
+const SOUND = { shortBy: 0, lateEvents: [] }
+
+/**
+ * `shortBy` always counts the peak, so an accepted booking never turns another event red.
+ * `lateEvents` are the overdue events whose units the line depends on.
+ */
+export function standingOf(stock, event, line) {
+  const item = stock.items.get(line.itemId)
+  const { away } = ownUnits(line)
+  if (!item || !isLive(event) || away === 0) return SOUND
+
+  const window = withTurnaround(eventWindow(event, stock.now), item)
+  const shortAgainst = (holds) => Math.max(0, Math.min(away, peakHeld(holds) - item.qtyOwned))
+  const holds = holdsDuring(stock, item.id, window)
+  const shortBy = shortAgainst(holds)
+
+  const late = stock
+    .holdsOn(item.id)
+    .filter((hold) => hold.reason === 'reserved' && hold.until <= window.from)
+    .filter((hold) => isOverdue(hold.event, stock.now))
+    .map((hold) => ({ ...hold, until: FOREVER }))
+  const dependsOnLate = late.length > 0 && shortAgainst([...holds, ...late]) > shortBy
+  return { shortBy, lateEvents: dependsOnLate ? eventsHolding(late) : [] }
+}
+
+/** An event's short lines, each as `{ line, shortBy }`. */
+export const shortLinesOf = (stock, event) =>
+  (event.reservations ?? [])
+    .map((line) => ({ line, shortBy: standingOf(stock, event, line).shortBy }))
+    .filter(({ shortBy }) => shortBy > 0)
+
+/** The events still to finish that have short lines, soonest first, each as `{ event, lines }`. */
+export const shortEventsOf = (stock, events) =>
+  [...events]
+    .filter((event) => isLive(event) && Date.parse(event.endAt) > stock.now)
+    .map((event) => ({ event, lines: shortLinesOf(stock, event) }))
+    .filter(({ lines }) => lines.length > 0)
+    .sort((a, b) => Date.parse(a.event.startAt) - Date.parse(b.event.startAt))
