@@ -1,0 +1,3 @@
+// Each member’s calendar feed.
+
+export const calendarRoutes = []

@@ -1,0 +1,106 @@
+// Items.
+import { notFound } from '../../rules/refusal.js'
+import { searchTokensOf } from '../../rules/search/tokens.js'
+import { recordReader } from '../db/recordReader.js'
+
+const COLUMNS = `id, workspaceId, name, description, categoryId, locationId, qtyOwned, rentalPrice,
+  replacementCost, turnaroundHours, photoUrls, tags, searchTokens, createdAt, updatedAt, updatedBy,
+  revision`
+
+const toItem = (row) => ({
+  ...row,
+  photoUrls: JSON.parse(row.photoUrls),
+  tags: JSON.parse(row.tags),
+  searchTokens: JSON.parse(row.searchTokens),
+})
+
+export const items = recordReader({
+  table: 'items',
+  noun: 'item',
+  columns: COLUMNS,
+  where: 'deletedAt IS NULL',
+  toRecord: toItem,
+})
+
+export const itemsInCategory = ({ db, workspaceId }, categoryId) =>
+  db
+    .all(
+      `SELECT ${COLUMNS} FROM items INDEXED BY itemsByCategory WHERE categoryId = ? AND workspaceId = ?`,
+      categoryId,
+      workspaceId,
+    )
+    .map(toItem)
+
+const STOCK_COLUMNS = 'i.id, i.name, i.qtyOwned, i.rentalPrice, i.turnaroundHours, i.deletedAt'
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]))
+
+/** What booking needs to know of some items, by id. Deleted ones are included, with none owned. */
+export const stockItems = ({ db, workspaceId }, ids) =>
+  byId(
+    db.all(
+      `SELECT ${STOCK_COLUMNS} FROM json_each(?) wanted
+       CROSS JOIN items i ON i.id = wanted.value WHERE i.workspaceId = ?`,
+      JSON.stringify(ids),
+      workspaceId,
+    ),
+  )
+
+/** The same for ids from a request, each of which must be in the catalog. */
+export function requireStockItems(call, ids) {
+  const found = stockItems(call, ids)
+  if (ids.some((id) => found.get(id)?.deletedAt !== null)) throw notFound('item')
+  return found
+}
+
+export const allStockItems = ({ db, workspaceId }) =>
+  byId(
+    db.all(
+      `SELECT ${STOCK_COLUMNS} FROM items i WHERE workspaceId = ? AND deletedAt IS NULL`,
+      workspaceId,
+    ),
+  )
+
+/** Inserts or updates an item, stamping who changed it and the words that find it. */
+export function saveItem({ db, workspaceId, userId, at, nextRevision }, fields, categoryName) {
+  const item = {
+    createdAt: at,
+    ...fields,
+    workspaceId,
+    searchTokens: searchTokensOf(fields, categoryName),
+    updatedAt: at,
+    updatedBy: userId,
+    revision: nextRevision(),
+  }
+  db.run(
+    `INSERT INTO items (${COLUMNS})
+     VALUES (@id, @workspaceId, @name, @description, @categoryId, @locationId, @qtyOwned,
+       @rentalPrice, @replacementCost, @turnaroundHours, @photoUrls, @tags, @searchTokens,
+       @createdAt, @updatedAt, @updatedBy, @revision)
+     ON CONFLICT (id) DO UPDATE SET name = @name, description = @description,
+       categoryId = @categoryId, locationId = @locationId, qtyOwned = @qtyOwned,
+       rentalPrice = @rentalPrice, replacementCost = @replacementCost,
+       turnaroundHours = @turnaroundHours, photoUrls = @photoUrls, tags = @tags,
+       searchTokens = @searchTokens, updatedAt = @updatedAt, updatedBy = @updatedBy,
+       revision = @revision
+     WHERE workspaceId = @workspaceId`,
+    {
+      ...item,
+      photoUrls: JSON.stringify(item.photoUrls),
+      tags: JSON.stringify(item.tags),
+      searchTokens: JSON.stringify(item.searchTokens),
+    },
+  )
+  return item
+}
+
+/** Keeps only the name, for the past events that used the item. */
+export const markItemDeleted = ({ db, workspaceId, at }, id) =>
+  db.run(
+    `UPDATE items SET deletedAt = ?, qtyOwned = 0, categoryId = NULL, locationId = NULL,
+       description = '', photoUrls = '[]', tags = '[]', searchTokens = '[]'
+     WHERE workspaceId = ? AND id = ?`,
+    at,
+    workspaceId,
+    id,
+  )

@@ -1,0 +1,3 @@
+// Taking the data out.
+
+export const exportRoutes = []

@@ -1,0 +1,21 @@
+// Finds who is calling, and holds them to a route's `access`: public, user, member or owner.
+import { Refusal } from '../../rules/refusal.js'
+import { findSession } from '../accounts/sessionQueries.js'
+import { digest } from '../secrets.js'
+
+export const bearerTokenHash = (request) =>
+  digest(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '')
+
+/** Gives `{ tokenHash, userId, email, memberId, role, workspaceId }`, or nothing on a public route. */
+export function identify(db, access, tokenHash, at) {
+  if (access === 'public') return {}
+  const caller = findSession(db, tokenHash, at)
+  if (!caller) throw new Refusal('no_session', 'Sign in to continue.')
+  if (access !== 'user' && !caller.workspaceId) {
+    throw new Refusal('no_workspace', 'Create or join a workspace first.')
+  }
+  if (access === 'owner' && caller.role !== 'owner') {
+    throw new Refusal('owner_only', 'Only the Owner can do that.')
+  }
+  return caller
+}

@@ -1,0 +1,71 @@
+// Mounts the route table. docs/architecture.md describes a route's fields.
+import express from 'express'
+import multer from 'multer'
+import { LIMITS } from '../../rules/limits.js'
+import { invalid, notFound } from '../../rules/refusal.js'
+import { toIso } from '../../rules/time.js'
+import { bearerTokenHash, identify } from './caller.js'
+import { parseInput } from './input.js'
+import { limiterFor } from './rateLimit.js'
+import { attemptOf } from './replies.js'
+import { runWrite } from './write.js'
+
+const readJson = express.json({ limit: LIMITS.requestBytes, type: () => true })
+const readUpload = multer({
+  defParamCharset: 'utf8',
+  limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10 },
+}).single('file')
+
+// The caller is known before the body is read, so a stranger can't make the server hold an upload.
+const beginCall = (route, services) => (request, response, next) => {
+  const now = services.clock()
+  const at = toIso(now)
+  const caller = identify(services.db, route.access, bearerTokenHash(request), at)
+  request.call = { ...services, ...caller, now, at, params: request.params }
+  response.setHeader('Cache-Control', 'no-store')
+  next()
+}
+
+const checkInput = (route) => (request, response, next) => {
+  if (route.upload && !request.file) throw invalid('file', 'Attach a file in a part named "file".')
+  request.call.file = request.file
+  request.call.query = route.query && parseInput(route.query, request.query)
+  request.call.body = parseInput(route.body, request.body)
+  next()
+}
+
+const answer = (route) => async (request, response) => {
+  const { call } = request
+  if (route.send) return route.send(call, response)
+  const json =
+    route.method === 'get'
+      ? JSON.stringify(call.db.read(() => route.handle(call)))
+      : await runWrite(route, call, attemptOf(request, call))
+  response
+    .status(route.status ?? 200)
+    .type('json')
+    .send(json)
+}
+
+export function createRouter(routes, services) {
+  const router = express.Router()
+  // Routes that name the same limit share its count.
+  const limits = new Set(routes.flatMap((route) => route.limits ?? []))
+  const limiters = new Map([...limits].map((limit) => [limit, limiterFor(limit)]))
+
+  for (const route of routes) {
+    const readBody = route.upload ? readUpload : route.body && readJson
+    router[route.method](
+      route.path,
+      beginCall(route, services),
+      readBody ?? [],
+      checkInput(route),
+      (route.limits ?? []).map((limit) => limiters.get(limit)),
+      answer(route),
+    )
+  }
+  router.use(() => {
+    throw notFound('route')
+  })
+  return router
+}

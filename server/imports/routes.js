@@ -1,0 +1,3 @@
+// Importing a spreadsheet.
+
+export const importRoutes = []

@@ -1,0 +1,16 @@
+// The release entry: reads the settings and serves until it is told to stop.
+import pino from 'pino'
+import { readSettings } from './settings.js'
+import { startServer } from './start.js'
+
+const log = pino()
+
+try {
+  const settings = readSettings(process.env)
+  const { port, stop } = await startServer({ settings, mailer: null, log })
+  log.info(`Festoon is listening on http://localhost:${port}`)
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop)
+} catch (error) {
+  log.fatal(`Festoon could not start: ${error.message}`)
+  process.exitCode = 1
+}

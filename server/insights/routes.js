@@ -1,0 +1,3 @@
+// Reports on what was billed, lost and wanted.
+
+export const insightRoutes = []

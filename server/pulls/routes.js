@@ -1,0 +1,3 @@
+// Ticks on an event’s pull list.
+
+export const pullRoutes = []

@@ -1,0 +1,37 @@
+// Checking an event in, and settling what came back damaged or not at all.
+import { lineById } from '../../rules/events/lines.js'
+import {
+  withCheckIn,
+  withFound,
+  withRepaired,
+  withRepairHold,
+  withWriteOff,
+  writtenOffTotal,
+} from '../../rules/events/returns.js'
+import { changeItem } from '../catalog/itemActions.js'
+import { items } from '../catalog/itemQueries.js'
+import { eventAction } from '../events/actions.js'
+import { requirePhotos } from '../photos/queries.js'
+
+export const checkIn = eventAction((event, { lines }, call) => {
+  requirePhotos(
+    call,
+    lines.map((line) => line.damagePhotoUrl),
+  )
+  return withCheckIn(event, lines, call.at)
+})
+
+export const markFound = eventAction((event, units, { at }) => withFound(event, units, at))
+
+export const holdForRepair = eventAction(withRepairHold)
+
+export const markRepaired = eventAction(withRepaired)
+
+export const writeOff = eventAction((event, units, call) => {
+  const settled = withWriteOff(event, units)
+  const [before, after] = [event, settled].map((version) => lineById(version, units.reservationId))
+  const item = items.find(call, before.itemId)
+  const lost = writtenOffTotal(after) - writtenOffTotal(before)
+  changeItem(call, item, { qtyOwned: Math.max(0, item.qtyOwned - lost) })
+  return settled
+})

@@ -1,0 +1,39 @@
+// Reads the server's settings from the environment, and names any that are wrong.
+import { existsSync } from 'node:fs'
+import { resolve } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { z } from 'zod'
+
+const WEB_FOLDER = fileURLToPath(new URL('../dist', import.meta.url))
+
+const environment = z.object({
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  HOST: z.string().default('0.0.0.0'),
+  DATA_DIR: z.string().default('data'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'must be an smtp or smtps address, with its password percent-encoded',
+    })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+  TRUST_PROXY: z.coerce.number('must be the number of proxies in front').int().min(0).default(0),
+})
+
+export function readSettings(variables) {
+  const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== ''))
+  const { data, error } = environment.safeParse(given)
+  if (error)
+    throw new Error(error.issues.map(({ path, message }) => `${path} ${message}`).join('\n'))
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataFolder: resolve(data.DATA_DIR),
+    publicUrl: data.PUBLIC_URL?.replace(/\/$/, ''),
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    trustProxy: data.TRUST_PROXY,
+    webFolder: existsSync(`${WEB_FOLDER}/index.html`) ? WEB_FOLDER : null,
+  }
+}

@@ -1,0 +1,48 @@
+// A workspace's revision counter, and the tombstones that deletions leave.
+
+export const takeRevision = (db, workspaceId) =>
+  db.get(
+    'UPDATE workspaces SET lastRevision = lastRevision + 1 WHERE id = ? RETURNING lastRevision',
+    workspaceId,
+  ).lastRevision
+
+export const syncStateOf = ({ db, workspaceId }) =>
+  db.get('SELECT lastRevision, syncEpoch FROM workspaces WHERE id = ?', workspaceId)
+
+/** `kind` is the record's table. Gives the reply for a deletion. */
+export function leaveTombstone({ db, workspaceId, nextRevision }, kind, id) {
+  const revision = nextRevision()
+  db.run(
+    'INSERT INTO tombstones (workspaceId, revision, kind, id) VALUES (?, ?, ?, ?)',
+    workspaceId,
+    revision,
+    kind,
+    id,
+  )
+  return { id, revision, deleted: true }
+}
+
+export function deleteRecord(call, table, id) {
+  call.db.run(`DELETE FROM ${table} WHERE workspaceId = ? AND id = ?`, call.workspaceId, id)
+  return leaveTombstone(call, table, id)
+}
+
+export const tombstonesBetween = ({ db, workspaceId }, after, upTo) =>
+  db.all(
+    'SELECT kind, id, revision FROM tombstones WHERE workspaceId = ? AND revision > ? AND revision <= ?',
+    workspaceId,
+    after,
+    upTo,
+  )
+
+/** The revision of the `count`th change after `after` across `tables`, if there are that many. */
+export function nthRevisionAfter({ db, workspaceId }, tables, after, count) {
+  const revisions = [...tables, 'tombstones']
+    .map(
+      (table) =>
+        `SELECT revision FROM ${table} WHERE workspaceId = @workspaceId AND revision > @after`,
+    )
+    .join(' UNION ALL ')
+  const values = { workspaceId, after, skipped: count - 1 }
+  return db.get(`${revisions} ORDER BY revision LIMIT 1 OFFSET @skipped`, values)?.revision
+}
