@@ -1,13 +1,19 @@
 // Reads the server's settings from the environment, and names any that are wrong.
 import { existsSync } from 'node:fs'
-import { resolve } from 'node:path'
+import { join, resolve } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { z } from 'zod'
 
 const WEB_FOLDER = fileURLToPath(new URL('../dist', import.meta.url))
 
+const count = (message, max = Number.MAX_SAFE_INTEGER) =>
+  z
+    .string()
+    .refine((text) => /^\d+$/.test(text) && Number(text) <= max, message)
+    .transform(Number)
+
 const environment = z.object({
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: count('must be a port number', 65535).default(3000),
   HOST: z.string().default('0.0.0.0'),
   DATA_DIR: z.string().default('data'),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
@@ -18,7 +24,10 @@ const environment = z.object({
     })
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
-  TRUST_PROXY: z.coerce.number('must be the number of proxies in front').int().min(0).default(0),
+  TRUST_PROXY: count('must be the number of proxies in front').default(0),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_KEEP: count('must be the number of backups to keep').default(14),
+  REQUESTS_PER_MINUTE: count('must be a whole number, or 0 for no limit').default(30_000),
 })
 
 export function readSettings(variables) {
@@ -30,6 +39,11 @@ export function readSettings(variables) {
     port: data.PORT,
     host: data.HOST,
     dataFolder: resolve(data.DATA_DIR),
+    databaseFile: resolve(data.DATA_DIR, 'festoon.db'),
+    photoFolder: resolve(data.DATA_DIR, 'photos'),
+    backupFolder: resolve(data.BACKUP_DIR ?? join(data.DATA_DIR, 'backups')),
+    backupsKept: data.BACKUP_KEEP,
+    requestsPerMinute: data.REQUESTS_PER_MINUTE,
     publicUrl: data.PUBLIC_URL?.replace(/\/$/, ''),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,

@@ -1,27 +1,49 @@
 // Opens the data folder and listens. The release and dev entries both start here.
 import { once } from 'node:events'
 import { mkdirSync } from 'node:fs'
-import { join } from 'node:path'
 import { createApp } from './app.js'
+import { backUp } from './backups/backUp.js'
+import { startChores } from './chores.js'
 import { connect } from './db/connection.js'
-import { migrate } from './db/migrate.js'
+import { migrate, migrationState } from './db/migrate.js'
+import { drain } from './http/drain.js'
 import { createPhotoFiles } from './photos/files.js'
 
+// Longer than a proxy's own 60 seconds, and than the 10 between a device's polls.
+const KEEP_ALIVE = 65_000
+
+async function openDatabase(settings, now) {
+  mkdirSync(settings.dataFolder, { recursive: true, mode: 0o700 })
+  const db = connect(settings.databaseFile)
+  try {
+    const { applied, pending } = migrationState(db.sqlite)
+    if (applied > 0 && pending.length > 0) await backUp(settings, 'before-upgrade', now)
+    if (pending.length > 0) migrate(db)
+    return db
+  } catch (error) {
+    db.close()
+    throw error
+  }
+}
+
 /** `wrap` lets an entry put its own middleware around the app. */
-export async function startServer({ settings, mailer, log, wrap = (app) => app }) {
-  mkdirSync(settings.dataFolder, { recursive: true })
-  const db = connect(join(settings.dataFolder, 'festoon.db'))
-  migrate(db)
-  const files = createPhotoFiles(join(settings.dataFolder, 'photos'))
-  const services = { db, files, mailer, clock: Date.now, log, settings }
+export async function startServer({
+  settings,
+  mailer,
+  log,
+  clock = Date.now,
+  wrap = (app) => app,
+}) {
+  const db = await openDatabase(settings, clock())
+  const files = createPhotoFiles(settings.photoFolder)
+  const services = { db, files, mailer, clock, log, settings }
 
   const server = wrap(createApp(services)).listen(settings.port, settings.host)
+  server.keepAliveTimeout = KEEP_ALIVE
   await once(server, 'listening')
+  const stopChores = startChores(services)
 
-  async function stop() {
-    server.close()
-    await once(server, 'close')
-    db.close()
-  }
+  let stopping
+  const stop = () => (stopping ??= Promise.all([drain(server), stopChores()]).then(db.close))
   return { services, port: server.address().port, stop }
 }

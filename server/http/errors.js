@@ -1,6 +1,7 @@
 // Turns whatever a request throws into `{ error: { code, message, … } }` with its status.
 import multer from 'multer'
 import { Refusal } from '../../rules/refusal.js'
+import { loggable } from '../loggable.js'
 
 // Any other refusal is a rule saying no, which is 409.
 const STATUS_BY_CODE = {
@@ -17,6 +18,8 @@ const STATUS_BY_CODE = {
   disk_full: 507,
 }
 
+const OUT_OF_SPACE = new Set(['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC', 'EDQUOT'])
+
 function toRefusal(error) {
   if (error instanceof Refusal) return error
   if (error.status === 413 || error.code === 'LIMIT_FILE_SIZE') {
@@ -29,7 +32,7 @@ function toRefusal(error) {
   if (error.code?.startsWith?.('SQLITE_BUSY')) {
     return new Refusal('busy', 'The server is busy. Try again in a moment.')
   }
-  if (error.code === 'SQLITE_FULL' || error.code === 'ENOSPC') {
+  if (OUT_OF_SPACE.has(error.code)) {
     return new Refusal('disk_full', 'The server’s disk is full, so nothing was saved.')
   }
   return new Refusal('server_error', 'Something went wrong on the server.')
@@ -39,6 +42,6 @@ export const errorReply = (log) => (error, request, response, next) => {
   if (response.headersSent) return next(error)
   const { code, message, details } = toRefusal(error)
   const status = STATUS_BY_CODE[code] ?? 409
-  if (status >= 500) log.error({ stack: error.stack, route: request.route?.path }, code)
+  if (status >= 500) log.error({ ...loggable(error), route: request.route?.path }, code)
   response.status(status).json({ error: { code, message, ...details } })
 }

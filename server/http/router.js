@@ -6,7 +6,7 @@ import { invalid, notFound } from '../../rules/refusal.js'
 import { toIso } from '../../rules/time.js'
 import { bearerTokenHash, identify } from './caller.js'
 import { parseInput } from './input.js'
-import { limiterFor } from './rateLimit.js'
+import { limiterFor, limiterPerUser } from './rateLimit.js'
 import { attemptOf } from './replies.js'
 import { runWrite } from './write.js'
 
@@ -52,12 +52,14 @@ export function createRouter(routes, services) {
   // Routes that name the same limit share its count.
   const limits = new Set(routes.flatMap((route) => route.limits ?? []))
   const limiters = new Map([...limits].map((limit) => [limit, limiterFor(limit)]))
+  const perUser = limiterPerUser(services.settings.requestsPerMinute)
 
   for (const route of routes) {
     const readBody = route.upload ? readUpload : route.body && readJson
     router[route.method](
       route.path,
       beginCall(route, services),
+      route.access === 'public' ? [] : perUser,
       readBody ?? [],
       checkInput(route),
       (route.limits ?? []).map((limit) => limiters.get(limit)),

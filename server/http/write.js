@@ -1,5 +1,7 @@
 // Every write passes through here: one transaction that knows who is writing, hands out revisions
 // and records the reply under its idempotency key.
+import { toIso } from '../../rules/time.js'
+import { loggable } from '../loggable.js'
 import { takeRevision } from '../sync/queries.js'
 import { identify } from './caller.js'
 import { earlierReply, rememberReply } from './replies.js'
@@ -12,27 +14,33 @@ export async function runWrite(route, call, attempt) {
   const followUps = []
 
   const json = db.write(() => {
-    // Asked again under the lock: the caller may have been removed since the request arrived.
-    const caller = identify(db, route.access, call.tokenHash, call.at)
+    // Asked again under the lock: a slow request may outlive its caller's access, or a due date.
+    const now = call.clock()
+    const at = toIso(now)
+    const caller = identify(db, route.access, call.tokenHash, at)
     const earlier = replay()
     if (earlier) return earlier
     const reply = JSON.stringify(
       route.handle({
         ...call,
         ...caller,
+        now,
+        at,
         prepared,
         nextRevision: (workspaceId = caller.workspaceId) => takeRevision(db, workspaceId),
         afterCommit: (work) => followUps.push(work),
       }) ?? {},
     )
-    if (attempt) rememberReply(db, attempt, reply, call.at)
+    if (attempt) rememberReply(db, attempt, reply, at)
     return reply
   })
 
   for (const work of followUps) {
     Promise.resolve()
       .then(work)
-      .catch((error) => call.log.error({ code: error.code, route: route.path }, 'follow-up failed'))
+      .catch((error) =>
+        call.log.error({ ...loggable(error), route: route.path }, 'follow-up failed'),
+      )
   }
   return json
 }
