@@ -1,5 +1,5 @@
 // The one place that counts stock, for the server and the app alike.
-import { eventWindow, holdsOf } from './holds.js'
+import { eventWindow, holdsOf, stillHeld } from './holds.js'
 
 const NO_HOLDS = []
 
@@ -22,7 +22,7 @@ export function createStock({ items, events, reuseStock, now }) {
   function holdsOn(itemId) {
     if (!bookingsByItem.has(itemId) || !items.has(itemId)) return NO_HOLDS
     if (!holdsByItem.has(itemId)) {
-      holdsByItem.set(itemId, bookingsByItem.get(itemId).flatMap(holdsOf))
+      holdsByItem.set(itemId, stillHeld(bookingsByItem.get(itemId).flatMap(holdsOf), now))
     }
     return holdsByItem.get(itemId)
   }

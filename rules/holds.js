@@ -60,6 +60,10 @@ export function holdsOf({ event, window, line, item }) {
   return holds
 }
 
+/** Units that are back on the shelf hold nothing, even on the dates when they were away. */
+export const stillHeld = (holds, now) =>
+  holds.filter((hold) => hold.reason !== 'turnaround' || hold.until > now)
+
 /** The latest moment at which an event can hold anything, before turnaround; null if it can't. */
 export function holdEnd(event) {
   if (event.status === 'cancelled' || event.reservations.length === 0) return null

@@ -9,6 +9,7 @@ import {
   ownQty,
   ownUnits,
   plannedStart,
+  stillHeld,
   withTurnaround,
 } from './holds.js'
 
@@ -32,11 +33,7 @@ function shortageOf(stock, event, line) {
   const item = stock.items.get(line.itemId)
   const window = eventWindow(event, stock.now)
   const lineWindow = withTurnaround(window, item)
-  const needed = totalHeld(
-    holdsOf({ event, window, line, item }).filter(
-      (hold) => hold.reason !== 'turnaround' || hold.until > stock.now,
-    ),
-  )
+  const needed = totalHeld(stillHeld(holdsOf({ event, window, line, item }), stock.now))
   const freeWhen = (reuseStock) =>
     available({ ...stock, reuseStock }, item.id, lineWindow, event.id)
   const shortBy = Math.min(ownUnits(line).away, needed - freeWhen(stock.reuseStock))

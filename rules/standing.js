@@ -1,5 +1,5 @@
 // How a saved line stands: facts such as a loss or a late return can leave it short.
-import { eventsHolding, holdsDuring, peakHeld } from './availability.js'
+import { eventsHolding, holdsDuring, overlaps, peakHeld } from './availability.js'
 import { eventWindow, isLive, isOverdue, ownUnits, withTurnaround } from './holds.js'
 import { FOREVER } from './time.js'
 
@@ -12,20 +12,21 @@ const SOUND = { shortBy: 0, lateEvents: [] }
 export function standingOf(stock, event, line) {
   const item = stock.items.get(line.itemId)
   const { away } = ownUnits(line)
-  if (!item || !isLive(event) || away === 0) return SOUND
+  if (!item || item.deletedAt || !isLive(event) || away === 0) return SOUND
 
   const window = withTurnaround(eventWindow(event, stock.now), item)
   const shortAgainst = (holds) => Math.max(0, Math.min(away, peakHeld(holds) - item.qtyOwned))
-  const holds = holdsDuring(stock, item.id, window)
-  const shortBy = shortAgainst(holds)
+  const shortBy = shortAgainst(holdsDuring(stock, item.id, window))
 
-  const late = stock
+  const isLate = (hold) =>
+    hold.reason === 'reserved' && hold.event.id !== event.id && isOverdue(hold.event, stock.now)
+  if (!stock.holdsOn(item.id).some(isLate)) return { shortBy, lateEvents: [] }
+  const ifNeverBack = stock
     .holdsOn(item.id)
-    .filter((hold) => hold.reason === 'reserved' && hold.until <= window.from)
-    .filter((hold) => isOverdue(hold.event, stock.now))
-    .map((hold) => ({ ...hold, until: FOREVER }))
-  const dependsOnLate = late.length > 0 && shortAgainst([...holds, ...late]) > shortBy
-  return { shortBy, lateEvents: dependsOnLate ? eventsHolding(late) : [] }
+    .map((hold) => (isLate(hold) ? { ...hold, until: FOREVER } : hold))
+    .filter((hold) => overlaps(hold, window))
+  const dependsOnLate = shortAgainst(ifNeverBack) > shortBy
+  return { shortBy, lateEvents: dependsOnLate ? eventsHolding(ifNeverBack.filter(isLate)) : [] }
 }
 
 /** An event's short lines, each as `{ line, shortBy }`. */

@@ -38,9 +38,10 @@ export function withFixes(event, fixes, context) {
     return LINE_FIXES[fix.type](rest, line, fix, context)
   }, event)
   // Dropping all that was added books nothing, so the event stays a draft.
-  const booksNothing = event.reservations.length > 0 && fixed.reservations.length === 0
-  const wasDraft = (context.saved?.status ?? 'draft') === 'draft'
-  return booksNothing && wasDraft ? { ...fixed, status: 'draft' } : fixed
+  const { status = 'draft', reservations = [] } = context.saved ?? {}
+  const booksNothing =
+    event.reservations.length > reservations.length && fixed.reservations.length === 0
+  return booksNothing ? { ...fixed, status } : fixed
 }
 
 /** The `returnEarly` fix, which changes the competing event. */

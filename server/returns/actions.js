@@ -9,7 +9,7 @@ import {
   writtenOffTotal,
 } from '../../rules/events/returns.js'
 import { changeItem } from '../catalog/itemActions.js'
-import { items } from '../catalog/itemQueries.js'
+import { items, stockItems } from '../catalog/itemQueries.js'
 import { eventAction } from '../events/actions.js'
 import { requirePhotos } from '../photos/queries.js'
 
@@ -30,6 +30,8 @@ export const markRepaired = eventAction(withRepaired)
 export const writeOff = eventAction((event, units, call) => {
   const settled = withWriteOff(event, units)
   const [before, after] = [event, settled].map((version) => lineById(version, units.reservationId))
+  // A corrected count can reopen an event whose item has since been deleted.
+  if (stockItems(call, [before.itemId]).get(before.itemId).deletedAt) return settled
   const item = items.find(call, before.itemId)
   const lost = writtenOffTotal(after) - writtenOffTotal(before)
   changeItem(call, item, { qtyOwned: Math.max(0, item.qtyOwned - lost) })

@@ -119,3 +119,14 @@ test('50 simultaneous requests for the last unit give one success and 49 conflic
   const replies = await Promise.all(events.map((event) => owner.tryToReserve(event, arch, 1)))
   assert.deepEqual(replies.map((reply) => reply.status).sort(), [200, ...Array(49).fill(409)])
 })
+
+test('a booking that needs overdue units only later in its dates warns too', async (t) => {
+  const { server, owner } = await openBusiness(t)
+  await owner.patch('/workspace', { reuseStock: true })
+  const chairs = await owner.addItem({ qtyOwned: 10 })
+  await owner.setStatus(await owner.book(chairs, 4, during('Late', 1, 2)), 'out')
+  await owner.book(chairs, 5, during('Weekend', 6, 7))
+  server.setTime(june(3))
+  const week = await owner.book(chairs, 5, during('Week', 3, 8))
+  assert.equal(week.warnings[0].events[0].name, 'Late')
+})

@@ -54,3 +54,45 @@ test('a turnaround runs from each batch’s own check-in', async (t) => {
   const freeFrom = (day) => owner.available(linen, june(day), june(20))
   assert.deepEqual([await freeFrom(12), await freeFrom(13), await freeFrom(14)], [0, 4, 10])
 })
+
+test('units that came back and were cleaned can go out again to the same event', async (t) => {
+  const { server, owner } = await openBusiness(t, { now: june(10) })
+  const linen = await owner.addItem({ qtyOwned: 5, turnaroundHours: 3 })
+  const event = await owner.setStatus(await owner.book(linen, 5), 'out')
+  await owner.checkIn(event, { returnedQty: 2 })
+  assert.equal((await owner.tryToReserve(event, linen, 2)).status, 409)
+  server.setTime(june(10, 13))
+  assert.equal((await owner.tryToReserve(event, linen, 2)).body.reservations[0].shortBy, 0)
+})
+
+test('damaged units are free at once unless held for repair, even after closing', async (t) => {
+  const { owner } = await openBusiness(t)
+  const chairs = await owner.addItem({ qtyOwned: 10 })
+  const event = await owner.setStatus(await owner.book(chairs, 10), 'out')
+  await owner.checkIn(event, { returnedQty: 5, damagedQty: 4, missingQty: 1, repairQty: 3 })
+  await owner.setStatus(event, 'closed')
+  const free = () => owner.available(chairs, june(20), june(21))
+  const settle = (route, fields) =>
+    owner
+      .post(`/events/${event.id}/${route}`, { reservationId: event.reservations[0].id, ...fields })
+      .then(free)
+
+  assert.equal(await free(), 6)
+  assert.equal(await settle('repaired', { qty: 2 }), 8)
+  assert.equal(await settle('found', { qty: 1 }), 9)
+  assert.equal(await settle('write-offs', { from: 'repair' }), 9)
+  assert.equal((await owner.get(`/items/${chairs.id}`)).qtyOwned, 9)
+})
+
+test('a count can be corrected and settled after its item was deleted', async (t) => {
+  const { owner } = await openBusiness(t)
+  const arch = await owner.addItem()
+  const event = await owner.setStatus(await owner.book(arch, 2), 'out')
+  await owner.checkIn(event, { returnedQty: 2 })
+  await owner.delete(`/items/${arch.id}`)
+  const [{ id, shortBy }] = (await owner.checkIn(event, { returnedQty: -1 })).reservations
+  assert.equal(shortBy, 0)
+  await owner.checkIn(event, { missingQty: 1 })
+  const settled = await owner.post(`/events/${event.id}/write-offs`, { reservationId: id })
+  assert.equal(settled.reservations[0].writtenOffQty, 1)
+})
