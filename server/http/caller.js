@@ -6,13 +6,18 @@ import { digest } from '../secrets.js'
 export const bearerTokenHash = (request) =>
   digest(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '')
 
-/** Gives `{ tokenHash, userId, email, memberId, role, workspaceId }`, or nothing on a public route. */
-export function identify(db, access, tokenHash, at) {
+/**
+ * Gives `{ tokenHash, userId, email, memberId, role, workspaceId }`, or nothing on a public route.
+ * `meantFor` is the workspace that the request was made in, which the caller may since have left.
+ */
+export function identify(db, access, tokenHash, at, meantFor) {
   if (access === 'public') return {}
   const caller = findSession(db, tokenHash, at)
   if (!caller) throw new Refusal('no_session', 'Sign in to continue.')
-  if (access !== 'user' && !caller.workspaceId) {
-    throw new Refusal('no_workspace', 'Create or join a workspace first.')
+  if (access === 'user') return caller
+  if (!caller.workspaceId) throw new Refusal('no_workspace', 'Create or join a workspace first.')
+  if (meantFor && meantFor !== caller.workspaceId) {
+    throw new Refusal('no_workspace', 'You are no longer in that workspace.')
   }
   if (access === 'owner' && caller.role !== 'owner') {
     throw new Refusal('owner_only', 'Only the Owner can do that.')

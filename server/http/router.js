@@ -18,11 +18,12 @@ const readUpload = multer({
 
 // The caller is known before the body is read, so a stranger can't make the server hold an upload.
 const beginCall = (route, services) => (request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store')
   const now = services.clock()
   const at = toIso(now)
-  const caller = identify(services.db, route.access, bearerTokenHash(request), at)
+  const meantFor = request.headers['x-workspace-id']
+  const caller = identify(services.db, route.access, bearerTokenHash(request), at, meantFor)
   request.call = { ...services, ...caller, now, at, params: request.params }
-  response.setHeader('Cache-Control', 'no-store')
   next()
 }
 

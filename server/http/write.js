@@ -17,7 +17,7 @@ export async function runWrite(route, call, attempt) {
     // Asked again under the lock: a slow request may outlive its caller's access, or a due date.
     const now = call.clock()
     const at = toIso(now)
-    const caller = identify(db, route.access, call.tokenHash, at)
+    const caller = identify(db, route.access, call.tokenHash, at, call.workspaceId)
     const earlier = replay()
     if (earlier) return earlier
     const reply = JSON.stringify(
