@@ -1,0 +1,48 @@
+// A persistent inline message with an optional button.
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import Info from 'lucide-react-native/icons/info'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { StyleSheet } from 'react-native'
+import { BORDER_WIDTH } from '../../constants/sizes.js'
+import { usePalette } from '../../hooks/usePalette.js'
+import ActionButton from './ActionButton.js'
+import AppText from './AppText.js'
+import Card from './Card.js'
+import Icon from './Icon.js'
+import Stack from './Stack.js'
+
+const ICONS_BY_COLOR = { danger: CircleAlert, caution: TriangleAlert, positive: CircleCheck }
+const HALF_OPACITY_HEX = '80'
+
+/** `buttonProps` are ActionButton props. */
+export default function Banner({ color = 'muted', icon, title, message, buttonProps }) {
+  const palette = usePalette()
+  return (
+    <Card
+      role={color === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { borderColor: palette[color] + HALF_OPACITY_HEX }]}
+    >
+      <Icon source={icon ?? ICONS_BY_COLOR[color] ?? Info} color={color} />
+      <Stack fill gap={2}>
+        {Boolean(title) && <AppText variant="strong">{title}</AppText>}
+        {Boolean(message) && (
+          <AppText variant="small" color={title ? 'muted' : 'foreground'}>
+            {message}
+          </AppText>
+        )}
+      </Stack>
+      {buttonProps && <ActionButton variant="outlined" small {...buttonProps} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 10,
+    borderWidth: BORDER_WIDTH,
+  },
+})

@@ -1,0 +1,39 @@
+// An editor screen: the fields, a Save button, and an error banner with Retry.
+import { FORM_PADDING } from '../../constants/sizes.js'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js'
+import ActionButton from './ActionButton.js'
+import ErrorBanner from './ErrorBanner.js'
+import Screen from './Screen.js'
+import Stack from './Stack.js'
+
+/** `action` comes from useSchemaForm. `secondaryButtonProps` adds an ActionButton next to Save. */
+export default function FormScreen({
+  action,
+  onSubmit,
+  submitTitle = 'Save',
+  secondaryButtonProps,
+  headerActions,
+  ...screenProps
+}) {
+  // While the keyboard is visible, Save moves to the header so that the fields keep the space.
+  const isSaveInHeader = useIsKeyboardVisible() && !action.error
+  const submitProps = { title: submitTitle, isPending: action.isPending, onPress: onSubmit }
+  const footer = (
+    <>
+      <ErrorBanner source={action} onRetry={onSubmit} />
+      <Stack row>
+        {secondaryButtonProps && <ActionButton variant="outlined" {...secondaryButtonProps} />}
+        <ActionButton fill {...submitProps} />
+      </Stack>
+    </>
+  )
+  return (
+    <Screen
+      contentWidth="form"
+      padding={FORM_PADDING}
+      headerActions={isSaveInHeader ? <ActionButton small {...submitProps} /> : headerActions}
+      footer={!isSaveInHeader && footer}
+      {...screenProps}
+    />
+  )
+}

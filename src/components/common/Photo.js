@@ -1,0 +1,49 @@
+// A server or local photo, with `icon` as the fallback.
+import { Image } from 'expo-image'
+import Flower from 'lucide-react-native/icons/flower-2'
+import { StyleSheet, View } from 'react-native'
+import { usePalette } from '../../hooks/usePalette.js'
+import { usePhotoUri } from '../../hooks/usePhotoUri.js'
+import Icon from './Icon.js'
+import ProgressBar from './ProgressBar.js'
+
+/** `size` renders a rounded square; otherwise `style` sets the size. Loads the thumbnail by default. */
+export default function Photo({
+  url,
+  size,
+  isFullSize,
+  contentFit = 'cover',
+  icon = Flower,
+  label = '',
+  style,
+}) {
+  const palette = usePalette()
+  const { uri, uploadProgress } = usePhotoUri(url, { isFullSize })
+  const squareStyle = size && { width: size, height: size, borderRadius: 10 }
+  return (
+    <View
+      aria-hidden={!label}
+      style={[styles.container, squareStyle, { backgroundColor: palette.raised }, style]}
+    >
+      <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />
+      {Boolean(uri) && (
+        <Image
+          source={uri}
+          recyclingKey={uri}
+          contentFit={contentFit}
+          cachePolicy="memory-disk"
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {uploadProgress !== undefined && (
+        <ProgressBar progress={uploadProgress} label="Uploading photo" style={styles.progressBar} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  progressBar: { position: 'absolute', left: 8, right: 8, bottom: 8 },
+})

@@ -1,0 +1,41 @@
+// A card of rows with separators, an optional `label` above and an optional `footnote` below.
+import { Children } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { usePalette } from '../../hooks/usePalette.js'
+import AppText from './AppText.js'
+import Card from './Card.js'
+import Stack from './Stack.js'
+
+export default function RowGroup({ label, footnote, children }) {
+  const palette = usePalette()
+  const separatorStyle = { borderTopWidth: 1, borderColor: palette.separator }
+  return (
+    <Stack gap={8}>
+      {Boolean(label) && (
+        <AppText
+          variant="label"
+          color="subtle"
+          role="heading"
+          aria-level={2}
+          style={styles.caption}
+        >
+          {label}
+        </AppText>
+      )}
+      <Card noPadding>
+        {Children.toArray(children).map((row, index) => (
+          <View key={row.key} style={index > 0 && separatorStyle}>
+            {row}
+          </View>
+        ))}
+      </Card>
+      {Boolean(footnote) && (
+        <AppText variant="small" color="subtle" style={styles.caption}>
+          {footnote}
+        </AppText>
+      )}
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({ caption: { paddingHorizontal: 4 } })

@@ -1,0 +1,36 @@
+// A titled section with an optional count badge and an optional link on the right.
+import { StyleSheet, View } from 'react-native'
+import { usePalette } from '../../hooks/usePalette.js'
+import ActionButton from './ActionButton.js'
+import AppText from './AppText.js'
+import Stack from './Stack.js'
+
+/** `linkProps` are ActionButton props. */
+export default function Section({ title, count, badgeColor = 'muted', linkProps, children }) {
+  const palette = usePalette()
+  return (
+    <Stack gap={10}>
+      <Stack row gap={8} style={styles.header}>
+        <AppText variant="section" role="heading" aria-level={2} style={styles.title}>
+          {title}
+        </AppText>
+        {count > 0 && (
+          <View style={[styles.badge, { backgroundColor: palette[badgeColor] }]}>
+            <AppText variant="label" color="page" align="center">
+              {count}
+            </AppText>
+          </View>
+        )}
+        {linkProps && <ActionButton variant="link" style={styles.link} {...linkProps} />}
+      </Stack>
+      {children}
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: 6 },
+  title: { flexShrink: 1 },
+  badge: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 3.5, borderRadius: 11 },
+  link: { marginLeft: 'auto', marginVertical: -11 },
+})

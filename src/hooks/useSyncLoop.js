@@ -1,0 +1,57 @@
+// Syncs every POLL_INTERVAL_MS in the foreground, on resume and on reconnect, with exponential backoff.
+import NetInfo from '@react-native-community/netinfo'
+import { useEffect } from 'react'
+import { AppState, Platform } from 'react-native'
+import { updateClock } from '../store/clockStore.js'
+import { useReplica } from './useReplica.js'
+
+const POLL_INTERVAL_MS = 10_000
+const INITIAL_BACKOFF_MS = 2000
+const MAX_BACKOFF_MS = 30_000
+
+// The default reachability check calls Google. Only our own server's responses set `isOnline`.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+
+function getPollDelay(failureCount) {
+  if (failureCount === 0) return POLL_INTERVAL_MS
+  return Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS)
+}
+
+/** Returns an unsubscribe function. In Chromium, NetInfo does not listen to `online` and `offline`. */
+function subscribeToNetwork(listener) {
+  if (Platform.OS !== 'web') return NetInfo.addEventListener(listener)
+  const controller = new AbortController()
+  window.addEventListener('online', listener, { signal: controller.signal })
+  window.addEventListener('offline', listener, { signal: controller.signal })
+  return () => controller.abort()
+}
+
+export function useSyncLoop() {
+  const replica = useReplica()
+
+  useEffect(() => {
+    let timerId
+    let failureCount = 0
+    let isStopped = false
+
+    async function runSync() {
+      clearTimeout(timerId)
+      if (AppState.currentState === 'background') return
+      updateClock()
+      const isSuccess = await replica.syncChanges()
+      failureCount = isSuccess ? 0 : failureCount + 1
+      clearTimeout(timerId)
+      if (!isStopped) timerId = setTimeout(runSync, getPollDelay(failureCount))
+    }
+
+    runSync()
+    const appStateSubscription = AppState.addEventListener('change', runSync)
+    const unsubscribeFromNetwork = subscribeToNetwork(runSync)
+    return () => {
+      isStopped = true
+      clearTimeout(timerId)
+      appStateSubscription.remove()
+      unsubscribeFromNetwork()
+    }
+  }, [replica])
+}

@@ -1,0 +1,41 @@
+// The stack over the tabs. It runs the sync loop and waits for the initial sync.
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useRecords } from '../hooks/useReplica.js'
+import { useSyncLoop } from '../hooks/useSyncLoop.js'
+import InitialSyncScreen from '../screens/main/InitialSyncScreen.js'
+import NavigationRoot from './NavigationRoot.js'
+import { STACK_SCREENS } from './stackScreens.js'
+import TabNavigator from './TabNavigator.js'
+import { TAB_SCREENS } from './tabScreens.js'
+import WorkspaceLayout from './WorkspaceLayout.js'
+
+const NativeStack = createNativeStackNavigator()
+
+const getPathsByName = (screens) =>
+  Object.fromEntries(screens.map(({ name, path }) => [name, path]))
+
+const LINKING = {
+  prefixes: ['festoon://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: getPathsByName(TAB_SCREENS) }, ...getPathsByName(STACK_SCREENS) },
+  },
+}
+
+const renderLayout = (props) => <WorkspaceLayout {...props} />
+
+export default function WorkspaceNavigator() {
+  const isReady = useRecords((state) => state.isReady)
+  useSyncLoop()
+  if (!isReady) return <InitialSyncScreen />
+  return (
+    <NavigationRoot linking={LINKING}>
+      <NativeStack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
+        <NativeStack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_SCREENS.map(({ name, title, component }) => (
+          <NativeStack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </NativeStack.Navigator>
+    </NavigationRoot>
+  )
+}

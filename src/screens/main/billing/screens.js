@@ -1,0 +1,3 @@
+// The stack screens in this directory, with their deep link paths.
+
+export const billingScreens = []

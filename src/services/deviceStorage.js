@@ -1,0 +1,32 @@
+// Persistent JSON key-value storage. Web uses IndexedDB, because AsyncStorage is capped at 5 MB there.
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import * as indexedDb from 'idb-keyval'
+import { Platform } from 'react-native'
+
+const indexedDbAdapter = {
+  getItem: indexedDb.get,
+  setItem: indexedDb.set,
+  multiRemove: indexedDb.delMany,
+  getAllKeys: indexedDb.keys,
+}
+
+const stringStorage = Platform.OS === 'web' ? indexedDbAdapter : AsyncStorage
+
+export const deviceStorage = {
+  /** Returns null for a missing `key`. */
+  async getValue(key) {
+    const json = await stringStorage.getItem(key)
+    return json ? JSON.parse(json) : null
+  },
+
+  setValue: (key, value) => stringStorage.setItem(key, JSON.stringify(value)),
+
+  async removeKeys(keys) {
+    if (keys.length > 0) await stringStorage.multiRemove(keys)
+  },
+
+  async listKeys(prefix) {
+    const keys = await stringStorage.getAllKeys()
+    return keys.filter((key) => key.startsWith(prefix))
+  },
+}

@@ -1,0 +1,142 @@
+// The records that screens read: one Map by id per kind, with optimistic updates applied on top.
+import { createStore } from 'zustand/vanilla'
+
+const RECORD_KINDS = [
+  'workspaces',
+  'members',
+  'categories',
+  'locations',
+  'items',
+  'synonyms',
+  'backdrops',
+  'events',
+  'receipts',
+]
+
+// `syncedAt` is null until the first complete sync. A partial copy is never published.
+const INITIAL_SYNC_STATE = { epoch: null, cursor: 0, syncedAt: null }
+
+const createEmptyTables = () => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()]))
+
+const isPlainObject = (value) => value?.constructor === Object
+
+// Object-valued fields, such as `event.pulled`, are merged key by key.
+function applyOptimisticFields(record, fields) {
+  const updatedRecord = { ...record, isPending: true }
+  for (const [fieldName, value] of Object.entries(fields)) {
+    updatedRecord[fieldName] = isPlainObject(value) ? { ...record[fieldName], ...value } : value
+  }
+  return updatedRecord
+}
+
+export function createRecordsStore(recordCache) {
+  const store = createStore(() => ({ ...createEmptyTables(), isReady: false, isPersisted: true }))
+  let serverTables = createEmptyTables()
+  let optimisticUpdates = []
+  let syncState = INITIAL_SYNC_STATE
+
+  function buildTable(kind) {
+    const table = new Map(serverTables[kind])
+    for (const { id, fields, isNew } of optimisticUpdates.filter(
+      (update) => update.kind === kind,
+    )) {
+      if (isNew || table.has(id))
+        table.set(id, applyOptimisticFields(table.get(id) ?? { id }, fields))
+    }
+    return table
+  }
+
+  function publishTables(kinds) {
+    if (!syncState.syncedAt || kinds.length === 0) return
+    const tables = [...new Set(kinds)].map((kind) => [kind, buildTable(kind)])
+    store.setState({ ...Object.fromEntries(tables), isReady: true })
+  }
+
+  /** Returns the kinds that changed. A record whose revision is already known keeps its identity. */
+  function applyChanges(changes) {
+    const changedKinds = []
+    for (const { kind, id, revision, record } of changes) {
+      const table = serverTables[kind]
+      if (!table || table.get(id)?.revision >= revision) continue
+      if (record) table.set(id, record)
+      else table.delete(id)
+      changedKinds.push(kind)
+    }
+    return changedKinds
+  }
+
+  function getSnapshot() {
+    const changes = RECORD_KINDS.flatMap((kind) =>
+      [...serverTables[kind]].map(([id, record]) => ({
+        kind,
+        id,
+        revision: record.revision,
+        record,
+      })),
+    )
+    return { ...syncState, changes }
+  }
+
+  // A failed write only disables offline browsing after a restart, so it sets a flag and does not throw.
+  async function persistChanges(previousCursor, changes) {
+    const [{ status }] = await Promise.allSettled([
+      recordCache.appendChanges({ ...syncState, previousCursor, changes }, getSnapshot),
+    ])
+    const isPersisted = status === 'fulfilled'
+    if (isPersisted !== store.getState().isPersisted) store.setState({ isPersisted })
+  }
+
+  async function loadRecords() {
+    const snapshot = await recordCache.loadSnapshot()
+    if (!snapshot) return
+    const { changes, ...storedSyncState } = snapshot
+    syncState = storedSyncState
+    applyChanges(changes)
+    publishTables(RECORD_KINDS)
+  }
+
+  function resetRecords() {
+    serverTables = createEmptyTables()
+    syncState = INITIAL_SYNC_STATE
+  }
+
+  /** Applies one page of `GET /changes`. Resolves when it is persisted. */
+  function applyPage({ rows, next, cursor, epoch }, now) {
+    const previous = syncState
+    syncState = { epoch, cursor, syncedAt: next === null ? now : previous.syncedAt }
+    const changedKinds = applyChanges(rows)
+    publishTables(previous.syncedAt ? changedKinds : RECORD_KINDS)
+    return persistChanges(previous.cursor, rows)
+  }
+
+  /** Applies the record in a response body without waiting for the next pull. */
+  function applyResponse(kind, record) {
+    const { id, revision } = record
+    const existing = serverTables[kind].get(id)
+    const addsArchivedLines = existing?.reservations === null && existing.revision === revision
+    if (addsArchivedLines) {
+      serverTables[kind].set(id, record)
+      publishTables([kind])
+    } else if (revision > syncState.cursor && syncState.syncedAt) {
+      const changes = [{ kind, id, revision, record: record.deleted ? undefined : record }]
+      publishTables(applyChanges(changes))
+      persistChanges(syncState.cursor, changes)
+    }
+  }
+
+  function setOptimisticUpdates(updates) {
+    const affectedKinds = [...optimisticUpdates, ...updates].map((update) => update.kind)
+    optimisticUpdates = updates
+    publishTables(affectedKinds)
+  }
+
+  return {
+    ...store,
+    getSyncState: () => syncState,
+    loadRecords,
+    resetRecords,
+    applyPage,
+    applyResponse,
+    setOptimisticUpdates,
+  }
+}

@@ -1,0 +1,113 @@
+// One user's local replica of one workspace: its records, outbox and connection state.
+// Every sign-in opens a new replica, so a late response cannot reach the next user's stores.
+import { createStore } from 'zustand/vanilla'
+import { Refusal } from '../../rules/refusal.js'
+import { isOfflineError } from '../services/backendClient.js'
+import { createRecordCache } from '../services/recordCache.js'
+import { createOutboxStore } from './outboxStore.js'
+import { createPlaceholderStore } from './placeholderStore.js'
+import { createRecordsStore } from './recordsStore.js'
+import { createSyncEngine } from './syncEngine.js'
+
+const OFFLINE_BOOKING_MESSAGE = 'Connect to book so availability stays accurate'
+const OFFLINE_TIMEOUT_MS = 4000
+
+export async function openReplica(services, { id: userId, workspaceId }, sendAuthenticated) {
+  const scope = `${userId}/${workspaceId}`
+  const recordCache = createRecordCache(services, scope)
+  const recordsStore = createRecordsStore(recordCache)
+  const outboxStore = createOutboxStore(services, scope, recordCache)
+  const placeholderStore = createPlaceholderStore(services, scope, sendToServer)
+  const connectionStore = createStore(() => ({ isOnline: true, syncedAt: null, syncProgress: 0 }))
+  const stores = { recordsStore, outboxStore, placeholderStore, connectionStore }
+  let isClosed = false
+
+  function assertOpen() {
+    if (isClosed) throw new Refusal('no_session', 'Sign in to continue.')
+  }
+
+  async function sendToServer(request) {
+    assertOpen()
+    try {
+      const responseBody = await sendAuthenticated({ ...request, workspaceId })
+      connectionStore.setState({ isOnline: true })
+      assertOpen()
+      return responseBody
+    } catch (error) {
+      connectionStore.setState({ isOnline: !isOfflineError(error) })
+      throw error
+    }
+  }
+
+  async function executeRequest(request) {
+    const responseBody = await sendToServer(await placeholderStore.resolveRequest(request))
+    if (request.kind) recordsStore.applyResponse(request.kind, responseBody)
+    return responseBody
+  }
+
+  outboxStore.subscribe(({ entries }) =>
+    recordsStore.setOptimisticUpdates(entries.flatMap((entry) => entry.optimisticUpdate ?? [])),
+  )
+  await Promise.all([
+    recordsStore.loadRecords().catch(recordCache.clearCache),
+    outboxStore.loadEntries(),
+    placeholderStore.loadResolvedValues(),
+  ])
+  connectionStore.setState({ syncedAt: recordsStore.getSyncState().syncedAt })
+
+  const { flushOutbox, pullChanges, syncChanges } = createSyncEngine({
+    ...stores,
+    executeRequest,
+    showToast: services.showToast,
+  })
+
+  function referencesUnsentRecord(request) {
+    const requestJson = JSON.stringify([request.path, request.body])
+    return outboxStore
+      .getState()
+      .entries.some(
+        ({ optimisticUpdate }) => optimisticUpdate && requestJson.includes(optimisticUpdate.id),
+      )
+  }
+
+  /** Sends `request` immediately, bypassing the outbox. Throws code `offline` without a connection. */
+  async function sendRequest(request) {
+    const isWrite = request.method !== 'get'
+    const isBooking = isWrite && request.kind === 'events'
+    const shouldFailFast = isBooking && !connectionStore.getState().isOnline
+    const timeoutMs = shouldFailFast ? OFFLINE_TIMEOUT_MS : request.timeoutMs
+    try {
+      if (isWrite && referencesUnsentRecord(request)) await flushOutbox()
+      const responseBody = await executeRequest({ ...request, timeoutMs })
+      if (isWrite) syncChanges()
+      return responseBody
+    } catch (error) {
+      if (isBooking && isOfflineError(error)) throw new Refusal('offline', OFFLINE_BOOKING_MESSAGE)
+      throw error
+    }
+  }
+
+  /** Persists `edits` in the outbox, applies them optimistically and starts a sync. */
+  async function enqueueEdits(...edits) {
+    for (const edit of edits) await outboxStore.addEdit(edit)
+    syncChanges()
+  }
+
+  /** The outbox is always retained, for this user's next sign-in on this device. */
+  async function closeReplica({ shouldClearCache }) {
+    isClosed = true
+    if (shouldClearCache) await recordCache.clearCache()
+  }
+
+  return {
+    ...stores,
+    scope,
+    userId,
+    workspaceId,
+    pullChanges,
+    syncChanges,
+    sendRequest,
+    enqueueEdits,
+    closeReplica,
+  }
+}
