@@ -1,13 +1,25 @@
-// Receipts.
+// Routes for saving, reading and voiding receipts.
+import { newReceiptSchema, receiptStatusSchema } from '../../rules/schemas/receipts.js'
 import { pageQuery } from '../http/input.js'
-import { receiptSummaries } from './queries.js'
+import { createReceipt, getReceipt, setReceiptStatus } from './actions.js'
+import { receipts } from './queries.js'
 
 export const receiptRoutes = [
+  { method: 'get', path: '/receipts', access: 'member', query: pageQuery, handle: receipts.page },
+  { method: 'get', path: '/receipts/:id', access: 'member', handle: getReceipt },
   {
-    method: 'get',
-    path: '/receipts',
+    method: 'post',
+    path: '/events/:id/receipts',
     access: 'member',
-    query: pageQuery,
-    handle: receiptSummaries.page,
+    status: 201,
+    body: newReceiptSchema,
+    handle: createReceipt,
+  },
+  {
+    method: 'post',
+    path: '/receipts/:id/status',
+    access: 'owner',
+    body: receiptStatusSchema,
+    handle: setReceiptStatus,
   },
 ]
