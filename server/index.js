@@ -1,5 +1,6 @@
 // The release entry: reads the settings and serves until it is told to stop.
 import pino from 'pino'
+import { createSmtpMailer } from './mail/smtpMailer.js'
 import { readSettings } from './settings.js'
 import { startServer } from './start.js'
 
@@ -7,7 +8,8 @@ const log = pino()
 
 try {
   const settings = readSettings(process.env)
-  const { port, stop } = await startServer({ settings, mailer: null, log })
+  const mailer = createSmtpMailer(settings)
+  const { port, stop } = await startServer({ settings, mailer, log })
   log.info(`Festoon is listening on http://localhost:${port}`)
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop)
 } catch (error) {

@@ -31,10 +31,12 @@ const environment = z.object({
 })
 
 export function readSettings(variables) {
-  const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== ''))
-  const { data, error } = environment.safeParse(given)
+  const nonEmptyEntries = Object.entries(variables).filter(([, value]) => value !== '')
+  const { data, error } = environment.safeParse(Object.fromEntries(nonEmptyEntries))
   if (error)
     throw new Error(error.issues.map(({ path, message }) => `${path} ${message}`).join('\n'))
+  if (data.SMTP_URL && !data.MAIL_FROM)
+    throw new Error('MAIL_FROM must be set when SMTP_URL is set')
   return {
     port: data.PORT,
     host: data.HOST,

@@ -1,6 +1,8 @@
 // A workspace's settings, and joining one.
 import { z } from 'zod'
+import { CURRENCY_NAMES } from '../currencies.js'
 import { LIMITS } from '../limits.js'
+import { CODE_LENGTH, createCodeSchema } from './accounts.js'
 import { clearableText, flag, percent, photoUrl, requiredText } from './fields.js'
 
 const name = requiredText('Enter your business name.')
@@ -9,7 +11,7 @@ const currency = z
   .string('Choose a currency.')
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Choose a currency by its three-letter code.')
+  .refine((code) => code in CURRENCY_NAMES, 'Choose a currency by its three-letter code.')
 
 export const newWorkspaceSchema = z.object({ name, currency: currency.default('USD') })
 
@@ -27,9 +29,5 @@ export const workspaceChangesSchema = z
   .partial()
 
 export const joinSchema = z.object({
-  inviteCode: z
-    .string('Enter the invite code.')
-    .trim()
-    .toUpperCase()
-    .length(8, 'An invite code has 8 characters.'),
+  inviteCode: createCodeSchema(`An invite code has ${CODE_LENGTH} characters.`),
 })

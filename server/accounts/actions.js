@@ -4,23 +4,15 @@ import { Refusal } from '../../rules/refusal.js'
 import { DAY, toIso } from '../../rules/time.js'
 import { digest, randomToken } from '../secrets.js'
 import { passwordMatches } from './passwords.js'
-import { findUserByEmail, insertUser } from './queries.js'
-import { deleteSession, findSession, insertSession } from './sessionQueries.js'
+import { findAccount, findUserByEmail, insertUser } from './queries.js'
+import { deleteSession, insertSession } from './sessionQueries.js'
 
-const SESSION_LIFE = 90 * DAY
+const SESSION_TTL_MS = 90 * DAY
 
-export const userOf = ({ userId, email, workspaceId, role }) => ({
-  id: userId,
-  email,
-  workspaceId,
-  role,
-})
-
-function openSession({ db, now, at }, userId) {
+export function createSession({ db, now }, userId) {
   const token = randomToken()
-  const tokenHash = digest(token)
-  insertSession(db, { tokenHash, userId, expiresAt: toIso(now + SESSION_LIFE) })
-  return { token, user: userOf(findSession(db, tokenHash, at)) }
+  insertSession(db, { tokenHash: digest(token), userId, expiresAt: toIso(now + SESSION_TTL_MS) })
+  return { token, user: findAccount({ db, userId }) }
 }
 
 export function signUp(call) {
@@ -31,23 +23,26 @@ export function signUp(call) {
   }
   const id = randomUUID()
   insertUser(db, { id, email: body.email, passwordHash, createdAt: at })
-  return openSession(call, id)
+  return createSession(call, id)
 }
 
-/** Gives the stored hash that the password matched, or null. */
-export async function checkPassword({ db, body }) {
-  const stored = findUserByEmail(db, body.email)?.passwordHash
-  return (await passwordMatches(body.password, stored)) ? stored : null
+/** A `prepare` step. Returns the stored hash that `body.password` matches, or null. */
+export async function verifyCredentials({ db, body }) {
+  const passwordHash = findUserByEmail(db, body.email)?.passwordHash
+  return (await passwordMatches(body.password, passwordHash)) ? passwordHash : null
 }
 
-export function signIn(call) {
-  // Compared under the lock, since the password may have changed while scrypt ran.
-  const user = findUserByEmail(call.db, call.body.email)
-  if (user?.passwordHash !== call.prepared) {
-    throw new Refusal('wrong_credentials', 'That e-mail address and password don’t match.')
+/** Compares the hash again under the write lock, because it may have changed while scrypt ran. */
+export function requireVerifiedUser({ db, body, prepared: verifiedHash }) {
+  const user = findUserByEmail(db, body.email)
+  if (user?.passwordHash !== verifiedHash) {
+    const message = 'That e-mail address and password don’t match.'
+    throw new Refusal('wrong_credentials', message, { fields: { password: message } })
   }
-  return openSession(call, user.id)
+  return user
 }
+
+export const signIn = (call) => createSession(call, requireVerifiedUser(call).id)
 
 export function signOut({ db, tokenHash }) {
   deleteSession(db, tokenHash)

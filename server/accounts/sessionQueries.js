@@ -17,3 +17,7 @@ export const insertSession = (db, session) =>
 
 export const deleteSession = (db, tokenHash) =>
   db.run('DELETE FROM sessions WHERE tokenHash = ?', tokenHash)
+
+/** With a null `currentTokenHash`, deletes all of the user's sessions. */
+export const deleteOtherSessions = (db, userId, currentTokenHash) =>
+  db.run('DELETE FROM sessions WHERE userId = ? AND tokenHash IS NOT ?', userId, currentTokenHash)

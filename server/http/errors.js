@@ -15,6 +15,7 @@ const STATUS_BY_CODE = {
   too_fast: 429,
   server_error: 500,
   busy: 503,
+  mail_failed: 503,
   disk_full: 507,
 }
 

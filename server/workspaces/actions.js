@@ -1,27 +1,39 @@
-// Creating, joining and changing a workspace.
-import { randomInt, randomUUID } from 'node:crypto'
+// Creating, joining, changing and deleting a workspace.
+import { randomUUID } from 'node:crypto'
 import { Refusal } from '../../rules/refusal.js'
+import { generateCode } from '../accounts/codes.js'
 import { requirePhotos } from '../photos/queries.js'
-import { insertMember } from './memberQueries.js'
-import { findWorkspace, insertWorkspace, updateWorkspace, workspaceIdForInvite } from './queries.js'
-
-// Without 0, O, 1, I and L, which are misread when a code is passed on by hand.
-const INVITE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
-
-const newInviteCode = () =>
-  Array.from({ length: 8 }, () => INVITE_LETTERS[randomInt(INVITE_LETTERS.length)]).join('')
+import {
+  insertMember,
+  markMembersOfDeletedWorkspace,
+  setMembershipEndReason,
+} from './memberQueries.js'
+import {
+  deleteWorkspaceRows,
+  findWorkspace,
+  insertWorkspace,
+  listPhotoIds,
+  truncateWriteAheadLog,
+  updateWorkspace,
+  workspaceIdForInvite,
+} from './queries.js'
 
 function requireNoWorkspace({ workspaceId }) {
   if (workspaceId) throw new Refusal('in_workspace', 'Leave your current workspace first.')
+}
+
+function startMembership(call, workspaceId, role) {
+  insertMember(call, workspaceId, role)
+  setMembershipEndReason(call.db, call.userId, null)
+  return findWorkspace({ db: call.db, workspaceId })
 }
 
 export function createWorkspace(call) {
   const { db, body, userId, at } = call
   requireNoWorkspace(call)
   const id = randomUUID()
-  insertWorkspace(db, { ...body, id, ownerId: userId, inviteCode: newInviteCode(), createdAt: at })
-  insertMember(call, id, 'owner')
-  return findWorkspace({ db, workspaceId: id })
+  insertWorkspace(db, { ...body, id, ownerId: userId, inviteCode: generateCode(), createdAt: at })
+  return startMembership(call, id, 'owner')
 }
 
 export function joinWorkspace(call) {
@@ -31,11 +43,25 @@ export function joinWorkspace(call) {
     const message = 'No workspace has that code. Ask the Owner for the current one.'
     throw new Refusal('not_found', message, { fields: { inviteCode: message } })
   }
-  insertMember(call, workspaceId, 'member')
-  return findWorkspace({ db: call.db, workspaceId })
+  return startMembership(call, workspaceId, 'member')
 }
 
 export function changeWorkspace(call) {
   requirePhotos(call, [call.body.logoUrl])
   return updateWorkspace(call, call.body)
+}
+
+export const renewInviteCode = (call) => updateWorkspace(call, { inviteCode: generateCode() })
+
+export function deleteWorkspace(call) {
+  const { db, files, workspaceId, afterCommit } = call
+  const photoIds = listPhotoIds(call)
+  markMembersOfDeletedWorkspace(call)
+  deleteWorkspaceRows(call)
+  afterCommit(() => truncateWriteAheadLog(db))
+  // If the process exits first, the daily sweep removes the files, which no longer have rows.
+  afterCommit(async () => {
+    for (const photoId of photoIds) await files.remove(photoId)
+  })
+  return { id: workspaceId, deleted: true }
 }

@@ -16,3 +16,27 @@ export const insertMember = ({ db, userId, at, nextRevision }, workspaceId, role
      VALUES (@id, @workspaceId, @userId, @role, @at, @revision)`,
     { id: randomUUID(), workspaceId, userId, role, at, revision: nextRevision(workspaceId) },
   )
+
+export const findMembership = (db, userId) =>
+  db.get('SELECT id, userId, workspaceId, role FROM members WHERE userId = ?', userId)
+
+export const countMembers = ({ db, workspaceId }) =>
+  db.get('SELECT count(*) AS memberCount FROM members WHERE workspaceId = ?', workspaceId)
+    .memberCount
+
+export const updateMemberRole = ({ db, workspaceId, nextRevision }, memberId, role) =>
+  db.run(
+    `UPDATE members SET role = @role, revision = @revision
+     WHERE workspaceId = @workspaceId AND id = @memberId`,
+    { workspaceId, memberId, role, revision: nextRevision() },
+  )
+
+export const setMembershipEndReason = (db, userId, reason) =>
+  db.run('UPDATE users SET membershipEndReason = ? WHERE id = ?', reason, userId)
+
+export const markMembersOfDeletedWorkspace = ({ db, workspaceId }) =>
+  db.run(
+    `UPDATE users SET membershipEndReason = 'workspace_deleted'
+     WHERE id IN (SELECT userId FROM members WHERE workspaceId = ? AND role = 'member')`,
+    workspaceId,
+  )

@@ -32,3 +32,13 @@ export function updateWorkspace(call, changes) {
   )
   return workspace
 }
+
+export const listPhotoIds = ({ db, workspaceId }) =>
+  db.all('SELECT id FROM photos WHERE workspaceId = ?', workspaceId).map((row) => row.id)
+
+/** Foreign keys cascade the deletion to every record of the workspace. */
+export const deleteWorkspaceRows = ({ db, workspaceId }) =>
+  db.run('DELETE FROM workspaces WHERE id = ?', workspaceId)
+
+/** `secure_delete` zeroes deleted rows, but the WAL keeps their old pages until it is truncated. */
+export const truncateWriteAheadLog = (db) => db.sqlite.pragma('wal_checkpoint(TRUNCATE)')

@@ -1,11 +1,20 @@
-// A workspace and its members.
+// Routes for a workspace and its members.
+import { emailFormSchema } from '../../rules/schemas/accounts.js'
 import {
   joinSchema,
   newWorkspaceSchema,
   workspaceChangesSchema,
 } from '../../rules/schemas/workspace.js'
+import { INVITATION_MAIL_LIMITS, INVITE_CODE_GUESS_LIMITS } from '../accounts/rateLimits.js'
 import { pageQuery } from '../http/input.js'
-import { changeWorkspace, createWorkspace, joinWorkspace } from './actions.js'
+import {
+  changeWorkspace,
+  createWorkspace,
+  deleteWorkspace,
+  joinWorkspace,
+  renewInviteCode,
+} from './actions.js'
+import { leaveWorkspace, removeMember, sendInvitation, transferOwnership } from './memberActions.js'
 import { members } from './memberQueries.js'
 import { findWorkspace } from './queries.js'
 
@@ -23,6 +32,7 @@ export const workspaceRoutes = [
     path: '/workspaces/join',
     access: 'user',
     body: joinSchema,
+    limits: INVITE_CODE_GUESS_LIMITS,
     handle: joinWorkspace,
   },
   { method: 'get', path: '/workspace', access: 'member', handle: findWorkspace },
@@ -33,5 +43,19 @@ export const workspaceRoutes = [
     body: workspaceChangesSchema,
     handle: changeWorkspace,
   },
+  { method: 'delete', path: '/workspace', access: 'owner', handle: deleteWorkspace },
+  { method: 'post', path: '/workspace/invite-code', access: 'owner', handle: renewInviteCode },
+  {
+    method: 'post',
+    path: '/workspace/invitations',
+    access: 'owner',
+    body: emailFormSchema,
+    limits: INVITATION_MAIL_LIMITS,
+    prepare: sendInvitation,
+    handle: ({ body }) => ({ email: body.email }),
+  },
+  { method: 'post', path: '/workspace/leave', access: 'member', handle: leaveWorkspace },
   { method: 'get', path: '/members', access: 'member', query: pageQuery, handle: members.page },
+  { method: 'delete', path: '/members/:id', access: 'owner', handle: removeMember },
+  { method: 'post', path: '/members/:id/ownership', access: 'owner', handle: transferOwnership },
 ]
