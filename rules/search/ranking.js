@@ -1,0 +1,71 @@
+// Finds the documents that match every query word, as buckets `{ keys, cost, synonym }` in rank order.
+// The documents in one bucket matched each word through the same matcher.
+import { intersectSets } from './collections.js'
+import { buildFuzzyMatchers, buildMatchers } from './matchers.js'
+
+// Typos are matched only when a query has fewer results than this.
+const MIN_RESULT_COUNT = 3
+
+const sortByCost = (list) => [...list].sort((a, b) => a.cost - b.cost)
+
+function countPostings(matchers) {
+  let postingCount = 0
+  for (const { keySets } of matchers) {
+    postingCount = keySets.reduce((count, keys) => count + keys.size, postingCount)
+  }
+  return postingCount
+}
+
+/** Puts each document in the bucket of the first of `matchers` that contains it. */
+function createBuckets(matchers) {
+  const keyLists = matchers.map(({ keySets }) =>
+    [].concat(...keySets.map((set) => Array.from(set))),
+  )
+  const remainingKeys = new Set([].concat(...keyLists))
+  return matchers.map(({ cost, synonym }, matcherIndex) => ({
+    // Set.prototype.delete returns true only for the first occurrence of a key.
+    keys: keyLists[matcherIndex].filter(remainingKeys.delete, remainingKeys),
+    cost,
+    synonym,
+  }))
+}
+
+/** Splits `bucket` by the first of `matchers` that contains each document, and drops the others. */
+function splitBucket(bucket, matchers) {
+  const remainingKeys = new Set(bucket.keys)
+  const buckets = []
+  for (const { keySets, cost, synonym } of matchers) {
+    if (remainingKeys.size === 0) break
+    const matchedKeys = [].concat(...keySets.map((keySet) => intersectSets(remainingKeys, keySet)))
+    if (matchedKeys.length === 0) continue
+    const keys = matchedKeys.filter(remainingKeys.delete, remainingKeys)
+    buckets.push({ keys, cost: bucket.cost + cost, synonym: bucket.synonym ?? synonym })
+  }
+  return buckets
+}
+
+function matchAllWords(matchersByWord) {
+  // Starting from the rarest word minimizes the number of candidates.
+  const [rarestMatchers, ...otherMatchers] = matchersByWord
+    .map(sortByCost)
+    .sort((a, b) => countPostings(a) - countPostings(b))
+  let buckets = createBuckets(rarestMatchers)
+  for (const matchers of otherMatchers) {
+    buckets = buckets.flatMap((bucket) => splitBucket(bucket, matchers))
+  }
+  return sortByCost(buckets)
+}
+
+/** `words` is a non-empty list of normalized query words. */
+export function rankDocuments(index, thesaurus, words) {
+  const matchersByWord = buildMatchers(index, thesaurus, words)
+  const buckets = matchAllWords(matchersByWord)
+  const resultCount = buckets.reduce((count, { keys }) => count + keys.length, 0)
+  if (resultCount >= MIN_RESULT_COUNT) return buckets
+
+  const fuzzyMatchersByWord = buildFuzzyMatchers(index, thesaurus, words, matchersByWord)
+  if (fuzzyMatchersByWord.flat().length === 0) return buckets
+  return matchAllWords(
+    matchersByWord.map((matchers, wordIndex) => matchers.concat(fuzzyMatchersByWord[wordIndex])),
+  )
+}

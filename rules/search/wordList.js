@@ -1,0 +1,52 @@
+// A set of words with lookup by prefix and by single-character typo.
+import { distance } from 'fastest-levenshtein'
+import { appendToKey } from './collections.js'
+
+const AFFIX_LENGTH = 2
+
+/** Returns every spelling of `word` with two adjacent characters swapped. */
+function getTranspositions(word) {
+  const transpositions = []
+  for (let index = 1; index < word.length; index++) {
+    const swappedPair = word[index] + word[index - 1]
+    transpositions.push(word.slice(0, index - 1) + swappedPair + word.slice(index + 1))
+  }
+  return transpositions
+}
+
+export function createWordList() {
+  const words = new Set()
+  const wordsByPrefix = new Map()
+  const wordsBySuffix = new Map()
+
+  function addWord(word) {
+    if (words.has(word)) return
+    words.add(word)
+    appendToKey(wordsByPrefix, word[0], word)
+    if (word.length < AFFIX_LENGTH) return
+    appendToKey(wordsByPrefix, word.slice(0, AFFIX_LENGTH), word)
+    appendToKey(wordsBySuffix, word.slice(-AFFIX_LENGTH), word)
+  }
+
+  function findByPrefix(prefix) {
+    const candidates = wordsByPrefix.get(prefix.slice(0, AFFIX_LENGTH)) ?? []
+    if (prefix.length <= AFFIX_LENGTH) return candidates
+    return candidates.filter((word) => word.startsWith(prefix))
+  }
+
+  /** Returns the words that are one edit or one transposition from `typo`, of length 4 or more. */
+  function findByTypo(typo) {
+    // One edit cannot change both the first two characters and the last two.
+    const samePrefix = wordsByPrefix.get(typo.slice(0, AFFIX_LENGTH)) ?? []
+    const sameSuffix = wordsBySuffix.get(typo.slice(-AFFIX_LENGTH)) ?? []
+    const edits = samePrefix
+      .concat(sameSuffix)
+      .filter((word) => Math.abs(word.length - typo.length) <= 1 && distance(typo, word) === 1)
+    const transpositions = getTranspositions(typo).filter(
+      (word) => word !== typo && words.has(word),
+    )
+    return edits.concat(transpositions)
+  }
+
+  return { addWord, findByPrefix, findByTypo }
+}
