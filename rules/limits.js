@@ -15,6 +15,8 @@ export const LIMITS = {
   amountDigits: 12,
   turnaroundHours: 720,
   lines: 1000,
+  pulledItems: 2000,
+  labelsPerPrint: 1000,
   serviceLines: 100,
   damageReportsPerLine: 100,
   synonymTerms: 30,

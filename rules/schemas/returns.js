@@ -1,7 +1,8 @@
 // Check-ins, and settling missing or damaged units.
 import { z } from 'zod'
 import { LIMITS } from '../limits.js'
-import { filledListOf, id, oneOf, photoUrl, quantity, text, wholeNumber } from './fields.js'
+import { filledListOf, id, oneOf, photoUrl, quantity, wholeNumber } from './fields.js'
+import { damageNote } from './warehouse.js'
 
 // A negative count corrects an earlier one.
 const count = wholeNumber(-LIMITS.quantity).optional()
@@ -14,13 +15,15 @@ export const checkInSchema = z.object({
       damagedQty: count,
       missingQty: count,
       repairQty: wholeNumber(0).optional(),
-      damageNote: text(LIMITS.shortText).optional(),
+      damageNote: damageNote.optional(),
       damagePhotoUrl: photoUrl.nullish(),
     }),
     LIMITS.lines,
     'Count at least one line.',
   ),
 })
+
+export const checkInStatusQuerySchema = z.object({ key: id })
 
 export const lineUnitsSchema = z.object({ reservationId: id, qty: quantity })
 

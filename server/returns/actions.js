@@ -11,7 +11,9 @@ import {
 import { changeItem } from '../catalog/itemActions.js'
 import { items, stockItems } from '../catalog/itemQueries.js'
 import { eventAction } from '../events/actions.js'
+import { findEventDetails } from '../events/queries.js'
 import { requirePhotos } from '../photos/queries.js'
+import { isIdempotencyKeyUsed } from './queries.js'
 
 export const checkIn = eventAction((event, { lines }, call) => {
   requirePhotos(
@@ -20,6 +22,12 @@ export const checkIn = eventAction((event, { lines }, call) => {
   )
   return withCheckIn(event, lines, call.at)
 })
+
+/** Reports whether the caller's check-in with the Idempotency-Key `query.key` was committed. */
+export function getCheckInStatus(call) {
+  const event = findEventDetails(call, call.params.id)
+  return { eventId: event.id, isSaved: isIdempotencyKeyUsed(call, call.query.key) }
+}
 
 export const markFound = eventAction((event, units, { at }) => withFound(event, units, at))
 

@@ -1,0 +1,62 @@
+// The photo, name and status of a check-in line. Its checkbox counts the remainder as returned.
+import { StyleSheet } from 'react-native'
+import { countRemainingAsReturned, getRemainingQty } from '../../../rules/warehouse/tally.js'
+import { joinDetails } from '../../utils/text.js'
+import AppText from '../common/AppText.js'
+import Photo from '../common/Photo.js'
+import Stack from '../common/Stack.js'
+import Touchable from '../common/Touchable.js'
+import CheckIndicator from './CheckIndicator.js'
+import { LARGE_TOUCH_SIZE, ROW_PHOTO_SIZE } from './sizes.js'
+import { formatSupplierReturn } from './warehouseText.js'
+
+export default function CheckInLineHeader({ line, count, onChange }) {
+  const remainingQty = getRemainingQty(line, count)
+  const isCounted = remainingQty <= 0
+  const isPartlyCounted = remainingQty > 0 && remainingQty < line.qty
+
+  function toggleAllBack() {
+    if (isCounted) onChange({ ...count, returnedQty: Math.min(0, count.returnedQty) })
+    else onChange(countRemainingAsReturned(line, count))
+  }
+
+  return (
+    <Stack row>
+      <Photo url={line.photoUrl} size={ROW_PHOTO_SIZE} />
+      <Stack fill gap={2}>
+        <AppText variant="section" numberOfLines={3}>
+          {line.itemName}
+        </AppText>
+        <AppText variant="small" color="muted">
+          {joinDetails(
+            `${line.qty} went out`,
+            isPartlyCounted ? `${remainingQty} left to count` : line.locationPath,
+          )}
+        </AppText>
+        {line.subHiredQty > 0 && (
+          <AppText variant="smallStrong" color="tentative">
+            {formatSupplierReturn(line.subHiredQty, line.supplier)}
+          </AppText>
+        )}
+      </Stack>
+      <Touchable
+        role="checkbox"
+        label={`${line.itemName}, all counted`}
+        aria-checked={isCounted}
+        onPress={toggleAllBack}
+        style={styles.checkbox}
+      >
+        <CheckIndicator isChecked={isCounted} />
+      </Touchable>
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: LARGE_TOUCH_SIZE,
+    height: LARGE_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+})

@@ -1,0 +1,17 @@
+// Renders `Content` with an event once its lines are available, or a loading or not-found screen.
+import { useEvent } from '../../hooks/useEvent.js'
+import ErrorBanner from '../common/ErrorBanner.js'
+import NotFoundScreen from '../common/NotFoundScreen.js'
+import Screen from '../common/Screen.js'
+import Skeleton from '../common/Skeleton.js'
+
+export default function EventLoader({ eventId, title, isLoading, content: Content }) {
+  const { event, linesQuery } = useEvent(eventId)
+  if (!event) return <NotFoundScreen recordName="event" />
+  if (event.reservations && !isLoading) return <Content key={event.id} event={event} />
+  return (
+    <Screen title={title} subtitle={event.name}>
+      {linesQuery.error ? <ErrorBanner source={linesQuery} /> : <Skeleton />}
+    </Screen>
+  )
+}

@@ -1,0 +1,64 @@
+// A virtualized list of cards, with a heading above each run of rows that share a group title.
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet, View } from 'react-native'
+import { GUTTER } from '../../constants/sizes.js'
+import AppText from '../common/AppText.js'
+import SyncRefreshControl from '../sync/SyncRefreshControl.js'
+
+const getItemId = (row) => row.itemId
+
+export function getAisleTitle({ aisleName }) {
+  if (!aisleName) return 'No location'
+  return /aisle/i.test(aisleName) ? aisleName : `Aisle ${aisleName}`
+}
+
+/** By default `rows` come from useWalkingOrder and are grouped by aisle. */
+export default function GroupedList({
+  rows,
+  renderRow,
+  getKey = getItemId,
+  getGroupTitle = getAisleTitle,
+  header,
+  footer,
+}) {
+  function renderItem({ item: row, index }) {
+    const title = getGroupTitle(row)
+    const previousRow = rows[index - 1]
+    return (
+      <View style={styles.row}>
+        {(!previousRow || getGroupTitle(previousRow) !== title) && (
+          <AppText
+            variant="label"
+            color="subtle"
+            role="heading"
+            aria-level={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        )}
+        {renderRow(row)}
+      </View>
+    )
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={getKey}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      refreshControl={<SyncRefreshControl />}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  row: { paddingBottom: 8 },
+  title: { paddingHorizontal: 4, paddingTop: 12, paddingBottom: 8 },
+})

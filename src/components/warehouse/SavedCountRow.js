@@ -1,0 +1,51 @@
+// The counts that are already saved for a line, with the button that corrects them.
+import { StyleSheet } from 'react-native'
+import { addCountToLine, COUNT_FIELDS } from '../../../rules/warehouse/tally.js'
+import { RADIUS } from '../../constants/sizes.js'
+import { usePalette } from '../../hooks/usePalette.js'
+import { openSheet } from '../../store/sheetStore.js'
+import { joinDetails } from '../../utils/text.js'
+import AppText from '../common/AppText.js'
+import Stack from '../common/Stack.js'
+import CorrectionSheet from './CorrectionSheet.js'
+import { formatCounts } from './countFields.js'
+import LargeButton from './LargeButton.js'
+
+export default function SavedCountRow({ line, count, onChange }) {
+  const palette = usePalette()
+  const isCorrection = COUNT_FIELDS.some((field) => count[field] < 0)
+
+  async function correctCount() {
+    const nextCount = await openSheet(CorrectionSheet, { line, initialCount: count })
+    if (nextCount) onChange(nextCount)
+  }
+
+  return (
+    <Stack row style={[styles.row, { backgroundColor: palette.raised }]}>
+      <Stack fill gap={2} style={styles.text}>
+        <AppText variant="small" color="muted">
+          {joinDetails(
+            `Saved: ${formatCounts(line)}`,
+            line.repairQty > 0 && `${line.repairQty} in repair`,
+          )}
+        </AppText>
+        {isCorrection && (
+          <AppText variant="smallStrong" color="caution">
+            Correcting to: {formatCounts(addCountToLine(line, count)) || 'none counted'}
+          </AppText>
+        )}
+      </Stack>
+      <LargeButton
+        variant="link"
+        title="Correct"
+        label={`Correct ${line.itemName}`}
+        onPress={correctCount}
+      />
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 12, borderRadius: RADIUS.field },
+  text: { paddingVertical: 8 },
+})

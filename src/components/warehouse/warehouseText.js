@@ -1,0 +1,64 @@
+// The sentences on pull lists and put-away lists.
+import moment from 'moment'
+import pluralize from 'pluralize'
+import { hasPullDifference } from '../../../rules/warehouse/pullList.js'
+
+const PLAIN_NAME_PATTERN = /^[a-z][a-z -]*[a-z]{2}$/i
+const PREPOSITION_PATTERN = / (of|with|in|on|for|and) /i
+const SENTENCE_CASE_PATTERN = /^[A-Z][^A-Z]*$/
+const DAY_FORMATS = {
+  lastWeek: 'dddd',
+  lastDay: '[yesterday]',
+  sameDay: '[today]',
+  nextDay: '[tomorrow]',
+  nextWeek: 'dddd',
+  sameElse: 'D MMMM',
+}
+
+const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1)
+
+/** Returns "chairs", or "of Vase, tall" when the last word of `itemName` may not be its noun. */
+function formatItemNoun(itemName, qty) {
+  const canInflect = PLAIN_NAME_PATTERN.test(itemName) && !PREPOSITION_PATTERN.test(itemName)
+  if (!canInflect) return `of ${itemName}`
+  const noun = SENTENCE_CASE_PATTERN.test(itemName) ? itemName.toLowerCase() : itemName
+  return qty === 1 ? noun : pluralize(noun)
+}
+
+/** Returns "15 more" or "put back 2". */
+function formatDifference({ requiredQty, pulledQty }) {
+  const difference = requiredQty - pulledQty
+  return difference > 0 ? `${difference} more` : `put back ${-difference}`
+}
+
+/** Returns "15 more (120 pulled)". */
+export const formatRowDifference = (row) =>
+  capitalizeText(`${formatDifference(row)} (${row.pulledQty} pulled)`)
+
+/** Returns "15 more chairs, put back 2 vases", or an empty string when nothing differs. */
+export function formatPullDifferences(rows) {
+  const phrases = rows.filter(hasPullDifference).map((row) => {
+    const noun = formatItemNoun(row.itemName, Math.abs(row.requiredQty - row.pulledQty))
+    return `${formatDifference(row)} ${noun}`
+  })
+  return capitalizeText(phrases.join(', '))
+}
+
+export const formatSupplierReturn = (qty, supplier) =>
+  supplier ? `${qty} back to supplier (${supplier})` : `${qty} back to supplier`
+
+/** Returns "Keep 80 for Saturday’s wedding; 40 go back to A1". */
+export function formatPutAwayInstruction(row, now) {
+  const { allocations, shelfQty, repairQty, supplierQty } = row
+  const phrases = allocations.map(({ event, qty }) => {
+    const day = moment(event.startAt).calendar(now, DAY_FORMATS)
+    return `keep ${qty} for ${day}’s ${event.name}`
+  })
+  const formatSubject = (qty) => (qty === 1 ? '1 goes' : `${qty} go`)
+  if (shelfQty > 0) {
+    phrases.push(`${formatSubject(shelfQty)} back to ${row.locationPath || 'storage'}`)
+  }
+  if (repairQty > 0) phrases.push(`${formatSubject(repairQty)} to repair`)
+  if (supplierQty > 0) phrases.push(formatSupplierReturn(supplierQty, row.supplier))
+  return capitalizeText(phrases.join('; '))
+}

@@ -1,0 +1,111 @@
+// One user's unsubmitted check-ins in one workspace, persisted on the device by event id.
+//
+// A tally is `{ counts, idempotencyKey, attempts }`. `attempts` holds the `lines` of every request
+// sent with that key. The server commits at most one of them, so a lost response is never counted twice.
+import { createStore } from 'zustand/vanilla'
+import { Refusal } from '../../rules/refusal.js'
+import { buildCheckInLines, subtractSavedLines } from '../../rules/warehouse/tally.js'
+import { warehouseRequests } from '../services/requests/warehouseRequests.js'
+
+const SAVED_ELSEWHERE_MESSAGE =
+  'Part of this count was saved from another window. Check it before you save again.'
+
+const hasCounts = (tally) => Object.keys(tally.counts).length > 0
+
+export function createTallyStore({ storage, generateId, showToast }, replica) {
+  const keyPrefix = `tallies/${replica.scope}/`
+  const store = createStore(() => ({ tallies: new Map(), isLoaded: false, isPersisted: true }))
+  const reconciledRevisions = new Map()
+
+  const getEvent = (eventId) => replica.recordsStore.getState().events.get(eventId)
+  const createTally = (counts) => ({ counts, idempotencyKey: generateId(), attempts: [] })
+  const getTally = (eventId) => store.getState().tallies.get(eventId) ?? createTally({})
+
+  // A failed write sets `isPersisted` and does not throw, so the tally can still be submitted.
+  async function saveTally(eventId, tally) {
+    const isNeeded = hasCounts(tally) || tally.attempts.length > 0
+    const tallies = new Map(store.getState().tallies).set(eventId, tally)
+    if (!isNeeded) tallies.delete(eventId)
+    store.setState({ tallies })
+    const key = keyPrefix + eventId
+    const write = isNeeded ? storage.setValue(key, tally) : storage.removeKeys([key])
+    const [{ status }] = await Promise.allSettled([write])
+    store.setState({ isPersisted: status === 'fulfilled' })
+  }
+
+  /** `getNextCounts` receives the current counts, keyed by reservation id. */
+  function updateCounts(eventId, getNextCounts) {
+    const tally = getTally(eventId)
+    return saveTally(eventId, { ...tally, counts: getNextCounts(tally.counts) })
+  }
+
+  /** Subtracts `savedLines` and replaces the used `idempotencyKey`, unless that was already done. */
+  async function completeAttempt(eventId, idempotencyKey, savedLines) {
+    const tally = getTally(eventId)
+    if (tally.idempotencyKey !== idempotencyKey) return
+    await saveTally(eventId, createTally(subtractSavedLines(tally.counts, savedLines)))
+  }
+
+  /** Returns false when the server committed a different request under `idempotencyKey`. */
+  async function sendAttempt(eventId, idempotencyKey, lines) {
+    try {
+      await replica.sendRequest({ ...warehouseRequests.checkIn(eventId, lines), idempotencyKey })
+    } catch (error) {
+      if (error.code === 'key_reused') return false
+      throw error
+    }
+    await completeAttempt(eventId, idempotencyKey, lines)
+    return true
+  }
+
+  /** Requires a used `idempotencyKey`: only the committed attempt replays, and none writes again. */
+  async function replayAttempts(eventId, { idempotencyKey, attempts }) {
+    for (const lines of attempts) {
+      if (await sendAttempt(eventId, idempotencyKey, lines)) return
+    }
+    await completeAttempt(eventId, idempotencyKey, [])
+    throw new Refusal('saved_elsewhere', SAVED_ELSEWHERE_MESSAGE)
+  }
+
+  async function submitTally(eventId) {
+    const tally = getTally(eventId)
+    const lines = buildCheckInLines(getEvent(eventId).reservations, tally.counts)
+    if (lines.length === 0) return
+    const linesJson = JSON.stringify(lines)
+    const otherAttempts = tally.attempts.filter((other) => JSON.stringify(other) !== linesJson)
+    await saveTally(eventId, { ...tally, attempts: [...otherAttempts, lines] })
+    if (await sendAttempt(eventId, tally.idempotencyKey, lines)) return
+    await replayAttempts(eventId, tally)
+    await submitTally(eventId)
+  }
+
+  async function reconcileTally(eventId, tally) {
+    const event = getEvent(eventId)
+    if (!event || reconciledRevisions.get(eventId) === event.revision) return
+    const statusRequest = warehouseRequests.getCheckInStatus(eventId, tally.idempotencyKey)
+    const { isSaved } = await replica.sendRequest(statusRequest)
+    if (isSaved && getTally(eventId).idempotencyKey === tally.idempotencyKey) {
+      await replayAttempts(eventId, getTally(eventId))
+      showToast(`Your check-in for ${event.name} was saved.`)
+    }
+    reconciledRevisions.set(eventId, event.revision)
+  }
+
+  /** Clears counts whose response was lost. It submits nothing; a failure is retried on the next sync. */
+  const reconcileTallies = () =>
+    Promise.allSettled(
+      [...store.getState().tallies]
+        .filter(([, tally]) => tally.attempts.length > 0)
+        .map(([eventId, tally]) => reconcileTally(eventId, tally)),
+    )
+
+  async function loadTallies() {
+    const tallies = new Map()
+    for (const key of await storage.listKeys(keyPrefix)) {
+      tallies.set(key.slice(keyPrefix.length), await storage.getValue(key))
+    }
+    store.setState({ tallies, isLoaded: true })
+  }
+
+  return { ...store, loadTallies, updateCounts, submitTally, reconcileTallies }
+}
