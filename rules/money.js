@@ -2,7 +2,13 @@
 import Big from 'big.js'
 import { invalid } from './refusal.js'
 
+export const DISCOUNT_TOO_LARGE = 'The discount can’t be more than the subtotal.'
+
 export const toAmount = (value) => new Big(value).toFixed(2, Big.roundHalfUp)
+
+export const isAmountGreater = (amount, otherAmount) => new Big(amount).gt(otherAmount)
+
+export const getAbsoluteAmount = (amount) => toAmount(new Big(amount).abs())
 
 export const lineTotal = ({ qty, unitPrice }) => toAmount(new Big(unitPrice).times(qty))
 
@@ -11,11 +17,11 @@ export const sumAmounts = (amounts) =>
 
 export const subtotalOf = (lines) => sumAmounts(lines.map(lineTotal))
 
-// Tax is rounded once and the total is built from the rounded parts, so the paper adds up.
+// `tax` is rounded once, and `total` is the sum of the rounded amounts that the receipt displays.
 export function totalsOf(lines, { discount, taxPct, deposit }) {
   const subtotal = subtotalOf(lines)
   const taxable = new Big(subtotal).minus(discount)
-  if (taxable.lt(0)) throw invalid('discount', 'The discount can’t be more than the subtotal.')
+  if (taxable.lt(0)) throw invalid('discount', DISCOUNT_TOO_LARGE)
   const tax = toAmount(taxable.times(taxPct).div(100))
   const total = toAmount(taxable.plus(tax).minus(deposit))
   return { subtotal, discount, taxPct, tax, deposit, total }

@@ -1,4 +1,4 @@
-// Request bodies for saving a receipt and changing its status.
+// Request bodies for receipts and service lines.
 import { z } from 'zod'
 import { LIMITS } from '../limits.js'
 import { serviceLineSchema } from './events.js'
@@ -31,3 +31,10 @@ export const newReceiptSchema = z
   })
 
 export const receiptStatusSchema = z.object({ status: oneOf(['void', 'replaced']) })
+
+export const serviceEditSchema = z
+  .object({ previous: serviceLineSchema.optional(), next: serviceLineSchema.optional() })
+  .refine(({ previous, next }) => previous ?? next, {
+    path: ['next'],
+    error: 'Give the service line to add, change or remove.',
+  })

@@ -1,13 +1,16 @@
-// Saves a receipt under the workspace's next number, and marks one void or replaced.
+// Saves numbered receipts, marks them void or replaced, and edits service lines.
 import { randomUUID } from 'node:crypto'
 import { canMoveTo, withStatus } from '../../rules/events/status.js'
+import { LIMITS } from '../../rules/limits.js'
 import {
   buildReceipt,
   getDefaultAdjustments,
   getRentalLines,
   hashReceipt,
 } from '../../rules/receipts/buildReceipt.js'
+import { applyChargeEdit } from '../../rules/receipts/charges.js'
 import { Refusal } from '../../rules/refusal.js'
+import { eventAction } from '../events/actions.js'
 import { commitEvent } from '../events/commit.js'
 import { recordHistory } from '../events/historyQueries.js'
 import { findEvent } from '../events/queries.js'
@@ -97,3 +100,8 @@ export function setReceiptStatus(call) {
   changeStatus(call, getReceipt(call), call.body.status)
   return getReceipt(call)
 }
+
+export const editService = eventAction((event, edit) => ({
+  ...event,
+  services: applyChargeEdit(event.services, edit, LIMITS.serviceLines),
+}))

@@ -1,7 +1,11 @@
-// Routes for saving, reading and voiding receipts.
-import { newReceiptSchema, receiptStatusSchema } from '../../rules/schemas/receipts.js'
+// Routes for receipts and for an event's service lines.
+import {
+  newReceiptSchema,
+  receiptStatusSchema,
+  serviceEditSchema,
+} from '../../rules/schemas/receipts.js'
 import { pageQuery } from '../http/input.js'
-import { createReceipt, getReceipt, setReceiptStatus } from './actions.js'
+import { createReceipt, editService, getReceipt, setReceiptStatus } from './actions.js'
 import { receipts } from './queries.js'
 
 export const receiptRoutes = [
@@ -21,5 +25,12 @@ export const receiptRoutes = [
     access: 'owner',
     body: receiptStatusSchema,
     handle: setReceiptStatus,
+  },
+  {
+    method: 'post',
+    path: '/events/:id/services',
+    access: 'member',
+    body: serviceEditSchema,
+    handle: editService,
   },
 ]

@@ -1,0 +1,85 @@
+// Adds, edits or removes one charge. `onEdit({ previous, next }, sendRequest)` applies the change.
+import { StyleSheet } from 'react-native'
+import { chargeFormSchema } from '../../../rules/schemas/receiptForms.js'
+import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useSchemaForm } from '../../hooks/useSchemaForm.js'
+import ActionButton from '../common/ActionButton.js'
+import Chip from '../common/Chip.js'
+import ChipRow from '../common/ChipRow.js'
+import ErrorBanner from '../common/ErrorBanner.js'
+import FormField from '../common/FormField.js'
+import Sheet from '../common/Sheet.js'
+import Stack from '../common/Stack.js'
+
+/** `suggestions` are `{ name, unitPrice }` presets for a new charge. */
+export default function ChargeSheet({ title, charge, suggestions = [], onEdit, onClose }) {
+  const { form, control, isDirty, action, createSubmitHandler } = useSchemaForm(chargeFormSchema, {
+    name: charge?.name ?? '',
+    qty: String(charge?.qty ?? 1),
+    unitPrice: charge?.unitPrice ?? '',
+  })
+  const removeAction = useAsyncAction()
+
+  async function submitEdit(next, sendRequest) {
+    await onEdit({ previous: charge, next }, sendRequest)
+    onClose()
+  }
+
+  function applySuggestion({ name, unitPrice }) {
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted }
+    form.setValue('name', name, options)
+    form.setValue('unitPrice', unitPrice, options)
+  }
+
+  const handleSubmit = createSubmitHandler(submitEdit)
+  const handleRemove = () =>
+    removeAction.runAction((sendRequest) => submitEdit(undefined, sendRequest))
+  const fieldProps = { control, enterKeyHint: 'done', onSubmitEditing: handleSubmit }
+  const numberProps = { ...fieldProps, fill: true, selectTextOnFocus: true }
+  const footer = (
+    <>
+      <ErrorBanner source={action} onRetry={handleSubmit} />
+      <ErrorBanner source={removeAction} />
+      <Stack row>
+        {charge && (
+          <ActionButton
+            variant="destructive"
+            title="Remove"
+            isPending={removeAction.isPending}
+            onPress={handleRemove}
+          />
+        )}
+        <ActionButton
+          fill
+          title={charge ? 'Update' : 'Add'}
+          isPending={action.isPending}
+          onPress={handleSubmit}
+        />
+      </Stack>
+    </>
+  )
+
+  return (
+    <Sheet title={title} isDirty={isDirty} footer={footer}>
+      {suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion.name}
+              role="button"
+              title={suggestion.name}
+              onPress={() => applySuggestion(suggestion)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <FormField name="name" label="Description" {...fieldProps} />
+      <Stack row style={styles.numbers}>
+        <FormField name="qty" label="Quantity" inputMode="numeric" {...numberProps} />
+        <FormField name="unitPrice" label="Price each" inputMode="decimal" {...numberProps} />
+      </Stack>
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({ numbers: { alignItems: 'flex-start' } })

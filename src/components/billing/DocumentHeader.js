@@ -1,0 +1,90 @@
+// The top of the document preview: business, title, client and dates. `text` is from formatReceipt.
+import { StyleSheet } from 'react-native'
+import { PALETTES } from '../../constants/palettes.js'
+import { BORDER_WIDTH, FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
+import Photo from '../common/Photo.js'
+import Stack from '../common/Stack.js'
+import PaperRow from './PaperRow.js'
+import { paperStyles } from './paperStyles.js'
+import PaperText from './PaperText.js'
+
+function Detail({ children }) {
+  if (!children) return null
+  return (
+    <PaperText variant="small" color="muted">
+      {children}
+    </PaperText>
+  )
+}
+
+function Party({ label, name, detail }) {
+  return (
+    <Stack fill gap={2}>
+      <PaperText variant="label" color="accent">
+        {label}
+      </PaperText>
+      <PaperText variant="strong">{name}</PaperText>
+      <Detail>{detail}</Detail>
+    </Stack>
+  )
+}
+
+export default function DocumentHeader({ text, status }) {
+  const statusColor = status === 'draft' ? 'muted' : 'danger'
+  return (
+    <Stack gap={GUTTER} style={[paperStyles.surface, styles.header]}>
+      <Stack row style={styles.business}>
+        {Boolean(text.logoUrl) && (
+          <Photo url={text.logoUrl} size={56} contentFit="contain" style={styles.logo} />
+        )}
+        <Stack fill gap={0}>
+          <PaperText variant="section">{text.businessName}</PaperText>
+          <Detail>{text.businessAddress}</Detail>
+          <Detail>{text.businessContact}</Detail>
+        </Stack>
+      </Stack>
+      <Stack row>
+        <Stack fill gap={0}>
+          <PaperText variant="headline">{text.title}</PaperText>
+          <Detail>{text.issueDate}</Detail>
+        </Stack>
+        {Boolean(text.statusLabel) && (
+          <PaperText
+            variant="label"
+            color={statusColor}
+            style={[styles.status, { borderColor: PALETTES.light[statusColor] }]}
+          >
+            {text.statusLabel}
+          </PaperText>
+        )}
+      </Stack>
+      <Stack row style={styles.parties}>
+        <Party label={text.clientLabel} name={text.clientName} detail={text.clientContact} />
+        <Party label="Event" name={text.eventName} detail={text.venue} />
+      </Stack>
+      <Stack gap={2} style={styles.dates}>
+        {text.dateRows.map((row) => (
+          <PaperRow key={row.label} variant="small" {...row} />
+        ))}
+      </Stack>
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingTop: FORM_PADDING,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  business: {
+    alignItems: 'flex-start',
+    paddingBottom: GUTTER,
+    borderBottomWidth: 2,
+    borderColor: PALETTES.light.accentFill,
+  },
+  logo: { backgroundColor: PALETTES.light.card },
+  status: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: 6, borderWidth: BORDER_WIDTH },
+  parties: { alignItems: 'flex-start' },
+  dates: { paddingBottom: GUTTER, borderBottomWidth: 1, borderColor: PALETTES.light.foreground },
+})

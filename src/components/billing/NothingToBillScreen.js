@@ -1,0 +1,24 @@
+// Shown in place of a receipt or quote for an event with no items and no services.
+import { useNavigation } from '@react-navigation/native'
+import ReceiptText from 'lucide-react-native/icons/receipt-text'
+import ActionButton from '../common/ActionButton.js'
+import EmptyState from '../common/EmptyState.js'
+import Screen from '../common/Screen.js'
+
+export default function NothingToBillScreen({ title, event }) {
+  const navigation = useNavigation()
+  return (
+    <Screen title={title} subtitle={event.name}>
+      <EmptyState
+        icon={ReceiptText}
+        title="Nothing to price yet"
+        message="Add items or a service to this event first."
+      >
+        <ActionButton
+          title="Open the event"
+          onPress={() => navigation.popTo('Event', { eventId: event.id })}
+        />
+      </EmptyState>
+    </Screen>
+  )
+}
