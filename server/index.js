@@ -10,8 +10,9 @@ try {
   const settings = readSettings(process.env)
   const mailer = createSmtpMailer(settings)
   const { port, stop } = await startServer({ settings, mailer, log })
+  // npm forwards a signal that the process group already received, so it can arrive twice.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop)
   log.info(`Festoon is listening on http://localhost:${port}`)
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop)
 } catch (error) {
   log.fatal(`Festoon could not start: ${error.message}`)
   process.exitCode = 1

@@ -5,6 +5,8 @@ import { LIMITS } from '../limits.js'
 import { CODE_LENGTH, createCodeSchema } from './accounts.js'
 import { clearableText, flag, percent, photoUrl, requiredText } from './fields.js'
 
+export const DEFAULT_CURRENCY = 'USD'
+
 const name = requiredText('Enter your business name.')
 
 const currency = z
@@ -13,7 +15,7 @@ const currency = z
   .toUpperCase()
   .refine((code) => code in CURRENCY_NAMES, 'Choose a currency by its three-letter code.')
 
-export const newWorkspaceSchema = z.object({ name, currency: currency.default('USD') })
+export const newWorkspaceSchema = z.object({ name, currency: currency.default(DEFAULT_CURRENCY) })
 
 export const workspaceChangesSchema = z
   .object({

@@ -1,38 +1,50 @@
 // The stack shown outside a workspace. It has no linking, so a deep link survives until sign-in.
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useSession } from '../hooks/useDevice.js'
+import AccountDeletionScreen from '../screens/auth/AccountDeletionScreen.js'
+import ForgotPasswordScreen from '../screens/auth/ForgotPasswordScreen.js'
+import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen.js'
 import SignInScreen from '../screens/auth/SignInScreen.js'
 import SignUpScreen from '../screens/auth/SignUpScreen.js'
 import WorkspaceSetupScreen from '../screens/auth/WorkspaceSetupScreen.js'
+import { getBrowserPath } from '../services/browserPath.js'
 import NavigationRoot from './NavigationRoot.js'
 
 const NativeStack = createNativeStackNavigator()
 
+const DELETION_SCREEN = {
+  name: 'AccountDeletion',
+  title: 'Delete your account',
+  component: AccountDeletionScreen,
+}
+
+const SIGNED_OUT_SCREENS = [
+  { name: 'SignIn', title: 'Sign in', component: SignInScreen },
+  { name: 'SignUp', title: 'Sign up', component: SignUpScreen },
+  { name: 'ForgotPassword', title: 'Forgot password', component: ForgotPasswordScreen },
+  { name: 'ResetPassword', title: 'New password', component: ResetPasswordScreen },
+  DELETION_SCREEN,
+]
+
+const SIGNED_IN_SCREENS = [
+  { name: 'WorkspaceSetup', title: 'Your workspace', component: WorkspaceSetupScreen },
+  DELETION_SCREEN,
+]
+
 export default function AuthNavigator() {
   const isSignedIn = useSession((session) => Boolean(session.user))
+  const screens = isSignedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS
+  const initialScreen = getBrowserPath() === '/delete-account' ? DELETION_SCREEN : screens[0]
   return (
-    <NavigationRoot>
-      <NativeStack.Navigator screenOptions={{ headerShown: false }}>
-        {isSignedIn ? (
-          <NativeStack.Screen
-            name="WorkspaceSetup"
-            component={WorkspaceSetupScreen}
-            options={{ title: 'Your workspace' }}
-          />
-        ) : (
-          <>
-            <NativeStack.Screen
-              name="SignIn"
-              component={SignInScreen}
-              options={{ title: 'Sign in' }}
-            />
-            <NativeStack.Screen
-              name="SignUp"
-              component={SignUpScreen}
-              options={{ title: 'Sign up' }}
-            />
-          </>
-        )}
+    // The key resets the stack, which would otherwise keep a screen that is in both lists.
+    <NavigationRoot key={isSignedIn}>
+      <NativeStack.Navigator
+        initialRouteName={initialScreen.name}
+        screenOptions={{ headerShown: false }}
+      >
+        {screens.map(({ name, title, component }) => (
+          <NativeStack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
       </NativeStack.Navigator>
     </NavigationRoot>
   )

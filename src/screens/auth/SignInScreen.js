@@ -22,7 +22,7 @@ export default function SignInScreen({ navigation }) {
         buildRequest={sessionRequests.signIn}
         submitTitle="Sign in"
         initialEmail={expiredEmail ?? ''}
-        passwordProps={{ autoComplete: 'current-password' }}
+        onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })}
       />
       <ActionButton
         variant="outlined"

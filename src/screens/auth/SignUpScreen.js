@@ -15,7 +15,7 @@ export default function SignUpScreen({ navigation }) {
         schema={signUpSchema}
         buildRequest={sessionRequests.signUp}
         submitTitle="Sign up"
-        passwordProps={{ autoComplete: 'new-password', hint: 'At least 8 characters.' }}
+        passwordProps={{ isNew: true }}
       />
       <ActionButton variant="link" title="I already have an account" onPress={navigation.goBack} />
     </BrandedLayout>

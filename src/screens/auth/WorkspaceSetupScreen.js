@@ -1,13 +1,35 @@
 // Creates a workspace, or joins one with an invite code.
 import { useState } from 'react'
-import { joinSchema, newWorkspaceSchema } from '../../../rules/schemas/workspace.js'
+import {
+  DEFAULT_CURRENCY,
+  joinSchema,
+  newWorkspaceSchema,
+} from '../../../rules/schemas/workspace.js'
+import { CODE_INPUT_PROPS } from '../../components/account/inputProps.js'
 import ActionButton from '../../components/common/ActionButton.js'
+import AppText from '../../components/common/AppText.js'
+import Banner from '../../components/common/Banner.js'
 import BrandedLayout from '../../components/common/BrandedLayout.js'
 import ErrorBanner from '../../components/common/ErrorBanner.js'
 import FormField from '../../components/common/FormField.js'
-import { useDevice } from '../../hooks/useDevice.js'
+import Stack from '../../components/common/Stack.js'
+import CurrencyField from '../../components/settings/CurrencyField.js'
+import { useDevice, useSession } from '../../hooks/useDevice.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
+import { resetBrowserPath } from '../../services/browserPath.js'
 import { sessionRequests } from '../../services/requests/sessionRequests.js'
+
+const MEMBERSHIP_END_NOTICES = {
+  removed: {
+    title: 'You were removed from your workspace',
+    message:
+      'Its records are no longer on this device. To come back, ask the Owner for the new invite code.',
+  },
+  workspace_deleted: {
+    title: 'Your workspace was deleted',
+    message: 'Its Owner deleted it, with all its records. You still have your account.',
+  },
+}
 
 const CREATE_MODE = {
   title: 'Start your workspace',
@@ -23,12 +45,7 @@ const JOIN_MODE = {
   title: 'Join your team',
   message: 'The Owner finds the invite code in Settings.',
   schema: joinSchema,
-  fieldProps: {
-    name: 'inviteCode',
-    label: 'Invite code',
-    autoCapitalize: 'characters',
-    autoCorrect: false,
-  },
+  fieldProps: { name: 'inviteCode', label: 'Invite code', ...CODE_INPUT_PROPS },
   buildRequest: sessionRequests.joinWorkspace,
   submitTitle: 'Join workspace',
   switchModeTitle: 'Start a new workspace',
@@ -37,8 +54,12 @@ const JOIN_MODE = {
 function WorkspaceForm({ mode }) {
   const { schema, fieldProps, buildRequest, submitTitle } = mode
   const { refreshAccount } = useDevice()
-  const { control, action, createSubmitHandler } = useSchemaForm(schema, { [fieldProps.name]: '' })
+  const { control, action, createSubmitHandler } = useSchemaForm(schema, {
+    [fieldProps.name]: '',
+    currency: DEFAULT_CURRENCY,
+  })
   const handleSubmit = createSubmitHandler(async (values, sendRequest) => {
+    resetBrowserPath()
     try {
       await sendRequest(buildRequest(values))
     } finally {
@@ -49,24 +70,41 @@ function WorkspaceForm({ mode }) {
   return (
     <>
       <FormField control={control} onSubmitEditing={handleSubmit} {...fieldProps} />
+      {mode === CREATE_MODE && <FormField control={control} as={CurrencyField} name="currency" />}
       <ErrorBanner source={action} onRetry={handleSubmit} />
       <ActionButton title={submitTitle} isPending={action.isPending} onPress={handleSubmit} />
     </>
   )
 }
 
-export default function WorkspaceSetupScreen() {
+export default function WorkspaceSetupScreen({ navigation }) {
   const { signOut } = useDevice()
+  const user = useSession((session) => session.user)
+  const notice = MEMBERSHIP_END_NOTICES[user.membershipEndReason]
   const [mode, setMode] = useState(CREATE_MODE)
   return (
     <BrandedLayout title={mode.title} message={mode.message}>
+      {notice && <Banner color="caution" {...notice} />}
       <WorkspaceForm key={mode.title} mode={mode} />
       <ActionButton
         variant="outlined"
         title={mode.switchModeTitle}
         onPress={() => setMode(mode === CREATE_MODE ? JOIN_MODE : CREATE_MODE)}
       />
-      <ActionButton variant="link" title="Sign out" onPress={signOut} />
+      <Stack gap={0}>
+        <AppText variant="small" color="subtle" align="center">
+          Signed in as {user.email}
+        </AppText>
+        <Stack row>
+          <ActionButton fill variant="link" title="Sign out" onPress={signOut} />
+          <ActionButton
+            fill
+            variant="link"
+            title="Delete account"
+            onPress={() => navigation.navigate('AccountDeletion')}
+          />
+        </Stack>
+      </Stack>
     </BrandedLayout>
   )
 }
