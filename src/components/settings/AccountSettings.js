@@ -10,6 +10,7 @@ import { useIsOwner, useOutbox, useWorkspace } from '../../hooks/useReplica.js'
 import { resetBrowserPath } from '../../services/browserPath.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
+import { confirmSignOut } from '../sync/confirmSignOut.js'
 import { changePassword, confirmLeave, confirmWorkspaceDeletion } from './accountSheets.js'
 
 export default function AccountSettings() {
@@ -20,7 +21,7 @@ export default function AccountSettings() {
   const unsentCount = useOutbox((state) => state.entries.length)
 
   async function handleSignOut() {
-    await device.signOut()
+    await confirmSignOut(device)
     if (!device.sessionStore.getState().user) resetBrowserPath()
   }
 
