@@ -4,6 +4,9 @@ import nodemailer from 'nodemailer'
 const SMTP_TIMEOUT_MS = 10_000
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]']
 
+// A mail client decodes "=?…?=" in a header (RFC 2047). An invisible word joiner keeps it literal.
+const escapeSubject = (subject) => subject.replaceAll('=?', '=\u2060?')
+
 /** Returns null when `smtpUrl` is not set. */
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
   if (!smtpUrl) return null
@@ -17,6 +20,7 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
     socketTimeout: SMTP_TIMEOUT_MS,
   })
   return {
-    sendMail: ({ to, subject, text }) => transport.sendMail({ from: mailFrom, to, subject, text }),
+    sendMail: ({ to, subject, text }) =>
+      transport.sendMail({ from: mailFrom, to, subject: escapeSubject(subject), text }),
   }
 }
