@@ -76,6 +76,7 @@ export const newEventSchema = duplicateEventSchema.extend({
   clientName,
   endAt: instant,
   lines: listOf(addition, LIMITS.lines).optional(),
+  backdropId: id.optional(),
 })
 
 export const reserveSchema = z.object({

@@ -37,9 +37,11 @@ export function listEvents(call) {
 export const listHistory = (call) => pageOfHistory(call, findEventDetails(call, call.params.id).id)
 
 export function createEvent(call) {
-  const { lines = [], fixes, ...details } = call.body
-  const event = newEvent({ ...details, id: randomUUID() })
-  return commitEvent(call, null, withReserved(event, withItems(call, lines)), { fixes })
+  const { lines = [], backdropId, fixes, ...details } = call.body
+  const backdrop = backdropId && backdrops.find(call, backdropId)
+  let event = withReserved(newEvent({ ...details, id: randomUUID() }), withItems(call, lines))
+  if (backdrop) event = withAdded(event, withItems(call, backdrop.lines), backdrop)
+  return commitEvent(call, null, event, { fixes, backdrop })
 }
 
 export function duplicateEvent(call) {

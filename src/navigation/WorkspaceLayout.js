@@ -5,6 +5,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import ConnectionStatusBar from '../components/sync/ConnectionStatusBar.js'
+import Walkthrough from '../components/walkthrough/Walkthrough.js'
 import { useLayout } from '../hooks/useLayout.js'
 import { usePalette } from '../hooks/usePalette.js'
 import TabBar from './TabBar.js'
@@ -17,22 +18,19 @@ export default function WorkspaceLayout({ state, navigation, children }) {
     () => ({ ...insets, bottom: 0, left: isTablet ? 0 : insets.left }),
     [insets, isTablet],
   )
+  const activeTab = getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Home'
+  const openTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true })
 
   return (
     <View style={[styles.layout, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}>
-      {isTablet && (
-        <TabBar
-          isRail
-          activeTab={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Home'}
-          onSelectTab={(screen) => navigation.navigate('Tabs', { screen }, { pop: true })}
-        />
-      )}
+      {isTablet && <TabBar isRail activeTab={activeTab} onSelectTab={openTab} />}
       <View role="main" style={styles.content}>
         <View style={styles.content}>
           <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>
         </View>
         <ConnectionStatusBar />
       </View>
+      <Walkthrough activeTab={activeTab} areTabsCovered={state.index > 0} onOpenTab={openTab} />
     </View>
   )
 }

@@ -2,6 +2,7 @@
 import { test as base, expect } from '@playwright/test'
 import { newOwner, TEST_PASSWORD } from '../support/apiUser.js'
 import { startTestServer } from '../support/testServer.js'
+import { markWalkthroughFinished } from './browserStorage.js'
 
 export { expect }
 
@@ -42,6 +43,7 @@ export const test = base.extend({
     provide(async (page, { email, password = TEST_PASSWORD }, path) => {
       await openApp(page, path)
       await getField(page, 'E-mail').fill(email)
+      await markWalkthroughFinished(page)
       await getField(page, 'Password').fill(password)
       await pressButton(page, 'Sign in')
       await expect(page).not.toHaveTitle(/^Sign in/)

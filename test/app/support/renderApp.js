@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import App from '../../../App.js'
 import { useSheetStore } from '../../../src/store/sheetStore.js'
+import { saveWalkthroughStep } from '../../../src/store/walkthroughStore.js'
 import { createSignedInDevice, createTestServices } from '../../support/testDevice.js'
 
 export const server = { url: process.env.TEST_SERVER_URL }
@@ -11,6 +12,7 @@ export const server = { url: process.env.TEST_SERVER_URL }
 export async function renderApp(user, path = '', serviceOverrides = {}) {
   const services = { ...createTestServices(server), ...serviceOverrides }
   if (user) await createSignedInDevice(server, user, services)
+  await saveWalkthroughStep(services.storage, null)
   useSheetStore.setState({ sheets: [] })
   Linking.getInitialURL.mockResolvedValue(`festoon://${path}`)
   render(<App services={services} />)

@@ -1,0 +1,12 @@
+// A backdrop's lines joined to their items, and its rental value.
+import { subtotalOf } from './money.js'
+
+/** Returns `[{ item, qty }]`. `items` is a Map by id; a line whose item was deleted is skipped. */
+export const joinLineItems = (lines, items) =>
+  lines
+    .filter(({ itemId }) => items.has(itemId))
+    .map(({ itemId, qty }) => ({ item: items.get(itemId), qty }))
+
+/** `itemLines` is the result of `joinLineItems`. */
+export const calculateRentalValue = (itemLines) =>
+  subtotalOf(itemLines.map(({ item, qty }) => ({ qty, unitPrice: item.rentalPrice })))

@@ -1,0 +1,13 @@
+// A backdrop's cover photo, falling back to the first photo among its items.
+import Theater from 'lucide-react-native/icons/theater'
+import { useRecords } from '../../hooks/useReplica.js'
+import Photo from '../common/Photo.js'
+
+export default function BackdropCover({ backdrop, ...photoProps }) {
+  const url = useRecords(
+    ({ items }) =>
+      backdrop.coverUrl ??
+      backdrop.lines.map(({ itemId }) => items.get(itemId)?.photoUrls[0]).find(Boolean),
+  )
+  return <Photo url={url} icon={Theater} {...photoProps} />
+}

@@ -1,0 +1,68 @@
+// Lists the backdrops for an event. Selecting one deploys it.
+import { FlashList } from '@shopify/flash-list'
+import Theater from 'lucide-react-native/icons/theater'
+import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
+import { byName } from '../../../rules/names.js'
+import { GUTTER } from '../../constants/sizes.js'
+import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useReplica, useTable } from '../../hooks/useReplica.js'
+import { formatCount } from '../../utils/text.js'
+import { submitDeployment } from '../booking/submitBooking.js'
+import EmptyState from '../common/EmptyState.js'
+import ErrorBanner from '../common/ErrorBanner.js'
+import ListRow from '../common/ListRow.js'
+import Sheet from '../common/Sheet.js'
+import BackdropCover from './BackdropCover.js'
+import BackdropFitTag from './BackdropFitTag.js'
+
+export default function BackdropPickerSheet({ event, onClose }) {
+  const replica = useReplica()
+  const action = useAsyncAction()
+  const backdrops = useTable('backdrops')
+  const deployableBackdrops = useMemo(
+    () => [...backdrops.values()].filter((backdrop) => backdrop.lines.length > 0).sort(byName),
+    [backdrops],
+  )
+
+  const deployBackdrop = (backdrop) =>
+    action.runAction(async (sendRequest) => {
+      if (await submitDeployment(replica, sendRequest, event.id, backdrop)) onClose()
+    })
+
+  const renderBackdrop = ({ item: backdrop }) => (
+    <ListRow
+      title={backdrop.name}
+      subtitle={formatCount(backdrop.lines.length, 'item')}
+      leading={<BackdropCover backdrop={backdrop} size={72} />}
+      onPress={() => deployBackdrop(backdrop)}
+      style={styles.row}
+    >
+      <BackdropFitTag backdrop={backdrop} event={event} />
+    </ListRow>
+  )
+
+  return (
+    <Sheet
+      title="Deploy a backdrop"
+      subtitle={event.name}
+      scrollable={false}
+      footer={action.error && <ErrorBanner source={action} />}
+    >
+      <FlashList
+        data={deployableBackdrops}
+        keyExtractor={(backdrop) => backdrop.id}
+        renderItem={renderBackdrop}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Theater}
+            title="No backdrops yet"
+            message="Group items into a set on the Backdrops tab, then deploy it here in one tap."
+          />
+        }
+      />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER, paddingVertical: 8 } })

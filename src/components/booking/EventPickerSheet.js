@@ -1,0 +1,105 @@
+// Selects an event that can take more items. Selecting a row submits immediately.
+import { FlashList } from '@shopify/flash-list'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import Plus from 'lucide-react-native/icons/plus'
+import { useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { isLive } from '../../../rules/holds.js'
+import { GUTTER } from '../../constants/sizes.js'
+import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useEventTimeline } from '../../hooks/useEventTimeline.js'
+import { useNow } from '../../hooks/useNow.js'
+import { searchTimeline } from '../../utils/agenda.js'
+import { formatDayRange } from '../../utils/dates.js'
+import { joinDetails } from '../../utils/text.js'
+import ActionButton from '../common/ActionButton.js'
+import EmptyState from '../common/EmptyState.js'
+import ErrorBanner from '../common/ErrorBanner.js'
+import ListRow from '../common/ListRow.js'
+import SearchField from '../common/SearchField.js'
+import Sheet from '../common/Sheet.js'
+import Stack from '../common/Stack.js'
+import DateBadge from '../events/DateBadge.js'
+
+/**
+ * Closes when `onSelect(event, sendRequest)` returns a truthy value. `renderAvailability(event)`
+ * renders each row's status, and `children` are rendered above the list.
+ */
+export default function EventPickerSheet({
+  title,
+  subtitle,
+  renderAvailability,
+  onSelect,
+  onCreateEvent,
+  onClose,
+  children,
+}) {
+  const action = useAsyncAction()
+  const timeline = useEventTimeline()
+  const now = useNow()
+  const [query, setQuery] = useState('')
+
+  const events = useMemo(() => {
+    const openEntries = timeline.filter(({ event }) => isLive(event))
+    return searchTimeline(openEntries, query, now)
+  }, [timeline, now, query])
+
+  const selectEvent = (event) =>
+    action.runAction(async (sendRequest) => {
+      const result = await onSelect(event, sendRequest)
+      if (result) onClose(result)
+    })
+
+  function handleCreateEvent() {
+    onClose()
+    onCreateEvent()
+  }
+
+  const renderEvent = ({ item: event }) => (
+    <ListRow
+      title={event.name}
+      subtitle={joinDetails(formatDayRange(event.startAt, event.endAt), event.clientName)}
+      leading={<DateBadge time={event.startAt} />}
+      onPress={() => selectEvent(event)}
+      style={styles.gutter}
+    >
+      {renderAvailability(event)}
+    </ListRow>
+  )
+
+  const footer = (
+    <>
+      <ErrorBanner source={action} />
+      <ActionButton
+        variant="outlined"
+        icon={Plus}
+        title="Start a new event"
+        onPress={handleCreateEvent}
+      />
+    </>
+  )
+
+  return (
+    <Sheet title={title} subtitle={subtitle} scrollable={false} footer={footer}>
+      <Stack style={[styles.gutter, styles.header]}>
+        {children}
+        <SearchField label="Find an event" onSearch={setQuery} />
+      </Stack>
+      <FlashList
+        key={query}
+        data={events}
+        keyExtractor={(event) => event.id}
+        keyboardShouldPersistTaps="handled"
+        renderItem={renderEvent}
+        ListEmptyComponent={
+          <EmptyState icon={CalendarDays} title={query ? 'No event matches' : 'No open events'} />
+        }
+      />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: GUTTER },
+  header: { paddingBottom: 6 },
+})

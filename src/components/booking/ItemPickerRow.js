@@ -1,0 +1,68 @@
+// One item in ItemPickerSheet. `qty` is undefined until the item is first selected.
+import Plus from 'lucide-react-native/icons/plus'
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+import { getFreeQuantity } from '../../../rules/events/freeQuantity.js'
+import { lineForItem } from '../../../rules/events/lines.js'
+import { GUTTER } from '../../constants/sizes.js'
+import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
+import { useStock } from '../../hooks/useStock.js'
+import { joinDetails } from '../../utils/text.js'
+import AppText from '../common/AppText.js'
+import IconButton from '../common/IconButton.js'
+import ListRow from '../common/ListRow.js'
+import Photo from '../common/Photo.js'
+import Stepper from '../common/Stepper.js'
+
+function describeStock(stock, event, item, qty = 0) {
+  if (item.qtyOwned === 0) return { text: 'Retired', color: 'subtle' }
+  if (!event) return { text: `${item.qtyOwned} owned`, color: 'muted' }
+  const freeQty = getFreeQuantity(stock, event, item)
+  if (qty > freeQty) return { text: `${freeQty} free, ${qty - freeQty} short`, color: 'danger' }
+  return { text: `${freeQty} free`, color: freeQty > 0 ? 'positive' : 'danger' }
+}
+
+function ItemPickerRow({ item, matchedSynonym, event, qty, onChangeQty }) {
+  const formatAmount = useMoneyFormatter()
+  const stockText = describeStock(useStock(), event, item, qty)
+  const bookedQty = event && lineForItem(event, item.id)?.qty
+  const subtitle = joinDetails(
+    formatAmount(item.rentalPrice),
+    bookedQty && `${bookedQty} booked`,
+    matchedSynonym && `Matches “${matchedSynonym}”`,
+  )
+  const quantityControl =
+    qty === undefined ? (
+      <IconButton
+        icon={Plus}
+        label={`Add ${item.name}`}
+        disabled={item.qtyOwned === 0}
+        onPress={() => onChangeQty(item.id, 1)}
+      />
+    ) : (
+      <Stepper
+        key={item.id}
+        label={`${item.name} quantity`}
+        value={qty}
+        onChange={(value) => onChangeQty(item.id, value)}
+      />
+    )
+
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={subtitle}
+      leading={<Photo url={item.photoUrls[0]} size={56} />}
+      trailing={quantityControl}
+      style={styles.row}
+    >
+      <AppText variant="smallStrong" color={stockText.color}>
+        {stockText.text}
+      </AppText>
+    </ListRow>
+  )
+}
+
+export default memo(ItemPickerRow)
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER, paddingVertical: 8 } })

@@ -1,0 +1,111 @@
+// Selects several items, each with a quantity. With `event`, each row shows what is free for it.
+import { FlashList } from '@shopify/flash-list'
+import Armchair from 'lucide-react-native/icons/armchair'
+import { useCallback, useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { byName } from '../../../rules/names.js'
+import { GUTTER } from '../../constants/sizes.js'
+import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useItemSearch } from '../../hooks/useItemSearch.js'
+import { useTable } from '../../hooks/useReplica.js'
+import { formatCount } from '../../utils/text.js'
+import ActionButton from '../common/ActionButton.js'
+import Chip from '../common/Chip.js'
+import ChipRow from '../common/ChipRow.js'
+import EmptyState from '../common/EmptyState.js'
+import ErrorBanner from '../common/ErrorBanner.js'
+import SearchField from '../common/SearchField.js'
+import Sheet from '../common/Sheet.js'
+import Stack from '../common/Stack.js'
+import ItemPickerRow from './ItemPickerRow.js'
+
+const NO_ITEMS = { title: 'No items yet', message: 'Add your decor in the Catalog first.' }
+const NO_MATCHES = { title: 'Nothing matches', message: 'Try another word or category.' }
+
+/** Closes when `onSubmit(lines, sendRequest)` returns a truthy value. `lines` are `{ itemId, qty }`. */
+export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }) {
+  const action = useAsyncAction()
+  const categories = useTable('categories')
+  const [query, setQuery] = useState('')
+  const [categoryId, setCategoryId] = useState(null)
+  const [quantities, setQuantities] = useState({})
+  const searchResults = useItemSearch(query)
+
+  const sortedCategories = useMemo(() => [...categories.values()].sort(byName), [categories])
+  const results = useMemo(
+    () =>
+      categoryId
+        ? searchResults.filter(({ item }) => item.categoryId === categoryId)
+        : searchResults,
+    [searchResults, categoryId],
+  )
+  const setQuantity = useCallback(
+    (itemId, qty) => setQuantities((previous) => ({ ...previous, [itemId]: qty })),
+    [],
+  )
+  const lines = Object.entries(quantities)
+    .filter(([, qty]) => qty > 0)
+    .map(([itemId, qty]) => ({ itemId, qty }))
+
+  const handleSubmit = () =>
+    action.runAction(async (sendRequest) => {
+      const result = await onSubmit(lines, sendRequest)
+      if (result) onClose(result)
+    })
+
+  const footer = (
+    <>
+      <ErrorBanner source={action} onRetry={handleSubmit} />
+      <ActionButton
+        title={lines.length > 0 ? `${submitVerb} ${formatCount(lines.length, 'item')}` : submitVerb}
+        disabled={lines.length === 0}
+        isPending={action.isPending}
+        onPress={handleSubmit}
+      />
+    </>
+  )
+
+  return (
+    <Sheet
+      title="Add items"
+      subtitle={event?.name}
+      isDirty={lines.length > 0}
+      scrollable={false}
+      footer={footer}
+    >
+      <Stack gap={4} style={styles.filters}>
+        <SearchField label="Search items" onSearch={setQuery} />
+        <ChipRow>
+          {sortedCategories.map(({ id, name }) => (
+            <Chip
+              key={id}
+              title={name}
+              isSelected={id === categoryId}
+              onPress={() => setCategoryId(id === categoryId ? null : id)}
+            />
+          ))}
+        </ChipRow>
+      </Stack>
+      <FlashList
+        key={`${query}/${categoryId}`}
+        data={results}
+        extraData={quantities}
+        keyExtractor={({ item }) => item.id}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState icon={Armchair} {...(query || categoryId ? NO_MATCHES : NO_ITEMS)} />
+        }
+        renderItem={({ item: result }) => (
+          <ItemPickerRow
+            {...result}
+            event={event}
+            qty={quantities[result.item.id]}
+            onChangeQty={setQuantity}
+          />
+        )}
+      />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: GUTTER } })

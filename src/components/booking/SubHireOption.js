@@ -1,0 +1,32 @@
+// The sub-hire fix, with an optional supplier name.
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { getShortQuantity } from '../../../rules/events/fixOptions.js'
+import { lineForItem } from '../../../rules/events/lines.js'
+import { LIMITS } from '../../../rules/limits.js'
+import ActionButton from '../common/ActionButton.js'
+import Stack from '../common/Stack.js'
+import TextField from '../common/TextField.js'
+
+export default function SubHireOption({ event, shortage, onSelectFix }) {
+  const { itemId } = shortage
+  const [supplier, setSupplier] = useState(lineForItem(event, itemId)?.supplier ?? '')
+  const qty = getShortQuantity(shortage)
+  const selectSubHire = () => onSelectFix({ type: 'subHire', itemId, qty, supplier })
+  return (
+    <Stack row style={styles.container}>
+      <TextField
+        fill
+        label="Or hire from a supplier"
+        placeholder="Supplier’s name"
+        autoCapitalize="words"
+        maxLength={LIMITS.name}
+        value={supplier}
+        onChange={setSupplier}
+      />
+      <ActionButton variant="outlined" title={`Sub-hire ${qty}`} onPress={selectSubHire} />
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({ container: { alignItems: 'flex-end', padding: 14 } })

@@ -1,0 +1,30 @@
+// A square with the month and the day of `time`. It is decorative; the row states the date in text.
+import moment from 'moment'
+import { StyleSheet, View } from 'react-native'
+import { usePalette } from '../../hooks/usePalette.js'
+import AppText from '../common/AppText.js'
+
+export default function DateBadge({ time }) {
+  const palette = usePalette()
+  const date = moment(time)
+  return (
+    <View aria-hidden style={[styles.badge, { backgroundColor: palette.raised }]}>
+      <AppText variant="label" color="accent" maxFontSizeMultiplier={1.2}>
+        {date.format('MMM')}
+      </AppText>
+      <AppText variant="headline" maxFontSizeMultiplier={1.2}>
+        {date.date()}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: 52,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+  },
+})

@@ -1,0 +1,81 @@
+// An event whose lines are loaded: its summary, alerts, lines and actions.
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Pencil from 'lucide-react-native/icons/pencil'
+import { isLive } from '../../../rules/holds.js'
+import { subtotalOf } from '../../../rules/money.js'
+import { GUTTER } from '../../constants/sizes.js'
+import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
+import ActionBar from '../common/ActionBar.js'
+import ActionButton from '../common/ActionButton.js'
+import { showMenu } from '../common/dialogs.js'
+import ErrorBanner from '../common/ErrorBanner.js'
+import IconButton from '../common/IconButton.js'
+import Screen from '../common/Screen.js'
+import Section from '../common/Section.js'
+import Stack from '../common/Stack.js'
+import EventAlerts from './EventAlerts.js'
+import EventLineList from './EventLineList.js'
+import EventSummary from './EventSummary.js'
+import { useEventActions } from './useEventActions.js'
+
+export default function EventContent({ event }) {
+  const formatAmount = useMoneyFormatter()
+  const { action, primaryAction, lineActions, menuActions, openEditor, removeBackdrop } =
+    useEventActions(event)
+
+  const headerActions = (
+    <>
+      <IconButton icon={Pencil} label="Edit event" onPress={openEditor} />
+      <IconButton
+        icon={Ellipsis}
+        label="More actions"
+        onPress={() => showMenu(event.name, menuActions)}
+      />
+    </>
+  )
+
+  const footer = (
+    <>
+      <ErrorBanner source={action} />
+      <ActionBar
+        label="Subtotal"
+        amount={formatAmount(subtotalOf([...event.reservations, ...event.services]))}
+      >
+        <ActionButton
+          fill
+          isPending={action.isPending}
+          title={primaryAction.title}
+          onPress={primaryAction.onPress}
+        />
+      </ActionBar>
+    </>
+  )
+
+  const listHeader = (
+    <Stack gap={GUTTER}>
+      <EventSummary event={event}>
+        <EventAlerts event={event} />
+      </EventSummary>
+      <Section title="Decor" count={event.reservations.length}>
+        {isLive(event) && (
+          <Stack row>
+            {lineActions.map((lineAction) => (
+              <ActionButton key={lineAction.title} fill small variant="outlined" {...lineAction} />
+            ))}
+          </Stack>
+        )}
+      </Section>
+    </Stack>
+  )
+
+  return (
+    <Screen title="Event" scrollable={false} headerActions={headerActions} footer={footer}>
+      <EventLineList
+        event={event}
+        header={listHeader}
+        footer={null}
+        onRemoveBackdrop={removeBackdrop}
+      />
+    </Screen>
+  )
+}

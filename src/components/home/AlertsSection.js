@@ -1,0 +1,87 @@
+// Home's list of short events, started events that were never marked out, and missing units.
+import { useNavigation } from '@react-navigation/native'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import PackageSearch from 'lucide-react-native/icons/package-search'
+import Truck from 'lucide-react-native/icons/truck'
+import { useState } from 'react'
+import { useIsOwner } from '../../hooks/useReplica.js'
+import { formatDateTime, formatDay } from '../../utils/dates.js'
+import { formatShortLines } from '../../utils/eventText.js'
+import { formatCount, joinDetails } from '../../utils/text.js'
+import ActionButton from '../common/ActionButton.js'
+import Icon from '../common/Icon.js'
+import ListRow from '../common/ListRow.js'
+import RowGroup from '../common/RowGroup.js'
+import Section from '../common/Section.js'
+
+const PAGE_SIZE = 5
+
+const createShortAlert = ({ event, lines }) => ({
+  key: `short/${event.id}`,
+  icon: CircleAlert,
+  color: 'danger',
+  title: `${event.name} is short`,
+  subtitle: joinDetails(formatDay(event.startAt), formatShortLines(lines)),
+  screen: 'Event',
+  params: { eventId: event.id },
+})
+
+const createNotMarkedOutAlert = (event) => ({
+  key: `notMarkedOut/${event.id}`,
+  icon: Truck,
+  color: 'caution',
+  title: `${event.name} isn’t marked out`,
+  subtitle: `It started ${formatDateTime(event.startAt)}`,
+  screen: 'Event',
+  params: { eventId: event.id },
+})
+
+const createMissingAlert = (missingCount, isOwner) => ({
+  key: 'missing',
+  icon: PackageSearch,
+  color: 'caution',
+  title: `${formatCount(missingCount, 'unit')} missing`,
+  subtitle: isOwner
+    ? 'Mark them found, or write them off'
+    : 'Waiting to be found, or written off by the Owner',
+  screen: 'Repairs',
+})
+
+export default function AlertsSection({ dashboard }) {
+  const navigation = useNavigation()
+  const isOwner = useIsOwner()
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
+  const { shortEvents, notMarkedOutEvents, missingCount } = dashboard
+  const alerts = [
+    ...shortEvents.map(createShortAlert),
+    ...(missingCount > 0 ? [createMissingAlert(missingCount, isOwner)] : []),
+    ...notMarkedOutEvents.map(createNotMarkedOutAlert).reverse(),
+  ]
+  const hiddenCount = alerts.length - visibleCount
+  if (alerts.length === 0) return null
+
+  return (
+    <Section title="Needs attention" count={alerts.length} badgeColor="caution">
+      <RowGroup>
+        {alerts
+          .slice(0, visibleCount)
+          .map(({ key, icon, color, title, subtitle, screen, params }) => (
+            <ListRow
+              key={key}
+              leading={<Icon source={icon} color={color} />}
+              title={title}
+              subtitle={subtitle}
+              onPress={() => navigation.navigate(screen, params)}
+            />
+          ))}
+      </RowGroup>
+      {hiddenCount > 0 && (
+        <ActionButton
+          variant="link"
+          title={`Show more (${hiddenCount})`}
+          onPress={() => setVisibleCount(visibleCount * 3)}
+        />
+      )}
+    </Section>
+  )
+}

@@ -1,0 +1,20 @@
+// A backdrop's lines with their availability in the window selected by DateRangeChip.
+import { useMemo } from 'react'
+import { available } from '../../rules/availability.js'
+import { joinLineItems } from '../../rules/backdrops.js'
+import { useAvailabilityWindow } from './useAvailabilityWindow.js'
+import { useStock } from './useStock.js'
+
+/** Returns `[{ item, qty, availableQty, shortQty }]`, or an empty array without `backdrop`. */
+export function useBackdropLines(backdrop) {
+  const stock = useStock()
+  const { window } = useAvailabilityWindow()
+  return useMemo(
+    () =>
+      joinLineItems(backdrop?.lines ?? [], stock.items).map(({ item, qty }) => {
+        const availableQty = Math.max(0, available(stock, item.id, window))
+        return { item, qty, availableQty, shortQty: Math.max(0, qty - availableQty) }
+      }),
+    [backdrop, stock, window],
+  )
+}
