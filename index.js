@@ -2,6 +2,7 @@
 import { registerRootComponent } from 'expo'
 import { Platform } from 'react-native'
 import App from './App.js'
+import { createLocalNotifier } from './dev/localNotifier.js'
 import { createBackendClient } from './src/services/backendClient.js'
 import { platformServices } from './src/services/platformServices.js'
 
@@ -10,6 +11,7 @@ const serverUrl = Platform.OS === 'web' ? window.location.origin : process.env.E
 const services = {
   ...platformServices,
   backendClient: createBackendClient(serverUrl),
+  notifier: createLocalNotifier(),
   crashReporter: { reportError: console.error },
 }
 

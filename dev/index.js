@@ -5,6 +5,7 @@ import { Platform } from 'react-native'
 import App from '../App.js'
 import { createBackendClient } from '../src/services/backendClient.js'
 import { platformServices } from '../src/services/platformServices.js'
+import { createLocalNotifier } from './localNotifier.js'
 
 const hostname =
   Platform.OS === 'web' ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0]
@@ -12,6 +13,7 @@ const hostname =
 const services = {
   ...platformServices,
   backendClient: createBackendClient(`http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT}`),
+  notifier: createLocalNotifier(),
   crashReporter: { reportError: console.error },
 }
 

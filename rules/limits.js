@@ -22,6 +22,7 @@ export const LIMITS = {
   synonymTerms: 30,
   password: 200,
   reminderLeadHours: 720,
+  deviceToken: 4096,
   firstYear: 1990,
   lastYear: 2199,
 }

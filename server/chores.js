@@ -6,8 +6,9 @@ import { daily } from './db/daily.js'
 import { sweepExpiredRows } from './db/expiredRows.js'
 import { loggable } from './loggable.js'
 import { sweepPhotos } from './photos/sweep.js'
+import { sendDailyDigests } from './reminders/dailyDigest.js'
 
-const CHORES = [daily(backUpDaily), daily(sweepExpiredRows), daily(sweepPhotos)]
+const CHORES = [daily(backUpDaily), daily(sweepExpiredRows), daily(sweepPhotos), sendDailyDigests]
 
 /** One round. A chore that fails is logged, and doesn't keep the others from running. */
 export async function runChores(services, chores = CHORES) {

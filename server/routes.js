@@ -10,6 +10,7 @@ import { insightRoutes } from './insights/routes.js'
 import { photoRoutes } from './photos/routes.js'
 import { pullRoutes } from './pulls/routes.js'
 import { receiptRoutes } from './receipts/routes.js'
+import { reminderRoutes } from './reminders/routes.js'
 import { returnRoutes } from './returns/routes.js'
 import { syncRoutes } from './sync/routes.js'
 import { workspaceRoutes } from './workspaces/routes.js'
@@ -28,6 +29,7 @@ export const routes = [
   ...importRoutes,
   ...insightRoutes,
   ...photoRoutes,
+  ...reminderRoutes,
   ...accountRoutes,
   ...workspaceRoutes,
 ]

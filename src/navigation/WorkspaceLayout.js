@@ -4,6 +4,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import ReminderManager from '../components/reminders/ReminderManager.js'
 import ConnectionStatusBar from '../components/sync/ConnectionStatusBar.js'
 import Walkthrough from '../components/walkthrough/Walkthrough.js'
 import { useLayout } from '../hooks/useLayout.js'
@@ -23,6 +24,7 @@ export default function WorkspaceLayout({ state, navigation, children }) {
 
   return (
     <View style={[styles.layout, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}>
+      <ReminderManager navigation={navigation} />
       {isTablet && <TabBar isRail activeTab={activeTab} onSelectTab={openTab} />}
       <View role="main" style={styles.content}>
         <View style={styles.content}>

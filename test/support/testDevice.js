@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import { createBackendClient } from '../../src/services/backendClient.js'
 import { createDevice } from '../../src/store/device.js'
+import { createFakeNotifier } from './fakeNotifier.js'
 
 const MAX_READABLE_BYTES = 2 * 1024 * 1024
 
@@ -61,6 +62,7 @@ export function createTestServices(server) {
     storage: createMemoryStorage(),
     localPhotoStorage: createMemoryPhotoStorage(),
     tokenStorage: createMemoryTokenStorage(),
+    notifier: createFakeNotifier(),
     generateId: randomUUID,
     toastMessages,
     showToast: (message) => toastMessages.push(message),
