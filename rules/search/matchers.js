@@ -2,7 +2,6 @@
 // match the word in one way and in one field. A lower cost ranks higher.
 import { isUnsegmented, stemWord } from './tokens.js'
 
-const FIELD_COUNT = 4
 // The field index is added to these. The gaps exceed any sum of lower costs in one query.
 const COSTS = { exact: 0, prefix: 1e3, synonym: 1e6, typo: 1e9, typoSynonym: 1e12 }
 const MIN_TYPO_LENGTH = 4
@@ -10,12 +9,15 @@ const MIN_TYPO_LENGTH = 4
 const MIN_TYPO_LENGTH_WITH_MATCHES = 7
 
 function createMatchers(terms, baseCost, synonym) {
-  const matchers = []
-  for (let fieldIndex = 0; fieldIndex < FIELD_COUNT; fieldIndex++) {
-    const keySets = terms.map((term) => term.postings[fieldIndex]).filter((keys) => keys?.size)
-    if (keySets.length > 0) matchers.push({ keySets, cost: baseCost + fieldIndex, synonym })
-  }
-  return matchers
+  const matchersByField = []
+  terms.forEach((term) => {
+    term.postings.forEach((keySet, fieldIndex) => {
+      if (keySet.size === 0) return
+      matchersByField[fieldIndex] ??= { keySets: [], cost: baseCost + fieldIndex, synonym }
+      matchersByField[fieldIndex].keySets.push(keySet)
+    })
+  })
+  return matchersByField.filter(Boolean)
 }
 
 const createSynonymMatchers = (index, synonyms, baseCost) =>
@@ -35,7 +37,7 @@ export function buildMatchers(index, thesaurus, words) {
     prefixTerms.delete(exactTerm)
     return [
       ...createMatchers(exactTerm ? [exactTerm] : [], COSTS.exact),
-      ...createMatchers([...prefixTerms], COSTS.prefix),
+      ...createMatchers(prefixTerms, COSTS.prefix),
       ...createSynonymMatchers(index, synonymsByWord[wordIndex], COSTS.synonym),
     ]
   })

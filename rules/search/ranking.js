@@ -18,13 +18,16 @@ function countPostings(matchers) {
 
 /** Puts each document in the bucket of the first of `matchers` that contains it. */
 function createBuckets(matchers) {
-  const keyLists = matchers.map(({ keySets }) =>
-    [].concat(...keySets.map((set) => Array.from(set))),
-  )
-  const remainingKeys = new Set([].concat(...keyLists))
-  return matchers.map(({ cost, synonym }, matcherIndex) => ({
-    // Set.prototype.delete returns true only for the first occurrence of a key.
-    keys: keyLists[matcherIndex].filter(remainingKeys.delete, remainingKeys),
+  // A Set keeps insertion order, so each matcher's new keys form one contiguous range of the union.
+  const union = new Set()
+  const ranges = matchers.map(({ keySets, cost, synonym }) => {
+    const start = union.size
+    keySets.forEach((keySet) => keySet.forEach(union.add, union))
+    return { start, end: union.size, cost, synonym }
+  })
+  const keys = Array.from(union)
+  return ranges.map(({ start, end, cost, synonym }) => ({
+    keys: keys.slice(start, end),
     cost,
     synonym,
   }))

@@ -4,6 +4,12 @@ import { appendToKey } from './collections.js'
 
 const AFFIX_LENGTH = 2
 
+// One edit cannot change both the first two characters of a word and the last two.
+const getTypoKeys = (word, length) => [
+  `${word.slice(0, AFFIX_LENGTH)}-${length}`,
+  `${length}-${word.slice(-AFFIX_LENGTH)}`,
+]
+
 /** Returns every spelling of `word` with two adjacent characters swapped. */
 function getTranspositions(word) {
   const transpositions = []
@@ -17,7 +23,7 @@ function getTranspositions(word) {
 export function createWordList() {
   const words = new Set()
   const wordsByPrefix = new Map()
-  const wordsBySuffix = new Map()
+  const wordsByTypoKey = new Map()
 
   function addWord(word) {
     if (words.has(word)) return
@@ -25,7 +31,7 @@ export function createWordList() {
     appendToKey(wordsByPrefix, word[0], word)
     if (word.length < AFFIX_LENGTH) return
     appendToKey(wordsByPrefix, word.slice(0, AFFIX_LENGTH), word)
-    appendToKey(wordsBySuffix, word.slice(-AFFIX_LENGTH), word)
+    for (const key of getTypoKeys(word, word.length)) appendToKey(wordsByTypoKey, key, word)
   }
 
   function findByPrefix(prefix) {
@@ -36,12 +42,9 @@ export function createWordList() {
 
   /** Returns the words that are one edit or one transposition from `typo`, of length 4 or more. */
   function findByTypo(typo) {
-    // One edit cannot change both the first two characters and the last two.
-    const samePrefix = wordsByPrefix.get(typo.slice(0, AFFIX_LENGTH)) ?? []
-    const sameSuffix = wordsBySuffix.get(typo.slice(-AFFIX_LENGTH)) ?? []
-    const edits = samePrefix
-      .concat(sameSuffix)
-      .filter((word) => Math.abs(word.length - typo.length) <= 1 && distance(typo, word) === 1)
+    const edits = [typo.length - 1, typo.length, typo.length + 1]
+      .flatMap((length) => getTypoKeys(typo, length))
+      .flatMap((key) => wordsByTypoKey.get(key)?.filter((word) => distance(typo, word) === 1) ?? [])
     const transpositions = getTranspositions(typo).filter(
       (word) => word !== typo && words.has(word),
     )

@@ -1,0 +1,75 @@
+// Adds a synonym group, or edits or deletes the one with `groupId`.
+import { typedSynonymSchema } from '../../../rules/search/typedTerms.js'
+import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useSchemaForm } from '../../hooks/useSchemaForm.js'
+import { synonymRequests } from '../../services/requests/synonymRequests.js'
+import { showToast } from '../../store/toastStore.js'
+import ActionButton from '../common/ActionButton.js'
+import { confirmAction } from '../common/dialogs.js'
+import ErrorBanner from '../common/ErrorBanner.js'
+import FormField from '../common/FormField.js'
+import Sheet from '../common/Sheet.js'
+import Stack from '../common/Stack.js'
+
+export default function SynonymGroupSheet({ groupId, initialText, onClose }) {
+  const { control, isDirty, action, createSubmitHandler } = useSchemaForm(typedSynonymSchema, {
+    terms: initialText,
+  })
+  const deleteAction = useAsyncAction()
+
+  const handleSave = createSubmitHandler(async (values, sendRequest) => {
+    await sendRequest(
+      groupId ? synonymRequests.patchGroup(groupId, values) : synonymRequests.addGroup(values),
+    )
+    showToast('Group saved.')
+    onClose()
+  })
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this group?',
+      message: 'These words will no longer find each other, for anyone on your team.',
+      confirmTitle: 'Delete group',
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    await deleteAction.runAction(async (sendRequest) => {
+      await sendRequest(synonymRequests.deleteGroup(groupId))
+      onClose()
+    })
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner source={action} onRetry={handleSave} />
+      <ErrorBanner source={deleteAction} />
+      <Stack row>
+        {Boolean(groupId) && (
+          <ActionButton
+            fill
+            variant="destructive"
+            title="Delete"
+            isPending={deleteAction.isPending}
+            onPress={handleDelete}
+          />
+        )}
+        <ActionButton fill title="Save" isPending={action.isPending} onPress={handleSave} />
+      </Stack>
+    </>
+  )
+
+  return (
+    <Sheet title={groupId ? 'Edit group' : 'New group'} isDirty={isDirty} footer={footer}>
+      <FormField
+        control={control}
+        name="terms"
+        label="Words that mean the same"
+        placeholder="plinth, riser, display block"
+        hint="Separate them with commas. Searching for one finds the others."
+        autoCapitalize="none"
+        autoFocus
+        multiline
+      />
+    </Sheet>
+  )
+}
