@@ -10,6 +10,11 @@ export const isAmountGreater = (amount, otherAmount) => new Big(amount).gt(other
 
 export const getAbsoluteAmount = (amount) => toAmount(new Big(amount).abs())
 
+/** Returns a bigint. Reports sum in cents, which is exact and much faster than big.js. */
+export const toCents = (amount) => BigInt(amount.replace('.', ''))
+
+export const fromCents = (cents) => toAmount(new Big(String(cents)).div(100))
+
 export const lineTotal = ({ qty, unitPrice }) => toAmount(new Big(unitPrice).times(qty))
 
 export const sumAmounts = (amounts) =>

@@ -23,6 +23,7 @@ export function createClient(url, { email, password }) {
 
   return {
     post,
+    get: request('get'),
     patch: request('patch'),
     signUp: enter('/auth/sign-up'),
     signIn: enter('/auth/sign-in'),

@@ -129,6 +129,23 @@ const WEAR = [
   { 'charger-plate': { missingQty: 2 }, tablecloth: { damagedQty: 1, damageNote: 'Candle wax.' } },
 ]
 
+const createSubHiredGala = (guests, subHiredQty) => ({
+  ...plus(ORDERS.gala(guests), { 'chiavari-chair': 300 + subHiredQty }),
+  subHired: { 'chiavari-chair': { subHiredQty, supplier: 'Cascade Party Hire' } },
+})
+
+const PAST_EVENT_OVERRIDES = {
+  'Midsummer benefit': createSubHiredGala(200, 80),
+  'Hospital foundation ball': createSubHiredGala(180, 40),
+  'Novak & Chen wedding': { billing: { correctedDiscount: '150.00' } },
+  'Northwind awards night': {
+    counts: {
+      'chiavari-chair': { missingQty: 2 },
+      uplight: { damagedQty: 1, damageNote: 'The lens is cracked.' },
+    },
+  },
+}
+
 /** Each plan's `day` counts from today. */
 export function eventPlans(now) {
   const past = readTable('pastEvents').map(({ weeksAgo, order, guests, ...details }, index) => ({
@@ -138,6 +155,8 @@ export function eventPlans(now) {
     hours: [16, 22],
     reaches: 'closed',
     counts: WEAR[index % WEAR.length],
+    billing: { billsDamage: true },
+    ...PAST_EVENT_OVERRIDES[details.name],
   }))
   return [...past, ...AROUND_TODAY]
 }

@@ -1,5 +1,6 @@
 // Turns an event's plan into what people did about it, and when.
 import moment from 'moment'
+import { saveReceipts } from './billing.js'
 import { linesOf } from './catalog.js'
 
 const PATHS = {
@@ -8,7 +9,7 @@ const PATHS = {
   booked: ['book'],
   out: ['book', 'markOut'],
   returned: ['book', 'markOut', 'checkIn'],
-  closed: ['book', 'markOut', 'checkIn', 'settle'],
+  closed: ['book', 'markOut', 'checkIn', 'closeEvent'],
 }
 
 /** Gives `[{ at, run }]`, all before today. */
@@ -21,6 +22,7 @@ export function stepsOf(plan, { owner, member, ids, now }) {
     backdrops = [],
     subHired = {},
     counts = {},
+    billing = {},
     ...details
   } = plan
   const timeOn = (days, hour) => moment(now).add(days, 'days').startOf('day').hour(hour).toDate()
@@ -53,11 +55,13 @@ export function stepsOf(plan, { owner, member, ids, now }) {
     }
   }
 
-  async function settle() {
+  const closedAt = timeOn(day + 3, 9)
+
+  async function closeEvent() {
     for (const line of event.reservations.filter(({ missingQty }) => missingQty > 0)) {
       await act(owner, 'write-offs', { reservationId: line.id })
     }
-    await act(owner, 'status', { status: 'closed' })
+    await saveReceipts({ owner, event, billing, issuedAt: closedAt })
   }
 
   const steps = {
@@ -71,7 +75,7 @@ export function stepsOf(plan, { owner, member, ids, now }) {
       at: timeOn(day + 1, 12),
       run: () => act(member, 'check-ins', { lines: event.reservations.map(countOf) }),
     },
-    settle: { at: timeOn(day + 3, 9), run: settle },
+    closeEvent: { at: closedAt, run: closeEvent },
   }
   return PATHS[reaches].map((name) => steps[name])
 }

@@ -1,8 +1,8 @@
 // An unsaved receipt or quote, rebuilt as the user types. Untouched fields follow the event.
-import moment from 'moment'
 import { useState } from 'react'
 import { subtotalOf } from '../../../rules/money.js'
 import { buildReceipt, getDefaultAdjustments } from '../../../rules/receipts/buildReceipt.js'
+import { getUtcOffsets } from '../../../rules/receipts/utcOffsets.js'
 import { createAdjustmentsSchema } from '../../../rules/schemas/receiptForms.js'
 import { useNow } from '../../hooks/useNow.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
@@ -19,14 +19,6 @@ function parseAdjustments(texts, subtotal) {
   }
   return { adjustments, errors }
 }
-
-// One offset per time, because a daylight saving transition can fall between them.
-const getUtcOffsets = (event, now) => ({
-  issuedAt: moment(now).utcOffset(),
-  startAt: moment(event.startAt).utcOffset(),
-  endAt: moment(event.endAt).utcOffset(),
-  returnDueAt: moment(event.returnDueAt).utcOffset(),
-})
 
 /** `content` is the `buildReceipt` result, and `receipt` adds the fields needed to display it. */
 export function useReceiptDraft(kind, event, lines) {

@@ -1,5 +1,6 @@
 // The stack screens in this directory, with their deep link paths.
 import DamageReceiptScreen from './DamageReceiptScreen.js'
+import InsightsScreen from './InsightsScreen.js'
 import QuoteScreen from './QuoteScreen.js'
 import ReceiptPreviewScreen from './ReceiptPreviewScreen.js'
 import ReceiptScreen from './ReceiptScreen.js'
@@ -21,4 +22,5 @@ export const billingScreens = [
   },
   { name: 'Receipts', path: 'receipts', title: 'Receipts', component: ReceiptsScreen },
   { name: 'Receipt', path: 'receipts/:receiptId', title: 'Receipt', component: ReceiptScreen },
+  { name: 'Insights', path: 'insights', title: 'Insights', component: InsightsScreen },
 ]

@@ -1,0 +1,2 @@
+CREATE INDEX receiptsByWorkspace ON receipts (workspaceId);
+CREATE INDEX issuedReceiptsByTime ON receipts (workspaceId, issuedAt) WHERE status = 'issued';

@@ -1,0 +1,68 @@
+// One item in a ranking, with a bar for its share of the top score. `fraction` is 0 to 1.
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Rect } from 'react-native-svg'
+import { GAP } from '../../constants/sizes.js'
+import { usePalette } from '../../hooks/usePalette.js'
+import { useRecord } from '../../hooks/useReplica.js'
+import AppText from '../common/AppText.js'
+import Photo from '../common/Photo.js'
+import Stack from '../common/Stack.js'
+import Touchable from '../common/Touchable.js'
+
+const BAR_HEIGHT = 5
+
+export default function RankingRow({ row: { itemId, name, value, detail }, fraction, color }) {
+  const navigation = useNavigation()
+  const palette = usePalette()
+  const item = useRecord('items', itemId)
+  const barProps = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 }
+  const content = (
+    <>
+      <Photo url={item?.photoUrls[0]} size={52} />
+      <Stack fill gap={4}>
+        <Stack row>
+          <AppText variant="strong" numberOfLines={2} style={styles.name}>
+            {item?.name ?? name}
+          </AppText>
+          <AppText variant="strong" align="right" style={styles.value}>
+            {value}
+          </AppText>
+        </Stack>
+        <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
+          <Rect {...barProps} width="100%" fill={palette.separator} />
+          <Rect {...barProps} width={`${Math.ceil(fraction * 100)}%`} fill={palette[color]} />
+        </Svg>
+        <AppText variant="small" color="muted">
+          {detail}
+        </AppText>
+      </Stack>
+    </>
+  )
+
+  // A deleted item has no screen to open.
+  if (!item) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    )
+  }
+  return (
+    <Touchable onPress={() => navigation.navigate('Item', { itemId })} style={styles.row}>
+      {content}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  name: { flex: 1 },
+  value: { maxWidth: '50%' },
+})

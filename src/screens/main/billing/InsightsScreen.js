@@ -1,0 +1,87 @@
+// The last year's billing, top earners, unmet demand, idle stock and losses.
+import moment from 'moment'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { REPORT_MONTH_COUNT } from '../../../../rules/schemas/insights.js'
+import ErrorBanner from '../../../components/common/ErrorBanner.js'
+import Screen from '../../../components/common/Screen.js'
+import Skeleton from '../../../components/common/Skeleton.js'
+import BillingSummary from '../../../components/insights/BillingSummary.js'
+import {
+  formatBuyNext,
+  formatIdleStock,
+  formatLosses,
+  formatTopEarners,
+} from '../../../components/insights/rankings.js'
+import RankingSection from '../../../components/insights/RankingSection.js'
+import { GUTTER } from '../../../constants/sizes.js'
+import { useLayout } from '../../../hooks/useLayout.js'
+import { useNow } from '../../../hooks/useNow.js'
+import { useTable } from '../../../hooks/useReplica.js'
+import { useServerQuery } from '../../../hooks/useServerQuery.js'
+
+// The device computes the boundaries, so months follow its time zone and daylight saving rules.
+function getLocalMonthStarts(now) {
+  const firstMonth = moment(now).subtract(REPORT_MONTH_COUNT - 1, 'months')
+  return Array.from({ length: REPORT_MONTH_COUNT }, (_, index) =>
+    firstMonth.clone().add(index, 'months').startOf('month').toISOString(),
+  )
+}
+
+function Reports({ billingReports, stockQuery }) {
+  const { isTablet } = useLayout()
+  const [selectedCurrency, setSelectedCurrency] = useState(null)
+  const [workspaceReport] = billingReports
+  const report =
+    billingReports.find(({ currency }) => currency === selectedCurrency) ?? workspaceReport
+  const stockReport = stockQuery.data
+  const stockRankings = stockReport
+    ? [
+        formatBuyNext(stockReport),
+        formatLosses(stockReport, workspaceReport),
+        formatIdleStock(stockReport, workspaceReport.currency),
+      ]
+    : []
+  return (
+    <>
+      <BillingSummary
+        report={report}
+        currencies={billingReports.map(({ currency }) => currency)}
+        onSelectCurrency={setSelectedCurrency}
+      />
+      <View style={styles.grid}>
+        {[formatTopEarners(report), ...stockRankings].map((ranking) => (
+          <View key={ranking.title} style={isTablet ? styles.halfWidth : styles.fullWidth}>
+            <RankingSection {...ranking} />
+          </View>
+        ))}
+      </View>
+      <ErrorBanner source={stockQuery} />
+      {!stockReport && !stockQuery.error && <Skeleton />}
+    </>
+  )
+}
+
+export default function InsightsScreen() {
+  const monthStarts = getLocalMonthStarts(useNow()).join(',')
+  const billingQuery = useServerQuery(`/insights/billing?monthStarts=${monthStarts}`, {
+    version: useTable('receipts'),
+  })
+  // Requested second, so the chart at the top does not share the server with the slower report.
+  const stockQuery = useServerQuery(billingQuery.data ? '/insights/stock' : null)
+  return (
+    <Screen title="Insights" subtitle="The last 12 months">
+      <ErrorBanner source={billingQuery} />
+      {!billingQuery.data && !billingQuery.error && <Skeleton height={160} />}
+      {billingQuery.data && (
+        <Reports billingReports={billingQuery.data.currencies} stockQuery={stockQuery} />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: GUTTER },
+  fullWidth: { width: '100%' },
+  halfWidth: { width: '49%' },
+})
