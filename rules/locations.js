@@ -27,6 +27,28 @@ export function groupLocationsByParent(locations) {
   return childrenByParentId
 }
 
+/** Returns the descendants of `parentId` in depth-first order, skipping the subtrees of `collapsedIds`. */
+export function listDescendants(childrenByParentId, parentId, collapsedIds = new Set()) {
+  if (collapsedIds.has(parentId)) return []
+  return (childrenByParentId.get(parentId) ?? []).flatMap((child) => [
+    child,
+    ...listDescendants(childrenByParentId, child.id, collapsedIds),
+  ])
+}
+
+/** Returns a Map from location id to the number of `items` in that location or below it. */
+export function countItemsByLocation(locations, items) {
+  const itemCounts = new Map()
+  for (const item of items) {
+    let location = locations.get(item.locationId)
+    while (location) {
+      itemCounts.set(location.id, (itemCounts.get(location.id) ?? 0) + 1)
+      location = locations.get(location.parentId)
+    }
+  }
+  return itemCounts
+}
+
 // Both patterns capture the separator, so `split` returns names at even indexes.
 const ANY_SEPARATOR = /([-–—/>›])/
 const EXPLICIT_SEPARATOR = /([>›]|\s[-–—/]\s)/

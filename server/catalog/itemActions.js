@@ -1,5 +1,5 @@
 // Adding, changing, moving and deleting items.
-import { awaitsDecision, isLive } from '../../rules/holds.js'
+import { findDeletionBlockers } from '../../rules/items.js'
 import { Refusal } from '../../rules/refusal.js'
 import { ITEM_DEFAULTS } from '../../rules/schemas/catalog.js'
 import { FOREVER } from '../../rules/time.js'
@@ -30,9 +30,12 @@ export function moveItems(call) {
 }
 
 export function deleteItem(call, item) {
-  const events = eventsHoldingItems(call, [item.id], { from: 0, until: FOREVER })
-    .filter((event) => isLive(event) || event.reservations.some(awaitsDecision))
-    .map(({ id, name, status }) => ({ id, name, status }))
+  const holdingEvents = eventsHoldingItems(call, [item.id], { from: 0, until: FOREVER })
+  const events = findDeletionBlockers(holdingEvents, item.id).map(({ id, name, status }) => ({
+    id,
+    name,
+    status,
+  }))
   if (events.length > 0) {
     const message = `${item.name} can’t be deleted while ${events[0].name} has units of it.`
     throw new Refusal('in_use', message, { events })

@@ -9,7 +9,8 @@ import { useNow } from './useNow.js'
 const DEFAULT_START_HOUR = 10
 const DEFAULT_END_HOUR = 22
 
-function getEventTimes({ firstDay, lastDay }, now) {
+/** Returns the default `{ startAt, endAt }` of a new event on the given days. */
+export function getEventTimes({ firstDay, lastDay }, now) {
   const defaultStart = moment(firstDay).hour(DEFAULT_START_HOUR).valueOf()
   const defaultEnd = moment(lastDay).hour(DEFAULT_END_HOUR).valueOf()
   const nextHour = moment(now).startOf('hour').valueOf() + HOUR

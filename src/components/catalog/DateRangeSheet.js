@@ -1,6 +1,7 @@
 // Selects one day or a range of days. The press that completes the selection also applies it.
 import moment from 'moment'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useAvailabilityWindow } from '../../hooks/useAvailabilityWindow.js'
 import { useNow } from '../../hooks/useNow.js'
 import { setDayRange } from '../../store/dayRangeStore.js'
@@ -72,12 +73,14 @@ export default function DateRangeSheet({ onClose }) {
     <Sheet title="Check a date" subtitle={getInstruction(isRangeMode, anchorDay)} footer={footer}>
       <Stack gap={8}>
         <MonthChips selectedMonth={month} onSelectMonth={setMonth} />
-        <MonthGrid
-          month={month}
-          onMonthChange={setMonth}
-          selectedRange={anchorRange ?? (isCustom ? dayRange : undefined)}
-          onSelectDay={handleSelectDay}
-        />
+        <View style={styles.calendar}>
+          <MonthGrid
+            month={month}
+            onMonthChange={setMonth}
+            selectedRange={anchorRange ?? (isCustom ? dayRange : undefined)}
+            onSelectDay={handleSelectDay}
+          />
+        </View>
         <RowGroup>
           <SwitchRow title="Several days" value={isRangeMode} onChange={handleRangeModeChange} />
         </RowGroup>
@@ -85,3 +88,8 @@ export default function DateRangeSheet({ onClose }) {
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  // The height of a six-week month, so that the month buttons do not move between presses.
+  calendar: { minHeight: 354 },
+})

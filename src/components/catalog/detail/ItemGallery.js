@@ -1,0 +1,80 @@
+// An item's photos: a swipeable pager with thumbnails. Pressing a photo shows it uncropped.
+import { useRef, useState } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../constants/sizes.js'
+import { usePalette } from '../../../hooks/usePalette.js'
+import { openSheet } from '../../../store/sheetStore.js'
+import Photo from '../../common/Photo.js'
+import Sheet from '../../common/Sheet.js'
+import Stack from '../../common/Stack.js'
+import Touchable from '../../common/Touchable.js'
+
+const PAGER_HEIGHT = 270
+
+function FullPhotoSheet({ title, url }) {
+  return (
+    <Sheet title={title} scrollable={false}>
+      <Photo url={url} isFullSize contentFit="contain" label={title} style={styles.fullPhoto} />
+    </Sheet>
+  )
+}
+
+export default function ItemGallery({ item }) {
+  const palette = usePalette()
+  const pagerRef = useRef(null)
+  const [pageWidth, setPageWidth] = useState(0)
+  const [pageIndex, setPageIndex] = useState(0)
+  const { name, photoUrls } = item
+
+  const handleScroll = ({ nativeEvent }) =>
+    setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
+
+  return (
+    <Stack gap={8}>
+      <View
+        style={styles.pager}
+        onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}
+      >
+        <ScrollView
+          ref={pagerRef}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={handleScroll}
+        >
+          {photoUrls.map((url, index) => (
+            <Touchable
+              key={index}
+              label={`Enlarge photo ${index + 1} of ${photoUrls.length}`}
+              onPress={() => openSheet(FullPhotoSheet, { title: name, url })}
+            >
+              <Photo url={url} isFullSize style={{ width: pageWidth, height: PAGER_HEIGHT }} />
+            </Touchable>
+          ))}
+        </ScrollView>
+      </View>
+      {photoUrls.length > 1 && (
+        <Stack row wrap gap={4}>
+          {photoUrls.map((url, index) => (
+            <Touchable
+              key={index}
+              label={`Show photo ${index + 1}`}
+              aria-current={index === pageIndex}
+              onPress={() => pagerRef.current.scrollTo({ x: index * pageWidth })}
+              style={[styles.thumbnail, index === pageIndex && { borderColor: palette.accentFill }]}
+            >
+              <Photo url={url} size={MIN_TOUCH_SIZE} />
+            </Touchable>
+          ))}
+        </Stack>
+      )}
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  pager: { height: PAGER_HEIGHT, borderRadius: RADIUS.card, overflow: 'hidden' },
+  thumbnail: { padding: 2, borderWidth: 2, borderRadius: RADIUS.card, borderColor: 'transparent' },
+  fullPhoto: { flex: 1 },
+})

@@ -1,0 +1,132 @@
+// One search result, as a row or as a grid tile. Availability is computed here, per visible cell.
+import Check from 'lucide-react-native/icons/check'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { pathOf } from '../../../../rules/locations.js'
+import { BORDER_WIDTH, GAP } from '../../../constants/sizes.js'
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter.js'
+import { usePalette } from '../../../hooks/usePalette.js'
+import { useTable } from '../../../hooks/useReplica.js'
+import { useStock } from '../../../hooks/useStock.js'
+import { joinDetails } from '../../../utils/text.js'
+import AppText from '../../common/AppText.js'
+import Card from '../../common/Card.js'
+import Icon from '../../common/Icon.js'
+import Photo from '../../common/Photo.js'
+import Stack from '../../common/Stack.js'
+import Tag from '../../common/Tag.js'
+import { describeAvailability } from '../describeAvailability.js'
+
+const THUMBNAIL_SIZE = 68
+
+function CheckIndicator({ isChecked, style }) {
+  const palette = usePalette()
+  const colorStyle = isChecked
+    ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
+    : { backgroundColor: palette.card, borderColor: palette.subtle }
+  return (
+    <View style={[styles.checkIndicator, colorStyle, style]}>
+      {isChecked && <Icon source={Check} color="onAccent" size={16} />}
+    </View>
+  )
+}
+
+/** `isChecked` is undefined outside multi-select. `isActive` marks the item in the detail pane. */
+function ItemCell({
+  itemId,
+  matchedSynonym,
+  window,
+  isGrid,
+  isActive,
+  isChecked,
+  onOpen,
+  onToggle,
+}) {
+  const palette = usePalette()
+  const stock = useStock()
+  const locations = useTable('locations')
+  const formatAmount = useMoneyFormatter()
+  const item = stock.items.get(itemId)
+  if (!item) return null
+
+  const isSelecting = isChecked !== undefined
+  const availability = describeAvailability(stock, item, window)
+  const price = formatAmount(item.rentalPrice)
+  const details = joinDetails(`${item.qtyOwned} owned`, pathOf(locations, item.locationId))
+  const synonymNote = matchedSynonym && `Related word: ${matchedSynonym}`
+  const pendingNote = item.isPending && 'Not sent yet'
+  const labelParts = [item.name, availability.text, details, price, synonymNote, pendingNote]
+
+  return (
+    <Card
+      noPadding
+      role={isSelecting ? 'checkbox' : 'button'}
+      label={labelParts.filter(Boolean).join(', ')}
+      aria-checked={isChecked}
+      aria-current={isActive}
+      onPress={() => (isSelecting ? onToggle(itemId) : onOpen(itemId))}
+      onLongPress={() => onToggle(itemId)}
+      style={[
+        isGrid ? styles.tile : styles.row,
+        { borderColor: (isChecked ?? isActive) ? palette.accentFill : palette.card },
+      ]}
+    >
+      <Photo
+        url={item.photoUrls[0]}
+        size={isGrid ? undefined : THUMBNAIL_SIZE}
+        style={isGrid && styles.tilePhoto}
+      />
+      <Stack gap={2} style={isGrid ? styles.tileText : styles.rowText}>
+        <AppText variant="strong" numberOfLines={2}>
+          {item.name}
+        </AppText>
+        <AppText variant="small" color="muted" numberOfLines={1}>
+          {details}
+        </AppText>
+        {Boolean(synonymNote) && (
+          <AppText variant="small" color="accent" numberOfLines={1}>
+            {synonymNote}
+          </AppText>
+        )}
+        {Boolean(pendingNote) && <Tag title={pendingNote} color="caution" />}
+        <Stack row wrap gap={2} style={styles.figures}>
+          <AppText variant="smallStrong" color={availability.color}>
+            {availability.text}
+          </AppText>
+          <AppText variant="smallStrong">{price}</AppText>
+        </Stack>
+      </Stack>
+      {isSelecting && <CheckIndicator isChecked={isChecked} style={isGrid && styles.tileCheck} />}
+    </Card>
+  )
+}
+
+export default memo(ItemCell)
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    marginHorizontal: GAP / 2,
+    marginBottom: 8,
+    padding: 6,
+    paddingRight: GAP,
+    borderWidth: BORDER_WIDTH,
+  },
+  rowText: { flex: 1, minWidth: 0 },
+  tile: { flexGrow: 1, marginHorizontal: GAP / 2, marginBottom: GAP, borderWidth: BORDER_WIDTH },
+  tilePhoto: { aspectRatio: 8 / 7 },
+  tileText: { flexGrow: 1, padding: 9 },
+  tileCheck: { position: 'absolute', top: 8, right: 8 },
+  figures: { justifyContent: 'space-between', marginTop: 'auto' },
+  checkIndicator: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: BORDER_WIDTH,
+  },
+})

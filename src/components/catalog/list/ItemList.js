@@ -1,0 +1,82 @@
+// A virtualized list or photo grid of search results, with pull to refresh and multi-select.
+import { FlashList } from '@shopify/flash-list'
+import { useEffect, useRef, useState } from 'react'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { GAP, GUTTER } from '../../../constants/sizes.js'
+import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
+import SyncRefreshControl from '../../sync/SyncRefreshControl.js'
+import ItemCell from './ItemCell.js'
+
+const MIN_TILE_WIDTH = 190
+const MIN_GRID_COLUMN_COUNT = 2
+// By default FlashList keeps the first visible row in place, which hides rows inserted above it.
+const SCROLL_ANCHORING = { disabled: true }
+
+const getResultKey = ({ item }) => item.id
+
+/** `selection` comes from useItemSelection. The list scrolls to the top when `filterKey` changes. */
+export default function ItemList({
+  results,
+  filterKey,
+  isGrid = false,
+  activeItemId,
+  selection,
+  onOpenItem,
+  header,
+  emptyState,
+}) {
+  const { window } = useAvailabilityWindow()
+  const { fontScale } = useWindowDimensions()
+  const listRef = useRef(null)
+  const [listWidth, setListWidth] = useState(0)
+  const fittingTileCount = Math.floor(listWidth / (MIN_TILE_WIDTH * fontScale))
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false })
+  }, [filterKey])
+
+  function handleLayout({ nativeEvent }) {
+    // A hidden screen reports a width of 0.
+    if (nativeEvent.layout.width > 0) setListWidth(nativeEvent.layout.width)
+  }
+
+  const renderResult = ({ item: { item, matchedSynonym } }) => (
+    <ItemCell
+      itemId={item.id}
+      matchedSynonym={matchedSynonym}
+      window={window}
+      isGrid={isGrid}
+      isActive={item.id === activeItemId}
+      isChecked={selection.selectedIds?.has(item.id)}
+      onOpen={onOpenItem}
+      onToggle={selection.toggleItem}
+    />
+  )
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <FlashList
+        key={isGrid ? 'grid' : 'rows'}
+        ref={listRef}
+        data={results}
+        numColumns={isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1}
+        renderItem={renderResult}
+        keyExtractor={getResultKey}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        // On web any scroll event counts as a drag, which would blur the search field while typing.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: GUTTER - GAP / 2, paddingBottom: GUTTER },
+  header: { paddingHorizontal: GAP / 2 },
+})

@@ -1,0 +1,58 @@
+// The options of the location picker. The missing part of a typed path is offered for creation.
+import { useMemo } from 'react'
+import {
+  buildMissingLocations,
+  indexLocations,
+  listDescendants,
+  parseLocationPath,
+  pathOf,
+} from '../../rules/locations.js'
+import { locationEdits } from '../services/requests/locationRequests.js'
+import { filterOptions } from '../utils/options.js'
+import { useDevice } from './useDevice.js'
+import { useLocationTree } from './useLocationTree.js'
+import { useReplica } from './useReplica.js'
+
+const NO_LOCATION_OPTION = { id: null, title: 'No location' }
+
+function describeCreation(locations, { location, missingNodes }) {
+  const names = missingNodes.map((node) => node.name)
+  if (location) names.unshift(pathOf(locations, location.id))
+  return {
+    title: `Create ${names.join('-')}`,
+    subtitle: `Adds ${missingNodes.map(({ kind, name }) => `${kind} ${name}`).join(', ')}`,
+  }
+}
+
+/** Returns `searchOptions(query)`, which returns `{ options, problem? }`. */
+export function useLocationOptions() {
+  const { generateId } = useDevice().services
+  const replica = useReplica()
+  const { locations, childrenByParentId } = useLocationTree()
+
+  return useMemo(() => {
+    const toOption = ({ id }) => ({ id, title: pathOf(locations, id) })
+    const allOptions = listDescendants(childrenByParentId, null).map(toOption)
+    const locationIndex = indexLocations(locations.values())
+
+    async function createLocations(parsedPath) {
+      const { locationId, newLocations } = buildMissingLocations(parsedPath, generateId)
+      await replica.enqueueEdits(...newLocations.map(locationEdits.createLocation))
+      return locationId
+    }
+
+    return function searchOptions(query) {
+      if (query.trim() === '') return { options: [NO_LOCATION_OPTION, ...allOptions] }
+
+      const options = filterOptions(allOptions, query)
+      const parsedPath = parseLocationPath(locationIndex, query)
+      if (parsedPath.problem) return { options, problem: parsedPath.problem }
+      if (parsedPath.missingNodes.length === 0) {
+        const otherOptions = options.filter((option) => option.id !== parsedPath.location.id)
+        return { options: [toOption(parsedPath.location), ...otherOptions] }
+      }
+      const createRecord = () => createLocations(parsedPath)
+      return { options: [...options, { ...describeCreation(locations, parsedPath), createRecord }] }
+    }
+  }, [locations, childrenByParentId, generateId, replica])
+}

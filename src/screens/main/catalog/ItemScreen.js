@@ -1,0 +1,7 @@
+// The Item screen.
+import ItemDetail from '../../../components/catalog/detail/ItemDetail.js'
+
+export default function ItemScreen({ route }) {
+  const { itemId } = route.params
+  return <ItemDetail key={itemId} itemId={itemId} />
+}

@@ -1,0 +1,24 @@
+// Request builders for categories.
+
+const buildRequest = (method, path, body) => ({
+  method,
+  path: `/categories${path}`,
+  body,
+  kind: 'categories',
+})
+
+export const categoryRequests = {
+  addCategory: (body) => buildRequest('post', '', body),
+  renameCategory: (categoryId, name) => buildRequest('patch', `/${categoryId}`, { name }),
+  deleteCategory: (categoryId) => buildRequest('delete', `/${categoryId}`),
+}
+
+export const categoryEdits = {
+  /** `category` is `{ id, name }`, with an id generated on the device. */
+  createCategory: (category) => ({
+    orderingKey: category.id,
+    label: `Category ${category.name}`,
+    request: categoryRequests.addCategory(category),
+    optimisticUpdate: { kind: 'categories', id: category.id, fields: category, isNew: true },
+  }),
+}
