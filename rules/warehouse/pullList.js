@@ -36,4 +36,4 @@ export const isPulled = (row) => row.pulledQty === row.requiredQty
 export const hasPullDifference = (row) => row.pulledQty > 0 && !isPulled(row)
 
 export const listSubHiredLines = (event) =>
-  event.reservations.filter((line) => line.subHiredQty > 0)
+  event.status === 'cancelled' ? [] : event.reservations.filter((line) => line.subHiredQty > 0)

@@ -1,7 +1,8 @@
 // One user's unsubmitted check-ins in one workspace, persisted on the device by event id.
 //
-// A tally is `{ counts, idempotencyKey, attempts }`. `attempts` holds the `lines` of every request
-// sent with that key. The server commits at most one of them, so a lost response is never counted twice.
+// A tally is `{ counts, idempotencyKey, attempts, verifiedRevision? }`. `attempts` holds the `lines`
+// of every request sent with that key. The server commits at most one of them, so a lost response is
+// never counted twice. `verifiedRevision` is the last event revision known to include none of them.
 import { createStore } from 'zustand/vanilla'
 import { Refusal } from '../../rules/refusal.js'
 import { buildCheckInLines, subtractSavedLines } from '../../rules/warehouse/tally.js'
@@ -12,10 +13,13 @@ const SAVED_ELSEWHERE_MESSAGE =
 
 const hasCounts = (tally) => Object.keys(tally.counts).length > 0
 
+/** True when the saved counts of `event` may already include one of the tally's attempts. */
+export const needsReconciliation = (tally, event) =>
+  tally?.attempts.length > 0 && tally.verifiedRevision !== event.revision
+
 export function createTallyStore({ storage, generateId, showToast }, replica) {
   const keyPrefix = `tallies/${replica.scope}/`
   const store = createStore(() => ({ tallies: new Map(), isLoaded: false, isPersisted: true }))
-  const reconciledRevisions = new Map()
 
   const getEvent = (eventId) => replica.recordsStore.getState().events.get(eventId)
   const createTally = (counts) => ({ counts, idempotencyKey: generateId(), attempts: [] })
@@ -69,11 +73,16 @@ export function createTallyStore({ storage, generateId, showToast }, replica) {
 
   async function submitTally(eventId) {
     const tally = getTally(eventId)
-    const lines = buildCheckInLines(getEvent(eventId).reservations, tally.counts)
+    const { reservations, revision } = getEvent(eventId)
+    const lines = buildCheckInLines(reservations, tally.counts)
     if (lines.length === 0) return
     const linesJson = JSON.stringify(lines)
     const otherAttempts = tally.attempts.filter((other) => JSON.stringify(other) !== linesJson)
-    await saveTally(eventId, { ...tally, attempts: [...otherAttempts, lines] })
+    await saveTally(eventId, {
+      ...tally,
+      attempts: [...otherAttempts, lines],
+      verifiedRevision: tally.verifiedRevision ?? revision,
+    })
     if (await sendAttempt(eventId, tally.idempotencyKey, lines)) return
     await replayAttempts(eventId, tally)
     await submitTally(eventId)
@@ -81,22 +90,23 @@ export function createTallyStore({ storage, generateId, showToast }, replica) {
 
   async function reconcileTally(eventId, tally) {
     const event = getEvent(eventId)
-    if (!event || reconciledRevisions.get(eventId) === event.revision) return
+    if (!event || !needsReconciliation(tally, event)) return
     const statusRequest = warehouseRequests.getCheckInStatus(eventId, tally.idempotencyKey)
     const { isSaved } = await replica.sendRequest(statusRequest)
-    if (isSaved && getTally(eventId).idempotencyKey === tally.idempotencyKey) {
-      await replayAttempts(eventId, getTally(eventId))
+    const currentTally = getTally(eventId)
+    if (currentTally.idempotencyKey !== tally.idempotencyKey) return
+    if (isSaved) {
+      await replayAttempts(eventId, currentTally)
       showToast(`Your check-in for ${event.name} was saved.`)
+    } else {
+      await saveTally(eventId, { ...currentTally, verifiedRevision: event.revision })
     }
-    reconciledRevisions.set(eventId, event.revision)
   }
 
-  /** Clears counts whose response was lost. It submits nothing; a failure is retried on the next sync. */
+  /** Clears counts whose response was lost. It submits nothing, and the next sync retries a failure. */
   const reconcileTallies = () =>
     Promise.allSettled(
-      [...store.getState().tallies]
-        .filter(([, tally]) => tally.attempts.length > 0)
-        .map(([eventId, tally]) => reconcileTally(eventId, tally)),
+      [...store.getState().tallies].map(([eventId, tally]) => reconcileTally(eventId, tally)),
     )
 
   async function loadTallies() {

@@ -4,15 +4,19 @@ import CheckCheck from 'lucide-react-native/icons/check-check'
 import { Keyboard } from 'react-native'
 import { countAllAsReturned } from '../../../rules/warehouse/tally.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useReplica } from '../../hooks/useReplica.js'
 import { useTallyStore } from '../../hooks/useTally.js'
 import { showToast } from '../../store/toastStore.js'
+import { showAffectedEvents } from '../booking/showAffectedEvents.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Stack from '../common/Stack.js'
 import LargeButton from './LargeButton.js'
+import TallyWarning from './TallyWarning.js'
 
 /** `totals` is the result of getCheckInTotals, including the unsubmitted counts. */
 export default function CheckInFooter({ event, totals, hasTally }) {
   const navigation = useNavigation()
+  const replica = useReplica()
   const { updateCounts, submitTally } = useTallyStore()
   const saveAction = useAsyncAction()
   const isCounting = hasTally || totals.remainingQty > 0
@@ -25,10 +29,13 @@ export default function CheckInFooter({ event, totals, hasTally }) {
     Keyboard.dismiss()
     await submitTally(event.id)
     showToast('Check-in saved')
+    const itemIds = event.reservations.map((line) => line.itemId)
+    await showAffectedEvents(replica, itemIds)
   }
 
   return (
     <>
+      {hasTally && !saveAction.isPending && <TallyWarning event={event} />}
       {hasTally && <ErrorBanner source={saveAction} />}
       {hasNextSteps && (
         <Stack row>

@@ -17,12 +17,11 @@ import RowGroup from '../common/RowGroup.js'
 import Section from '../common/Section.js'
 import Tag from '../common/Tag.js'
 import { formatCounts } from './countFields.js'
+import { INCIDENT_KINDS } from './incidentActions.js'
 import { formatPullDifferences } from './warehouseText.js'
 
-const INCIDENT_SUFFIXES = { missing: 'missing', repair: 'in repair', damaged: 'damaged but in use' }
-
 function formatIncidents(incidents) {
-  const phrases = Object.entries(INCIDENT_SUFFIXES).map(([kind, suffix]) => {
+  const phrases = Object.entries(INCIDENT_KINDS).map(([kind, { suffix }]) => {
     const qty = sumIncidentQty(incidents, kind)
     return qty > 0 && `${qty} ${suffix}`
   })

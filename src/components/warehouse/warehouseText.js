@@ -1,7 +1,7 @@
 // The sentences on pull lists and put-away lists.
 import moment from 'moment'
 import pluralize from 'pluralize'
-import { hasPullDifference } from '../../../rules/warehouse/pullList.js'
+import { hasPullDifference, isPulled } from '../../../rules/warehouse/pullList.js'
 
 const PLAIN_NAME_PATTERN = /^[a-z][a-z -]*[a-z]{2}$/i
 const PREPOSITION_PATTERN = / (of|with|in|on|for|and) /i
@@ -42,6 +42,13 @@ export function formatPullDifferences(rows) {
     return `${formatDifference(row)} ${noun}`
   })
   return capitalizeText(phrases.join(', '))
+}
+
+/** Returns the feedback for scanning `row`, given its state before the scan. */
+export function formatPullScan(row) {
+  if (isPulled(row)) return `${row.itemName} is already ticked`
+  const instruction = row.pulledQty === 0 ? `take ${row.requiredQty}` : formatDifference(row)
+  return `Ticked ${row.itemName}: ${instruction}`
 }
 
 export const formatSupplierReturn = (qty, supplier) =>

@@ -1,0 +1,27 @@
+// Builds the `{ code, title, subtitle }` of each label, in walking order.
+import { encodeLabelCode } from '../../../rules/warehouse/labelCodes.js'
+import {
+  listLocationsInWalkingOrder,
+  sortInWalkingOrder,
+} from '../../../rules/warehouse/walkingOrder.js'
+
+export const LOCATION_KIND_TITLES = { aisle: 'Aisle', shelf: 'Shelf', bin: 'Bin' }
+
+/** `tables` is `{ items, locations }`, and must contain every id. */
+export function buildLabels({ itemIds, locationIds }, tables) {
+  const selectedLocationIds = new Set(locationIds)
+  const locationLabels = listLocationsInWalkingOrder(tables.locations)
+    .filter(({ id }) => selectedLocationIds.has(id))
+    .map(({ id, kind, path }) => ({
+      code: encodeLabelCode('locations', id),
+      title: path,
+      subtitle: LOCATION_KIND_TITLES[kind],
+    }))
+  const itemRows = itemIds.map((itemId) => ({ itemId }))
+  const itemLabels = sortInWalkingOrder(itemRows, tables).map((row) => ({
+    code: encodeLabelCode('items', row.itemId),
+    title: row.itemName,
+    subtitle: row.locationPath,
+  }))
+  return [...locationLabels, ...itemLabels]
+}

@@ -1,0 +1,46 @@
+// The platform's camera preview with an aiming frame, or the reason that it failed.
+import { useState } from 'react'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { RADIUS } from '../../constants/sizes.js'
+import { usePalette } from '../../hooks/usePalette.js'
+import Card from '../common/Card.js'
+import BrowserCamera from './BrowserCamera.js'
+import CameraFailure from './CameraFailure.js'
+import NativeCamera from './NativeCamera.js'
+
+const Camera = Platform.OS === 'web' ? BrowserCamera : NativeCamera
+const WINDOW_HEIGHT_RATIO = 0.22
+
+/** `fill` takes all the available height. Otherwise the preview leaves room for a list. */
+export default function Viewfinder({ fill, onCode }) {
+  const palette = usePalette()
+  const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO
+  const [failure, setFailure] = useState(null)
+  return (
+    <Card noPadding style={[styles.container, { minHeight }, fill && styles.fill]}>
+      {failure ? (
+        <CameraFailure failure={failure} onRetry={() => setFailure(null)} />
+      ) : (
+        <>
+          <Camera onCode={onCode} onFailure={setFailure} />
+          <View style={[styles.frame, { borderColor: palette.accentFill }]} />
+        </>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+  fill: { flex: 1 },
+  frame: {
+    position: 'absolute',
+    height: '76%',
+    maxHeight: 240,
+    maxWidth: 240,
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderRadius: RADIUS.sheet,
+    pointerEvents: 'none',
+  },
+})
