@@ -11,22 +11,19 @@ const sortByTime = (events, fieldName) =>
 export function planDigest(events, { now, leadHours, getUtcOffset }) {
   const morning = getLocalMorning(now, getUtcOffset)
   const nextMorning = addLocalDays(morning, 1, getUtcOffset)
-  // Starting `leadHours` earlier includes an event that was booked after its reminder time.
-  const from = morning - leadHours * HOUR
-  const reminders = planReminders(events, { from, leadHours, getUtcOffset })
-  const selectEvents = (kind, minFireAt) =>
-    reminders
-      .filter((reminder) => reminder.kind === kind)
-      .filter(({ fireAt }) => fireAt >= minFireAt && fireAt < nextMorning)
+  const selectEvents = (kind, from) =>
+    planReminders(events, { from, leadHours, getUtcOffset })
+      .filter((reminder) => reminder.kind === kind && reminder.fireAt < nextMorning)
       .map((reminder) => reminder.event)
 
   const today = sortByTime(selectEvents('dayOf', morning), 'startAt')
-  const upcoming = selectEvents('upcoming', from).filter((event) => !today.includes(event))
+  // Starting `leadHours` earlier includes an event that was booked after its reminder time.
+  const withinLeadTime = selectEvents('upcoming', morning - leadHours * HOUR)
   const unreturned = sortByTime(selectEvents('overdue', morning), 'returnDueAt')
   return {
     overdue: unreturned.filter((event) => isOverdue(event, now)),
     today,
-    upcoming,
+    upcoming: withinLeadTime.filter((event) => !today.includes(event)),
     dueBack: unreturned.filter((event) => !isOverdue(event, now)),
   }
 }

@@ -42,9 +42,16 @@ export function createWordList() {
 
   /** Returns the words that are one edit or one transposition from `typo`, of length 4 or more. */
   function findByTypo(typo) {
+    const firstHalf = typo.slice(0, Math.floor(typo.length / 2))
+    const secondHalf = typo.slice(firstHalf.length)
+    // One edit leaves one half unchanged, which is much cheaper to check than the distance.
+    const isOneEditAway = (word) =>
+      (word.startsWith(firstHalf) || word.endsWith(secondHalf)) &&
+      word !== typo &&
+      distance(typo, word) === 1
     const edits = [typo.length - 1, typo.length, typo.length + 1]
       .flatMap((length) => getTypoKeys(typo, length))
-      .flatMap((key) => wordsByTypoKey.get(key)?.filter((word) => distance(typo, word) === 1) ?? [])
+      .flatMap((key) => wordsByTypoKey.get(key)?.filter(isOneEditAway) ?? [])
     const transpositions = getTranspositions(typo).filter(
       (word) => word !== typo && words.has(word),
     )
