@@ -8,6 +8,7 @@ export const LIMITS = {
   tagsPerItem: 50,
   photosPerItem: 6,
   photoEdge: 1600,
+  deviceStorageMb: 512,
   photoPixels: 100_000_000,
   uploadBytes: 20 * 1024 * 1024,
   requestBytes: 1024 * 1024,

@@ -34,18 +34,30 @@ export function useSyncLoop() {
     let failureCount = 0
     let isStopped = false
 
-    async function runSync() {
+    function scheduleSync(delayMs) {
       clearTimeout(timerId)
+      if (!isStopped) timerId = setTimeout(runSync, delayMs)
+    }
+
+    async function runSync() {
       if (AppState.currentState === 'background') return
       updateClock()
+      // Polling continues while this sync waits for a long upload.
+      scheduleSync(POLL_INTERVAL_MS)
       const isSuccess = await replica.syncChanges()
       failureCount = isSuccess ? 0 : failureCount + 1
-      clearTimeout(timerId)
-      if (!isStopped) timerId = setTimeout(runSync, getPollDelay(failureCount))
+      scheduleSync(getPollDelay(failureCount))
+    }
+
+    async function handleAppStateChange(appState) {
+      if (appState !== 'active') return
+      // A browser tab that has since been closed may have added entries.
+      if (Platform.OS === 'web') await Promise.allSettled([replica.loadOutbox()])
+      await runSync()
     }
 
     runSync()
-    const appStateSubscription = AppState.addEventListener('change', runSync)
+    const appStateSubscription = AppState.addEventListener('change', handleAppStateChange)
     const unsubscribeFromNetwork = subscribeToNetwork(runSync)
     return () => {
       isStopped = true

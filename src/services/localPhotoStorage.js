@@ -18,6 +18,10 @@ function createNativePhotoStorage() {
       return file.exists ? { uri: file.uri, name: fileName, type: 'image/jpeg' } : undefined
     },
     getPhotoUri: async (fileName) => getFile(fileName).uri,
+    async listFileNames() {
+      const directory = getDirectory()
+      return directory.exists ? directory.list().map((file) => file.name) : []
+    },
     async deletePhoto(fileName) {
       const file = getFile(fileName)
       if (file.exists) file.delete()
@@ -40,7 +44,12 @@ function createWebPhotoStorage() {
       if (blob && !objectUrls.has(fileName)) objectUrls.set(fileName, URL.createObjectURL(blob))
       return objectUrls.get(fileName)
     },
-    deletePhoto: (fileName) => indexedDb.del(fileName, blobStore),
+    listFileNames: () => indexedDb.keys(blobStore),
+    async deletePhoto(fileName) {
+      await indexedDb.del(fileName, blobStore)
+      URL.revokeObjectURL(objectUrls.get(fileName))
+      objectUrls.delete(fileName)
+    },
   }
 }
 

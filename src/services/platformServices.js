@@ -2,6 +2,7 @@
 import { getRandomValues } from 'expo-crypto'
 import { v4 as createUuid } from 'uuid'
 import { deviceStorage } from './deviceStorage.js'
+import { clearImageCache } from './imageCache.js'
 import { localPhotoStorage } from './localPhotoStorage.js'
 import { tokenStorage } from './tokenStorage.js'
 
@@ -12,5 +13,6 @@ export const platformServices = {
   storage: deviceStorage,
   tokenStorage,
   localPhotoStorage,
+  clearImageCache,
   generateId,
 }

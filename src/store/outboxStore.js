@@ -2,78 +2,117 @@
 //
 // An edit is `{ request, orderingKey, label, optimisticUpdate? }`. Edits that share an `orderingKey`
 // are never reordered. `optimisticUpdate` is `{ kind, id, fields, isNew? }`, shown until it is sent.
+// An entry is an edit plus `{ id, idempotencyKey, sequence }`, and `errorMessage` once rejected.
 import { createStore } from 'zustand/vanilla'
-import { Refusal } from '../../rules/refusal.js'
+import { getOutboxPrefix } from '../services/storageKeys.js'
+import { readEntries, writeWithEviction } from '../services/storageOperations.js'
 
-function mergeEdit(entry, edit) {
+export const isRejected = (entry) => Boolean(entry.errorMessage)
+
+/** True when `edit` patches the record that `entry` creates or patches. */
+function canAmend(entry, edit) {
+  const { path, body } = entry.request
+  const recordPath = entry.optimisticUpdate?.isNew ? `${path}/${body.id}` : path
+  return edit.request.method === 'patch' && edit.request.path === recordPath
+}
+
+function amendEntry(entry, edit) {
   const { request, optimisticUpdate } = entry
   return {
     ...entry,
     label: edit.label,
-    errorMessage: undefined,
     request: { ...request, body: { ...request.body, ...edit.request.body } },
     optimisticUpdate: optimisticUpdate && {
       ...optimisticUpdate,
-      fields: { ...optimisticUpdate.fields, ...edit.optimisticUpdate.fields },
+      fields: { ...optimisticUpdate.fields, ...edit.optimisticUpdate?.fields },
     },
   }
 }
 
 export function createOutboxStore({ storage, generateId }, scope, recordCache) {
-  const keyPrefix = `outbox/${scope}/`
+  const keyPrefix = getOutboxPrefix(scope)
   const store = createStore(() => ({ entries: [] }))
-  let lastSequence = 0
+  let lastOperation = Promise.resolve()
 
   const getEntries = () => store.getState().entries
-  const getOtherEntries = ({ id }) => getEntries().filter((entry) => entry.id !== id)
+  const findEntry = (entryId) => getEntries().find(({ id }) => id === entryId)
+  const getRelatedEntries = ({ orderingKey }) =>
+    getEntries().filter((entry) => entry.orderingKey === orderingKey)
   const setEntries = (entries) =>
     store.setState({ entries: entries.sort((a, b) => a.sequence - b.sequence) })
 
+  /** Returns `operation` wrapped so that it never overlaps another outbox operation. */
+  function serializeOperation(operation) {
+    return (...args) => {
+      const runOperation = () => operation(...args)
+      lastOperation = lastOperation.then(runOperation, runOperation)
+      return lastOperation
+    }
+  }
+
   async function saveEntry(entry) {
     const writeEntry = () => storage.setValue(keyPrefix + entry.id, entry)
-    // When storage is full, the cache is evicted: it can be fetched again and an edit cannot.
-    await writeEntry()
-      .catch(() => recordCache.clearCache().then(writeEntry))
-      .catch(() => {
-        throw new Refusal('storage_full', 'This device is out of space, so nothing was saved.')
-      })
-    setEntries([...getOtherEntries(entry), entry])
+    await writeWithEviction(writeEntry, recordCache.clearCache)
+    setEntries([...getEntries().filter(({ id }) => id !== entry.id), entry])
   }
 
+  async function deleteEntries(entries) {
+    const entryIds = entries.map(({ id }) => id)
+    await storage.removeKeys(entryIds.map((id) => keyPrefix + id))
+    setEntries(getEntries().filter(({ id }) => !entryIds.includes(id)))
+  }
+
+  const requeueEntry = (entry) =>
+    saveEntry({ ...entry, errorMessage: undefined, idempotencyKey: generateId() })
+
+  /** Also loads the entries of other browser tabs. The state is unchanged when there are none. */
   async function loadEntries() {
-    const keys = await storage.listKeys(keyPrefix)
-    const entries = await Promise.all(keys.map((key) => storage.getValue(key)))
-    setEntries(entries.filter(Boolean))
-    lastSequence = getEntries().at(-1)?.sequence ?? 0
+    const storedEntries = (await readEntries(storage, keyPrefix)).map(([, entry]) => entry)
+    if (storedEntries.length > 0 || getEntries().length > 0) setEntries(storedEntries)
   }
 
-  /** Resolves once `edit` is persisted. A rejected entry with its `orderingKey` is amended and retried. */
+  /** Resolves once `edit` is persisted. A rejected entry for the same record is amended and retried. */
   async function addEdit(edit) {
-    // Based on Date.now(), so that edits from two browser tabs keep their order.
-    lastSequence = Math.max(lastSequence + 1, Date.now())
-    const sequence = lastSequence
-    const relatedEntries = getEntries().filter((entry) => entry.orderingKey === edit.orderingKey)
-    const rejectedEntry = relatedEntries.find((entry) => entry.errorMessage)
-    if (rejectedEntry) {
-      await saveEntry({ ...mergeEdit(rejectedEntry, edit), idempotencyKey: generateId() })
-      if (rejectedEntry === relatedEntries.at(-1)) return
+    const relatedEntries = getRelatedEntries(edit)
+    const rejectedEntry = relatedEntries.find((entry) => isRejected(entry) && canAmend(entry, edit))
+    // Later entries could overwrite the amended fields, so in that case `edit` is also appended.
+    if (!rejectedEntry || rejectedEntry !== relatedEntries.at(-1)) {
+      // Based on Date.now(), so that edits from two browser tabs keep their order.
+      const sequence = Math.max((getEntries().at(-1)?.sequence ?? 0) + 1, Date.now())
+      await saveEntry({ ...edit, id: generateId(), idempotencyKey: generateId(), sequence })
     }
-    await saveEntry({ ...edit, id: generateId(), idempotencyKey: generateId(), sequence })
+    if (rejectedEntry) await requeueEntry(amendEntry(rejectedEntry, edit))
   }
 
   /** Returns the first entry whose `orderingKey` has no rejected entry. */
   function getNextEntry() {
-    const rejectedEntries = getEntries().filter((entry) => entry.errorMessage)
+    const rejectedEntries = getEntries().filter(isRejected)
     const blockedKeys = new Set(rejectedEntries.map((entry) => entry.orderingKey))
     return getEntries().find((entry) => !blockedKeys.has(entry.orderingKey))
   }
 
-  const markRejected = (entry, errorMessage) => saveEntry({ ...entry, errorMessage })
-
-  async function removeEntry(entry) {
-    await storage.removeKeys([keyPrefix + entry.id])
-    setEntries(getOtherEntries(entry))
+  async function markRejected(entry, errorMessage) {
+    const wasDiscarded = !findEntry(entry.id)
+    if (!wasDiscarded) await saveEntry({ ...entry, errorMessage })
   }
 
-  return { ...store, loadEntries, addEdit, getNextEntry, markRejected, removeEntry }
+  async function retryEntry({ id }) {
+    const entry = findEntry(id)
+    if (entry && isRejected(entry)) await requeueEntry(entry)
+  }
+
+  /** Discarding the creation of a record also discards the later edits of that record. */
+  const discardEntry = (entry) =>
+    deleteEntries(entry.optimisticUpdate?.isNew ? getRelatedEntries(entry) : [entry])
+
+  return {
+    ...store,
+    getNextEntry,
+    loadEntries: serializeOperation(loadEntries),
+    addEdit: serializeOperation(addEdit),
+    markRejected: serializeOperation(markRejected),
+    retryEntry: serializeOperation(retryEntry),
+    discardEntry: serializeOperation(discardEntry),
+    removeEntry: serializeOperation((entry) => deleteEntries([entry])),
+  }
 }

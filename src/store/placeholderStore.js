@@ -2,12 +2,14 @@
 // Each resolved value is persisted first, so a retried request has an identical body.
 import { createStore } from 'zustand/vanilla'
 import { findLocalPhotos, replacePlaceholders } from '../services/placeholders.js'
+import { getPlaceholderPrefix } from '../services/storageKeys.js'
+import { readEntries, writeWithEviction } from '../services/storageOperations.js'
 
 const INVALID_PHOTO_CODES = ['invalid', 'too_large']
 
-export function createPlaceholderStore(services, scope, sendToServer) {
+export function createPlaceholderStore(services, scope, recordCache, sendToServer) {
   const { storage, localPhotoStorage, showToast } = services
-  const keyPrefix = `placeholders/${scope}/`
+  const keyPrefix = getPlaceholderPrefix(scope)
   const store = createStore(() => ({ resolvedValues: new Map(), uploadProgress: {} }))
 
   const setUploadProgress = (fileName, progress) =>
@@ -16,16 +18,17 @@ export function createPlaceholderStore(services, scope, sendToServer) {
     }))
 
   async function saveResolvedValue(placeholder, value) {
-    await storage.setValue(keyPrefix + placeholder, { value })
+    const writeValue = () => storage.setValue(keyPrefix + placeholder, { value })
+    await writeWithEviction(writeValue, recordCache.clearCache)
     store.setState(({ resolvedValues }) => ({
       resolvedValues: new Map(resolvedValues).set(placeholder, value),
     }))
   }
 
   async function loadResolvedValues() {
-    const resolvedValues = new Map()
-    for (const key of await storage.listKeys(keyPrefix)) {
-      const { value } = await storage.getValue(key)
+    const storedEntries = await readEntries(storage, keyPrefix)
+    const resolvedValues = new Map(store.getState().resolvedValues)
+    for (const [key, { value }] of storedEntries) {
       resolvedValues.set(key.slice(keyPrefix.length), value)
     }
     store.setState({ resolvedValues })

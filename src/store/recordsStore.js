@@ -1,5 +1,9 @@
 // The records that screens read: one Map by id per kind, with optimistic updates applied on top.
 import { createStore } from 'zustand/vanilla'
+import { MINUTE } from '../../rules/time.js'
+
+// After a failed write the next one is a full snapshot, which is too slow to retry on every change.
+const PERSIST_RETRY_DELAY_MS = 5 * MINUTE
 
 const RECORD_KINDS = [
   'workspaces',
@@ -34,6 +38,9 @@ export function createRecordsStore(recordCache) {
   let serverTables = createEmptyTables()
   let optimisticUpdates = []
   let syncState = INITIAL_SYNC_STATE
+  let nextPersistAt = 0
+  // Deletions above the cursor, by id. A page that was already in flight must not restore them.
+  const deletionRevisions = new Map()
 
   function buildTable(kind) {
     const table = new Map(serverTables[kind])
@@ -58,8 +65,10 @@ export function createRecordsStore(recordCache) {
     for (const { kind, id, revision, record } of changes) {
       const table = serverTables[kind]
       if (!table || table.get(id)?.revision >= revision) continue
+      if (deletionRevisions.get(id) >= revision) continue
       if (record) table.set(id, record)
       else table.delete(id)
+      if (!record && revision > syncState.cursor) deletionRevisions.set(id, revision)
       changedKinds.push(kind)
     }
     return changedKinds
@@ -79,10 +88,12 @@ export function createRecordsStore(recordCache) {
 
   // A failed write only disables offline browsing after a restart, so it sets a flag and does not throw.
   async function persistChanges(previousCursor, changes) {
+    if (Date.now() < nextPersistAt) return
     const [{ status }] = await Promise.allSettled([
       recordCache.appendChanges({ ...syncState, previousCursor, changes }, getSnapshot),
     ])
     const isPersisted = status === 'fulfilled'
+    if (!isPersisted) nextPersistAt = Date.now() + PERSIST_RETRY_DELAY_MS
     if (isPersisted !== store.getState().isPersisted) store.setState({ isPersisted })
   }
 
@@ -98,6 +109,7 @@ export function createRecordsStore(recordCache) {
   function resetRecords() {
     serverTables = createEmptyTables()
     syncState = INITIAL_SYNC_STATE
+    deletionRevisions.clear()
   }
 
   /** Applies one page of `GET /changes`. Resolves when it is persisted. */

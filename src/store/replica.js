@@ -17,8 +17,13 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
   const recordCache = createRecordCache(services, scope)
   const recordsStore = createRecordsStore(recordCache)
   const outboxStore = createOutboxStore(services, scope, recordCache)
-  const placeholderStore = createPlaceholderStore(services, scope, sendToServer)
-  const connectionStore = createStore(() => ({ isOnline: true, syncedAt: null, syncProgress: 0 }))
+  const placeholderStore = createPlaceholderStore(services, scope, recordCache, sendToServer)
+  const connectionStore = createStore(() => ({
+    isOnline: true,
+    isOutboxDelayed: false,
+    syncedAt: null,
+    syncProgress: 0,
+  }))
   const stores = { recordsStore, outboxStore, placeholderStore, connectionStore }
   let isClosed = false
 
@@ -45,14 +50,16 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
     return responseBody
   }
 
+  /** Reads the outbox from storage, which other browser tabs share. */
+  async function loadOutbox() {
+    await placeholderStore.loadResolvedValues()
+    await outboxStore.loadEntries()
+  }
+
   outboxStore.subscribe(({ entries }) =>
     recordsStore.setOptimisticUpdates(entries.flatMap((entry) => entry.optimisticUpdate ?? [])),
   )
-  await Promise.all([
-    recordsStore.loadRecords().catch(recordCache.clearCache),
-    outboxStore.loadEntries(),
-    placeholderStore.loadResolvedValues(),
-  ])
+  await Promise.all([recordsStore.loadRecords(), loadOutbox()])
   connectionStore.setState({ syncedAt: recordsStore.getSyncState().syncedAt })
 
   const { flushOutbox, pullChanges, syncChanges } = createSyncEngine({
@@ -77,7 +84,11 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
     const shouldFailFast = isBooking && !connectionStore.getState().isOnline
     const timeoutMs = shouldFailFast ? OFFLINE_TIMEOUT_MS : request.timeoutMs
     try {
-      if (isWrite && referencesUnsentRecord(request)) await flushOutbox()
+      if (isWrite && referencesUnsentRecord(request)) {
+        // Detects an unresponsive server first, because a queued upload has a much longer timeout.
+        await sendToServer({ method: 'get', path: '/health', timeoutMs })
+        await flushOutbox()
+      }
       const responseBody = await executeRequest({ ...request, timeoutMs })
       if (isWrite) syncChanges()
       return responseBody
@@ -93,10 +104,10 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
     syncChanges()
   }
 
-  /** The outbox is always retained, for this user's next sign-in on this device. */
-  async function closeReplica({ shouldClearCache }) {
+  /** Stops further requests and cache writes. Nothing is removed from storage. */
+  async function closeReplica() {
     isClosed = true
-    if (shouldClearCache) await recordCache.clearCache()
+    await recordCache.closeCache()
   }
 
   return {
@@ -104,6 +115,7 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
     scope,
     userId,
     workspaceId,
+    loadOutbox,
     pullChanges,
     syncChanges,
     sendRequest,

@@ -54,8 +54,10 @@ export function createSyncEngine({
       while (outboxStore.getNextEntry()) await sendEntry(outboxStore.getNextEntry())
     } catch (error) {
       for (const { id } of outboxStore.getState().entries) delayedEntryIds.add(id)
+      connectionStore.setState({ isOutboxDelayed: true })
       throw error
     }
+    connectionStore.setState({ isOutboxDelayed: false })
     if (delayedSentCount > 0) showToast(formatSentMessage(delayedSentCount))
     delayedSentCount = 0
   })

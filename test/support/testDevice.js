@@ -1,15 +1,26 @@
 // In-memory device services that enforce the limits of AsyncStorage on Android.
 import { randomUUID } from 'node:crypto'
+import { LIMITS } from '../../rules/limits.js'
 import { createBackendClient } from '../../src/services/backendClient.js'
 import { createDevice } from '../../src/store/device.js'
 import { createFakeNotifier } from './fakeNotifier.js'
 
-const MAX_READABLE_BYTES = 2 * 1024 * 1024
+const MEGABYTE = 1024 * 1024
+const MAX_READABLE_BYTES = 2 * MEGABYTE
 
 function createMemoryStorage() {
   const jsonByKey = new Map()
+  let capacityBytes = LIMITS.deviceStorageMb * MEGABYTE
+  let usedBytes = 0
+
+  const getStoredBytes = (key) => Buffer.byteLength(jsonByKey.get(key) ?? '')
+
   return {
     jsonByKey,
+    getUsedBytes: () => usedBytes,
+    setFreeBytes(freeBytes) {
+      capacityBytes = usedBytes + freeBytes
+    },
     async getValue(key) {
       const json = jsonByKey.get(key) ?? 'null'
       if (Buffer.byteLength(json) > MAX_READABLE_BYTES) {
@@ -18,10 +29,19 @@ function createMemoryStorage() {
       return JSON.parse(json)
     },
     async setValue(key, value) {
-      jsonByKey.set(key, JSON.stringify(value))
+      const json = JSON.stringify(value)
+      const nextUsedBytes = usedBytes - getStoredBytes(key) + Buffer.byteLength(json)
+      if (nextUsedBytes > capacityBytes) {
+        throw new Error(`Database or disk is full: capacityBytes=${capacityBytes}`)
+      }
+      jsonByKey.set(key, json)
+      usedBytes = nextUsedBytes
     },
     async removeKeys(keys) {
-      for (const key of keys) jsonByKey.delete(key)
+      for (const key of keys) {
+        usedBytes -= getStoredBytes(key)
+        jsonByKey.delete(key)
+      }
     },
     listKeys: async (prefix) => [...jsonByKey.keys()].filter((key) => key.startsWith(prefix)),
   }
@@ -36,6 +56,7 @@ function createMemoryPhotoStorage() {
     },
     getUploadFile: async (fileName) => filesByName.get(fileName),
     getPhotoUri: async (fileName) => `file:///${fileName}`,
+    listFileNames: async () => [...filesByName.keys()],
     async deletePhoto(fileName) {
       filesByName.delete(fileName)
     },
@@ -63,10 +84,12 @@ export function createTestServices(server) {
     localPhotoStorage: createMemoryPhotoStorage(),
     tokenStorage: createMemoryTokenStorage(),
     notifier: createFakeNotifier(),
+    clearImageCache: async () => {},
     generateId: randomUUID,
     toastMessages,
     showToast: (message) => toastMessages.push(message),
     crashReporter: {
+      setUserId() {},
       reportError(error) {
         throw error
       },

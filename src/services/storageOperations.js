@@ -1,0 +1,31 @@
+// Operations on `storage` that span several keys.
+import { Refusal } from '../../rules/refusal.js'
+import { getCachePrefix } from './storageKeys.js'
+
+/** Returns `[key, value]` pairs. A key that another browser tab removes meanwhile is skipped. */
+export async function readEntries(storage, keyPrefix) {
+  const keys = await storage.listKeys(keyPrefix)
+  const entries = await Promise.all(keys.map(async (key) => [key, await storage.getValue(key)]))
+  return entries.filter(([, value]) => value !== null)
+}
+
+export async function removeUserKeys(storage, userId) {
+  const keys = await storage.listKeys('')
+  await storage.removeKeys(keys.filter((key) => key.split('/').includes(userId)))
+}
+
+/** Removes the record cache of every scope except `retainedScope`, which may be undefined. */
+export async function removeOtherCaches(storage, retainedScope) {
+  const cacheKeys = await storage.listKeys(getCachePrefix())
+  const isRetained = (key) => retainedScope && key.startsWith(getCachePrefix(retainedScope))
+  await storage.removeKeys(cacheKeys.filter((key) => !isRetained(key)))
+}
+
+/** Retries a failed `write` after `evictCache`, because cached records can be fetched again. */
+export async function writeWithEviction(write, evictCache) {
+  try {
+    await write().catch(() => evictCache().then(write))
+  } catch {
+    throw new Refusal('storage_full', 'This device is out of space. Free some, then try again.')
+  }
+}
