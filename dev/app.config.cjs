@@ -1,11 +1,12 @@
 // dev/ is a separate Expo project that reuses the release app's identity.
-const { name, slug, scheme, ios, userInterfaceStyle } = require('../app.config.cjs')
+const { name, slug, scheme, backgroundColor, userInterfaceStyle } = require('../app.config.cjs')
 
 module.exports = {
   name,
   slug,
   scheme,
-  ios,
+  backgroundColor,
   userInterfaceStyle,
+  ios: { supportsTablet: true },
   platforms: ['ios', 'android', 'web'],
 }
