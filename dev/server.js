@@ -31,9 +31,12 @@ async function seedSampleData(services) {
   server.close()
 }
 
-export async function startDevServer() {
+export async function startDevServer(port) {
   const server = await startServer({
-    settings: { ...readSettings({ DATA_DIR, ...process.env }), webFolder: null },
+    settings: {
+      ...readSettings({ DATA_DIR, ...process.env, PORT: String(port) }),
+      webFolder: null,
+    },
     mailer: consoleMailer,
     log: pino({ level: 'warn' }),
     wrap: (app) => express().use(cors({ maxAge: 600 }), app),
