@@ -13,6 +13,8 @@ export default defineConfig({
     launchOptions: chromiumOptions,
     locale: 'en-US',
     timezoneId: 'UTC',
+    // Only the offline tests allow it: `page.route` cannot intercept a service worker's requests.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -14,7 +14,7 @@ const services = {
   ...platformServices,
   backendClient: createBackendClient(`http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT}`),
   notifier: createLocalNotifier(),
-  crashReporter: { reportError: console.error },
+  crashReporter: { reportError: console.error, setUserId() {} },
 }
 
 registerRootComponent(() => <App services={services} />)

@@ -7,6 +7,12 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Festoon</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
+    <link rel="preload" href="/fonts/inter-400-latin.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/inter-600-latin.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/inter-800-latin.woff2" as="font" crossorigin />
+    <link rel="stylesheet" href="/fonts/inter.css" />
     <style>
       html,
       body,

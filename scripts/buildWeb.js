@@ -1,6 +1,8 @@
 // Builds the release web app into dist/, where `npm start` finds it.
-import { once } from 'node:events'
-import { spawnExpo } from './expo.js'
+import { buildServiceWorker } from './buildServiceWorker.js'
+import { runExpo } from './expo.js'
 
-const [exitCode] = await once(spawnExpo(['export', '--platform', 'web']), 'exit')
-process.exitCode = exitCode
+const OUTPUT_DIRECTORY = 'dist'
+
+await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY])
+await buildServiceWorker(OUTPUT_DIRECTORY)

@@ -1,5 +1,6 @@
 // Spawns the Expo CLI offline and without telemetry.
 import { spawn } from 'node:child_process'
+import { once } from 'node:events'
 import { createRequire } from 'node:module'
 
 const CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli')
@@ -9,3 +10,9 @@ export const spawnExpo = (args, extraEnv) =>
     stdio: 'inherit',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...extraEnv },
   })
+
+/** Resolves when the command exits with code 0, and throws otherwise. */
+export async function runExpo(args, extraEnv) {
+  const [exitCode] = await once(spawnExpo(args, extraEnv), 'exit')
+  if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`)
+}

@@ -1,4 +1,4 @@
-// Renders every PNG in assets/ from assets/icon.svg. Run `node scripts/renderIcons.js` after editing it.
+// Renders every icon from assets/icon.svg. Run `node scripts/renderIcons.js` after editing it.
 import { readFile } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
 import sharp from 'sharp'
@@ -18,6 +18,8 @@ const ICONS = [
   // The sign-in screen loads this file, so it uses a palette to stay small.
   { fileName: 'splash-icon.png', size: 448, cornerRadius: 224, palette: true },
   { fileName: 'favicon.png', size: 64, viewBox: '92 92 840 840', cornerRadius: 14 },
+  { fileName: '../public/icons/icon-192.png', size: 192, isOpaque: true, palette: true },
+  { fileName: '../public/icons/icon-512.png', size: 512, isOpaque: true, palette: true },
   // Android draws only the alpha channel of a notification icon.
   {
     fileName: 'notification-icon.png',

@@ -7,6 +7,7 @@ import { importExportScreens } from '../screens/main/importExport/screens.js'
 import { labelScreens } from '../screens/main/labels/screens.js'
 import { searchScreens } from '../screens/main/search/screens.js'
 import { settingsScreens } from '../screens/main/settings/screens.js'
+import { syncScreens } from '../screens/main/sync/screens.js'
 import { warehouseScreens } from '../screens/main/warehouse/screens.js'
 
 export const STACK_SCREENS = [
@@ -19,4 +20,5 @@ export const STACK_SCREENS = [
   ...billingScreens,
   ...importExportScreens,
   ...settingsScreens,
+  ...syncScreens,
 ]
