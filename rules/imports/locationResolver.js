@@ -1,0 +1,79 @@
+// Finds the location that a row names, and plans the aisle, shelf and bin that do not exist.
+import { LIMITS } from '../limits.js'
+import { indexLocations, LOCATION_KINDS, parseLocationPath, pathOf, trailOf } from '../locations.js'
+import { getTextKey, quoteCell, truncateText } from './cellText.js'
+
+const BIN_INDEX = LOCATION_KINDS.indexOf('bin')
+
+const getChildKey = (parentId, name) => `${parentId}/${getTextKey(name)}`
+
+/** Returns `{ names, problem? }`, with one name of a valid length for each level at most. */
+function fitLevels(allNames) {
+  const binName = allNames.slice(BIN_INDEX).join(' ')
+  const fullNames = [...allNames.slice(0, BIN_INDEX), binName].filter(Boolean)
+  const names = fullNames.map((name) => truncateText(name, LIMITS.name))
+  if (allNames.length > LOCATION_KINDS.length) {
+    const problem = `The location has more than three levels, so its bin is ${quoteCell(binName)}.`
+    return { names, problem }
+  }
+  const isShortened = fullNames.some((name) => name.length > LIMITS.name)
+  const problem = isShortened && `The location is shortened to ${LIMITS.name} characters.`
+  return { names, problem }
+}
+
+export function createLocationResolver(locations, generateId) {
+  const locationsById = new Map()
+  const idsByChildKey = new Map()
+  const locationIndex = new Map()
+  const resultsByText = new Map()
+  const pathsById = new Map()
+
+  function addLocation(location) {
+    locationsById.set(location.id, location)
+    idsByChildKey.set(getChildKey(location.parentId, location.name), location.id)
+    indexLocations([location], locationIndex)
+    return location.id
+  }
+  locations.forEach(addLocation)
+
+  function splitPath(path) {
+    const { location, missingNodes, problem } = parseLocationPath(locationIndex, path)
+    // A form rejects a path that is too deep or too long. An import keeps it, through fitLevels.
+    if (problem) return path.split(/[-/>]/).flatMap((name) => name.trim() || [])
+    return [...trailOf(locationsById, location?.id), ...missingNodes].map((node) => node.name)
+  }
+
+  function findOrPlanLocation(path, levels) {
+    const { names, problem } = fitLevels([...splitPath(path), ...levels])
+    let id
+    for (const [index, name] of names.entries()) {
+      const node = { parentId: id ?? null, kind: LOCATION_KINDS[index], name, isNew: true }
+      id = idsByChildKey.get(getChildKey(node.parentId, name))
+      id ??= addLocation({ ...node, id: generateId() })
+    }
+    return { id, problem }
+  }
+
+  /** Returns `{ id?, problem? }`. `path` is parsed; `levels` are literal names below it. */
+  function resolveLocation(path = '', levels) {
+    const text = [path, ...levels].join('\n')
+    if (!resultsByText.has(text)) resultsByText.set(text, findOrPlanLocation(path, levels))
+    return resultsByText.get(text)
+  }
+
+  function getLocationPath(id) {
+    if (!pathsById.has(id)) pathsById.set(id, pathOf(locationsById, id))
+    return pathsById.get(id)
+  }
+
+  /** Returns the planned locations that `usedIds` need, parents first. */
+  function listNewLocations(usedIds) {
+    const trails = [...usedIds].flatMap((id) => trailOf(locationsById, id))
+    return [...new Set(trails)].filter((location) => location.isNew)
+  }
+
+  // "Walk-in" may be one aisle or an aisle and a shelf, depending on the locations that exist.
+  const getLocationKey = (id) => getTextKey(getLocationPath(id)).replace(/[ \-–—/>›]+/g, ' ')
+
+  return { resolveLocation, getLocationPath, getLocationKey, listNewLocations }
+}

@@ -1,0 +1,114 @@
+// Matches rows to existing items: on the Festoon id, then the source id, then name and location.
+// Each item matches at most one row.
+import { tokenizeText } from '../search/tokens.js'
+import { getTextKey } from './cellText.js'
+
+const isUnmatched = (candidate) => !candidate.match
+
+function groupByKey(candidates, getKey) {
+  const groups = new Map()
+  for (const candidate of candidates) {
+    const key = getKey(candidate)
+    if (!key) continue
+    if (!groups.has(key)) groups.set(key, [])
+    groups.get(key).push(candidate)
+  }
+  return groups
+}
+
+/** Returns `[rowGroup, itemGroup]` for each key that unmatched rows and unmatched items share. */
+function joinByKey(rows, items, getKey) {
+  const rowGroups = groupByKey(rows.filter(isUnmatched), getKey)
+  if (rowGroups.size === 0) return []
+  const itemGroups = groupByKey(items.filter(isUnmatched), getKey)
+  return [...rowGroups]
+    .filter(([key]) => itemGroups.has(key))
+    .map(([key, rowGroup]) => [rowGroup, itemGroups.get(key)])
+}
+
+/** Returns `[row, item]` pairs. Rows and items with the same key are paired in order. */
+const pairByKey = (rows, items, getKey) =>
+  joinByKey(rows, items, getKey).flatMap(([rowGroup, itemGroup]) =>
+    rowGroup.slice(0, itemGroup.length).map((row, index) => [row, itemGroup[index]]),
+  )
+
+function linkPairs(pairs) {
+  for (const [row, item] of pairs) {
+    row.match = item
+    item.match = row
+  }
+}
+
+/** True when most pairs have unrelated names, as when two lists are both numbered from 1. */
+function areIdsUnrelated(pairs) {
+  const unrelatedPairs = pairs.filter(([row, item]) => {
+    if (row.name === item.name) return false
+    const itemWords = tokenizeText(item.name)
+    return !tokenizeText(row.name).some((word) => itemWords.includes(word))
+  })
+  return unrelatedPairs.length > Math.max(1, pairs.length / 2)
+}
+
+/** Returns false when the file's source ids are not those that the catalog stores. */
+function matchBySourceId(rows, items) {
+  const sameNamePairs = pairByKey(rows, items, (c) => c.sourceId && `${c.sourceId}\n${c.name}`)
+  linkPairs(sameNamePairs)
+  const renamedPairs = pairByKey(rows, items, ({ sourceId }) => sourceId)
+  if (areIdsUnrelated([...sameNamePairs, ...renamedPairs])) return false
+  linkPairs(renamedPairs)
+  return true
+}
+
+function matchByName(rows, items, areIdsComparable) {
+  const hasSameSource = ([row, item]) => !(areIdsComparable && row.sourceId && item.sourceId)
+  const getLocatedName = ({ name, path }) => `${name}\n${path}`
+  // Items that share a name and a location are told apart by their details before their order.
+  const getDetailedName = ({ name, path, fields }) =>
+    [name, path, fields.rentalPrice ?? '0.00', fields.description].join('\n')
+  linkPairs(pairByKey(rows, items, getDetailedName).filter(hasSameSource))
+  linkPairs(pairByKey(rows, items, getLocatedName).filter(hasSameSource))
+
+  // Where either side has no location, the name alone matches if it identifies one item.
+  for (const [rowGroup, itemGroup] of joinByKey(rows, items, ({ name }) => name)) {
+    const [item] = itemGroup
+    const compatibleRows = rowGroup.filter((row) => hasSameSource([row, item]))
+    if (itemGroup.length > 1) {
+      for (const row of compatibleRows) row.isAmbiguous = !row.path
+    } else {
+      const row = compatibleRows.find(({ path }) => !path || !item.path)
+      if (row) linkPairs([[row, item]])
+    }
+  }
+}
+
+/**
+ * `rowFields` and `items` have item fields, and a row's `id` is its Festoon id. Returns
+ * `{ matches, areIdsComparable }` with `{ item?, isAmbiguous?, namesake? }` for each row, where
+ * `namesake` is an item with the row's name.
+ */
+export function matchItems(rowFields, items, getLocationKey) {
+  const toCandidate = (fields) => ({
+    fields,
+    name: getTextKey(fields.name),
+    path: getLocationKey(fields.locationId),
+    sourceId: getTextKey(fields.sourceId),
+    match: null,
+    isAmbiguous: false,
+  })
+  const rowCandidates = rowFields.map(toCandidate)
+  const itemCandidates = items.map(toCandidate)
+
+  linkPairs(
+    pairByKey(rowCandidates, itemCandidates, ({ fields, sourceId }) => fields.id ?? sourceId),
+  )
+  const areIdsComparable = matchBySourceId(rowCandidates, itemCandidates)
+  matchByName(rowCandidates, itemCandidates, areIdsComparable)
+
+  const itemsByName = new Map(itemCandidates.map(({ name, fields }) => [name, fields]))
+  const matches = rowCandidates.map(({ name, match, isAmbiguous }) => ({
+    item: match?.fields,
+    isAmbiguous,
+    namesake: itemsByName.get(name),
+  }))
+  return { matches, areIdsComparable }
+}

@@ -1,0 +1,53 @@
+// Reads a row's cells by field name, using the column mapping and the sheet's number format.
+import { LIMITS } from '../limits.js'
+import { detectDecimalMark, parseAmountCell, parseCountCell } from './cellNumbers.js'
+import { cleanLine } from './cellText.js'
+import { tokenizeHeader } from './columns.js'
+import { IMPORT_FIELDS } from './fields.js'
+
+const NUMBER_FIELDS = {
+  qtyOwned: { parseCell: parseCountCell, max: LIMITS.quantity },
+  rentalPrice: { parseCell: parseAmountCell },
+  fallbackPrice: { parseCell: parseAmountCell },
+  replacementCost: { parseCell: parseAmountCell },
+  turnaroundHours: { parseCell: parseCountCell, max: LIMITS.turnaroundHours },
+}
+
+function resolveNumberFormats({ columns, dataRows }, chosenDecimalMark) {
+  const formats = columns.flatMap(({ field, header }, columnIndex) => {
+    if (!NUMBER_FIELDS[field]) return []
+    return {
+      ...NUMBER_FIELDS[field],
+      field,
+      columnIndex,
+      label: IMPORT_FIELDS[field].title,
+      isInCents: tokenizeHeader(header).includes('cents'),
+      decimalMark: detectDecimalMark(dataRows.map(({ cells }) => cells[columnIndex])),
+    }
+  })
+  const sheetMarks = [...new Set(formats.flatMap((format) => format.decimalMark ?? []))]
+  const defaultMark = chosenDecimalMark ?? (sheetMarks.length === 1 ? sheetMarks[0] : undefined)
+  for (const format of formats) format.decimalMark ??= defaultMark
+  return new Map(formats.map((format) => [format.field, format]))
+}
+
+/** `decimalMark` applies to number columns whose own cells do not show one. */
+export function createRowReader(layout, decimalMark) {
+  const formatsByField = resolveNumberFormats(layout, decimalMark)
+  const indexesByField = new Map(Object.keys(IMPORT_FIELDS).map((field) => [field, []]))
+  layout.columns.forEach(({ field }, index) => indexesByField.get(field)?.push(index))
+
+  /** Returns the non-blank cells of every column that is mapped to `field`. */
+  const readTexts = (cells, field, cleanCell = cleanLine) =>
+    indexesByField
+      .get(field)
+      .map((index) => cleanCell(cells[index]))
+      .filter(Boolean)
+
+  function readNumber(cells, field) {
+    const format = formatsByField.get(field)
+    return format ? format.parseCell(cells[format.columnIndex], format) : {}
+  }
+
+  return { readTexts, readText: (cells, field) => readTexts(cells, field)[0], readNumber }
+}

@@ -1,0 +1,81 @@
+// Uploading a spreadsheet and correcting its preview. Neither changes the catalog.
+import { randomUUID } from 'node:crypto'
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
+import { cleanLine, truncateText } from '../../rules/imports/cellText.js'
+import { resolveLayout } from '../../rules/imports/layout.js'
+import { parseRows } from '../../rules/imports/parseRows.js'
+import { planImport } from '../../rules/imports/planImport.js'
+import { buildPreview } from '../../rules/imports/preview.js'
+import { LIMITS } from '../../rules/limits.js'
+import { Refusal } from '../../rules/refusal.js'
+import { loadCatalog } from './catalogQueries.js'
+import { createSizeError } from './parser/errors.js'
+import { parseUpload } from './parseUpload.js'
+import { findImport, findSheet, insertImport, listSheets, saveOptions } from './queries.js'
+
+export function findUncommittedImport(call) {
+  const record = findImport(call, call.params.id)
+  if (record.status === 'preview') return record
+  throw new Refusal('already_committed', 'This import is finished. Choose the file again.')
+}
+
+/** A new sheet resets the header row and the fields, and a new header row resets the fields. */
+export function mergeOptions(options, corrections) {
+  const isChanged = (key) => corrections[key] !== undefined && corrections[key] !== options[key]
+  if (isChanged('sheetIndex')) return corrections
+  if (isChanged('headerRowNumber')) return { ...options, fields: undefined, ...corrections }
+  return { ...options, ...corrections }
+}
+
+/** Plans the import of `sheet` outside the write lock, yielding between the stages. */
+export async function analyzeSheet(call, sheet, options) {
+  if (sheet.problem) throw createSizeError(sheet.problem)
+  const rows = JSON.parse(sheet.rowsJson)
+  const layout = resolveLayout(rows, options)
+  await yieldToEventLoop()
+  const parsedRows = parseRows(layout, options.decimalMark)
+  await yieldToEventLoop()
+  const catalog = call.db.read(() => loadCatalog(call))
+  await yieldToEventLoop()
+  const plan = planImport(parsedRows, catalog, randomUUID)
+  await yieldToEventLoop()
+  return { rows, layout, parsedRows, plan, catalogRevision: catalog.revision }
+}
+
+async function previewSheet(call, sheet, options) {
+  const analysis = await analyzeSheet(call, sheet, options)
+  return { options, previewRevision: analysis.catalogRevision, preview: buildPreview(analysis) }
+}
+
+const buildResponse = (call, { id, fileName }, { options, preview }) => ({
+  id,
+  fileName,
+  sheets: listSheets(call, id),
+  sheetIndex: options.sheetIndex,
+  decimalMark: options.decimalMark ?? null,
+  ...preview,
+})
+
+export async function prepareUpload(call) {
+  const { sheets, sheetIndex } = await parseUpload(call.file.buffer)
+  return { sheets, ...(await previewSheet(call, sheets[sheetIndex], { sheetIndex })) }
+}
+
+export function createImport(call) {
+  const fileName = truncateText(cleanLine(call.file.originalname), LIMITS.shortText)
+  const record = { id: randomUUID(), fileName }
+  insertImport(call, { ...record, ...call.prepared })
+  return buildResponse(call, record, call.prepared)
+}
+
+export function prepareCorrections(call) {
+  const record = findUncommittedImport(call)
+  const options = mergeOptions(record.options, call.body)
+  return previewSheet(call, findSheet(call, record.id, options.sheetIndex), options)
+}
+
+export function correctImport(call) {
+  const record = findUncommittedImport(call)
+  saveOptions(call, record.id, call.prepared)
+  return buildResponse(call, record, call.prepared)
+}
