@@ -11,14 +11,6 @@ export const findDeletionBlockers = (events, itemId) =>
     ),
   )
 
-/** Returns the entries of `fields` whose values differ from those of `item`. */
-export const pickChangedFields = (item, fields) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(
-      ([fieldName, value]) => JSON.stringify(value) !== JSON.stringify(item[fieldName]),
-    ),
-  )
-
 /** True when applying `changes` to `item` can leave an existing reservation short. */
 export const reducesAvailability = (item, changes) =>
   changes.qtyOwned < item.qtyOwned || changes.turnaroundHours > item.turnaroundHours

@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useIsFocused } from '@react-navigation/native'
 import { Platform, StyleSheet, View } from 'react-native'
+import { useItemDraftRecovery } from '../hooks/useItemDraftRecovery.js'
 import { useLayout } from '../hooks/useLayout.js'
 import TabBar from './TabBar.js'
 import { TAB_SCREENS } from './tabScreens.js'
@@ -18,6 +19,7 @@ const renderTabContainer = ({ children }) => <TabContainer>{children}</TabContai
 
 export default function TabNavigator() {
   const { isTablet } = useLayout()
+  useItemDraftRecovery()
   const renderTabBar = ({ state, navigation }) =>
     !isTablet && (
       <TabBar activeTab={state.routes[state.index].name} onSelectTab={navigation.navigate} />

@@ -10,7 +10,7 @@ export async function moveItems(replica, items, locationId) {
   try {
     const itemIds = items.map((item) => item.id)
     await replica.sendRequest(itemRequests.moveItems(itemIds, locationId))
-    await replica.syncChanges()
+    await replica.pullChanges()
   } catch (error) {
     if (!isOfflineError(error)) throw error
     await enqueueMoves()

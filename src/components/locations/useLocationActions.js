@@ -13,6 +13,7 @@ import { confirmAction, showMenu } from '../common/dialogs.js'
 import { formatLocationTitle } from './locationKinds.js'
 
 const NAME_PLACEHOLDERS = { aisle: 'Such as A1', shelf: 'Such as S1', bin: 'Such as B1' }
+const NOT_EMPTY_MESSAGE = 'A location can only be deleted when it has no items, shelves or bins.'
 
 /** Prompts for a child of `parent`, or for an aisle when `parent` is undefined. */
 export function promptForNewLocation(parent) {
@@ -71,9 +72,8 @@ export function useLocationActions({ onDeleted } = {}) {
         title: 'Delete',
         subtitle: !isEmpty && 'Move or delete what is in it first.',
         icon: Trash,
-        color: 'danger',
-        disabled: !isEmpty,
-        onPress: () => deleteLocation(location),
+        color: isEmpty ? 'danger' : 'subtle',
+        onPress: () => (isEmpty ? deleteLocation(location) : showToast(NOT_EMPTY_MESSAGE)),
       },
     ])
   }

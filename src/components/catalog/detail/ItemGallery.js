@@ -2,6 +2,7 @@
 import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../constants/sizes.js'
+import { useLayout } from '../../../hooks/useLayout.js'
 import { usePalette } from '../../../hooks/usePalette.js'
 import { openSheet } from '../../../store/sheetStore.js'
 import Photo from '../../common/Photo.js'
@@ -9,7 +10,7 @@ import Sheet from '../../common/Sheet.js'
 import Stack from '../../common/Stack.js'
 import Touchable from '../../common/Touchable.js'
 
-const PAGER_HEIGHT = 270
+const PAGER_HEIGHTS = { phone: 270, tablet: 360 }
 
 function FullPhotoSheet({ title, url }) {
   return (
@@ -24,6 +25,7 @@ export default function ItemGallery({ item }) {
   const pagerRef = useRef(null)
   const [pageWidth, setPageWidth] = useState(0)
   const [pageIndex, setPageIndex] = useState(0)
+  const height = useLayout().isTablet ? PAGER_HEIGHTS.tablet : PAGER_HEIGHTS.phone
   const { name, photoUrls } = item
 
   const handleScroll = ({ nativeEvent }) =>
@@ -32,7 +34,7 @@ export default function ItemGallery({ item }) {
   return (
     <Stack gap={8}>
       <View
-        style={styles.pager}
+        style={[styles.pager, { height }]}
         onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}
       >
         <ScrollView
@@ -49,7 +51,7 @@ export default function ItemGallery({ item }) {
               label={`Enlarge photo ${index + 1} of ${photoUrls.length}`}
               onPress={() => openSheet(FullPhotoSheet, { title: name, url })}
             >
-              <Photo url={url} isFullSize style={{ width: pageWidth, height: PAGER_HEIGHT }} />
+              <Photo url={url} isFullSize style={{ width: pageWidth, height }} />
             </Touchable>
           ))}
         </ScrollView>
@@ -74,7 +76,7 @@ export default function ItemGallery({ item }) {
 }
 
 const styles = StyleSheet.create({
-  pager: { height: PAGER_HEIGHT, borderRadius: RADIUS.card, overflow: 'hidden' },
+  pager: { borderRadius: RADIUS.card, overflow: 'hidden' },
   thumbnail: { padding: 2, borderWidth: 2, borderRadius: RADIUS.card, borderColor: 'transparent' },
   fullPhoto: { flex: 1 },
 })

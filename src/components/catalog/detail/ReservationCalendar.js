@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { eventsHolding, holdsDuring, totalHeld } from '../../../../rules/availability.js'
 import { isOverdue } from '../../../../rules/holds.js'
 import { isRetired } from '../../../../rules/items.js'
+import { FOREVER } from '../../../../rules/time.js'
 import { getEventTimes } from '../../../hooks/useAvailabilityWindow.js'
 import { useStock } from '../../../hooks/useStock.js'
 import { formatDay, formatDayRange, getStartOfDay, getTodayWindow } from '../../../utils/dates.js'
@@ -43,6 +44,17 @@ export default function ReservationCalendar({ item, initialDay }) {
       CALENDAR_HOLD_REASONS.includes(hold.reason),
     )
 
+  const dayEvents = eventsHolding(getCalendarHolds(selectedWindow))
+  const [nextEvent] = eventsHolding(
+    getCalendarHolds({ from: selectedWindow.until, until: FOREVER }),
+  )
+
+  function showNextEvent() {
+    const day = getStartOfDay(nextEvent.startAt)
+    setMonth(day)
+    setSelectedDay(day)
+  }
+
   function getDayMarker(day) {
     const window = getDayWindow(day, stock.now)
     const reservedQty = totalHeld(getCalendarHolds(window))
@@ -80,7 +92,7 @@ export default function ReservationCalendar({ item, initialDay }) {
             </AppText>
           }
         />
-        {eventsHolding(getCalendarHolds(selectedWindow)).map((event) => (
+        {dayEvents.map((event) => (
           <ListRow
             key={event.id}
             title={event.name}
@@ -92,6 +104,13 @@ export default function ReservationCalendar({ item, initialDay }) {
             onPress={() => navigation.navigate('Event', { eventId: event.id })}
           />
         ))}
+        {dayEvents.length === 0 && nextEvent && (
+          <ListRow
+            title="Next reservation"
+            value={formatDay(nextEvent.startAt)}
+            onPress={showNextEvent}
+          />
+        )}
         {!isRetired(item) && (
           <ListRow
             icon={CalendarPlus}

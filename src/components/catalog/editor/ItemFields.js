@@ -1,17 +1,22 @@
 // The fields of the Item editor.
-import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
 import { pathOf } from '../../../../rules/locations.js'
 import { useCategoryOptions } from '../../../hooks/useCategoryOptions.js'
 import { useLocationOptions } from '../../../hooks/useLocationOptions.js'
-import { useRecord, useTable, useWorkspace } from '../../../hooks/useReplica.js'
+import { useRecord, useReplica, useTable, useWorkspace } from '../../../hooks/useReplica.js'
+import FieldRow from '../../common/FieldRow.js'
 import FormField from '../../common/FormField.js'
-import Stack from '../../common/Stack.js'
 import DropdownField from '../pickers/DropdownField.js'
 import PhotoListField from './PhotoListField.js'
 import TagsField from './TagsField.js'
 
-function CategoryField(props) {
-  const category = useRecord('categories', props.value)
+/** A record created in this form takes a teammate's id if they created the same name first. */
+const useResolvedId = (id) =>
+  useStore(useReplica().placeholderStore, ({ resolvedValues }) => resolvedValues.get(id) ?? id)
+
+function CategoryField({ value, ...props }) {
+  const categoryId = useResolvedId(value)
+  const category = useRecord('categories', categoryId)
   const searchOptions = useCategoryOptions()
   return (
     <DropdownField
@@ -19,6 +24,7 @@ function CategoryField(props) {
       placeholder="Choose or create"
       searchLabel="Find or create a category"
       searchPlaceholder="Such as Arches"
+      value={categoryId}
       valueTitle={category?.name}
       searchOptions={searchOptions}
       {...props}
@@ -26,7 +32,8 @@ function CategoryField(props) {
   )
 }
 
-function LocationField(props) {
+function LocationField({ value, ...props }) {
+  const locationId = useResolvedId(value)
   const locations = useTable('locations')
   const searchOptions = useLocationOptions()
   return (
@@ -35,7 +42,8 @@ function LocationField(props) {
       placeholder="Aisle, shelf or bin"
       searchLabel="Find or create a location"
       searchPlaceholder="Such as A1-S2-B3"
-      valueTitle={pathOf(locations, props.value)}
+      value={locationId}
+      valueTitle={pathOf(locations, locationId)}
       searchOptions={searchOptions}
       {...props}
     />
@@ -48,7 +56,7 @@ export default function ItemFields({ control, onAddPhotos }) {
     <>
       <FormField control={control} name="photoUrls" as={PhotoListField} onAddPhotos={onAddPhotos} />
       <FormField control={control} name="name" label="Name" autoCapitalize="sentences" />
-      <Stack row style={styles.fieldPair}>
+      <FieldRow>
         <FormField
           fill
           control={control}
@@ -65,7 +73,7 @@ export default function ItemFields({ control, onAddPhotos }) {
           placeholder={`${currency} each`}
           inputMode="decimal"
         />
-      </Stack>
+      </FieldRow>
       <FormField control={control} name="categoryId" as={CategoryField} />
       <FormField control={control} name="locationId" as={LocationField} />
       <FormField
@@ -82,7 +90,7 @@ export default function ItemFields({ control, onAddPhotos }) {
         label="Tags"
         placeholder="Words to find it by, with commas"
       />
-      <Stack row style={styles.fieldPair}>
+      <FieldRow>
         <FormField
           fill
           control={control}
@@ -101,9 +109,7 @@ export default function ItemFields({ control, onAddPhotos }) {
           hint="Held after a return, for laundry or cleaning."
           inputMode="numeric"
         />
-      </Stack>
+      </FieldRow>
     </>
   )
 }
-
-const styles = StyleSheet.create({ fieldPair: { alignItems: 'flex-start' } })

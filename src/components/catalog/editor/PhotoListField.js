@@ -23,7 +23,7 @@ export default function PhotoListField({ value: photoUrls, onChange, onAddPhotos
   const { isTablet } = useLayout()
   const pickAction = useAsyncAction()
   const hasPhotos = photoUrls.length > 0
-  const cellStyle = [styles.cell, isTablet ? styles.sixthWidth : styles.thirdWidth]
+  const cellStyle = [styles.cell, isTablet ? styles.sixthWidth : styles.quarterWidth]
 
   function openPhotoMenu(photoIndex) {
     const otherUrls = photoUrls.filter((_, index) => index !== photoIndex)
@@ -75,7 +75,7 @@ export default function PhotoListField({ value: photoUrls, onChange, onAddPhotos
                 <Icon source={ImagePlus} color="accent" />
               )}
               <AppText variant="smallStrong" color="accent" align="center">
-                Add photos
+                {hasPhotos ? 'Add' : 'Add photos'}
               </AppText>
             </View>
           </Touchable>
@@ -88,7 +88,7 @@ export default function PhotoListField({ value: photoUrls, onChange, onAddPhotos
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
-  thirdWidth: { width: '33.33%', aspectRatio: 1 },
+  quarterWidth: { width: '25%', aspectRatio: 1 },
   sixthWidth: { width: '16.66%', aspectRatio: 1 },
   fullWidth: { width: '100%', minHeight: 104 },
   tile: { flexGrow: 1, borderRadius: RADIUS.field },

@@ -1,6 +1,5 @@
 // Adds photos to the item form, restores the form from a draft, and deletes unsaved photo files.
 import { useEffect, useEffectEvent, useRef } from 'react'
-import { pickChangedFields } from '../../../../rules/items.js'
 import { LIMITS } from '../../../../rules/limits.js'
 import { useDevice } from '../../../hooks/useDevice.js'
 import { useReplica } from '../../../hooks/useReplica.js'
@@ -11,6 +10,7 @@ import {
   saveItemDraft,
 } from '../../../services/itemDraftStorage.js'
 import { showToast } from '../../../store/toastStore.js'
+import { pickChangedFields } from '../../../utils/changedFields.js'
 import { pickPhotos, storeLocalPhoto } from '../../common/pickPhotos.js'
 
 /** Returns `{ addPhotos, markPhotosSaved }`. `itemId` is undefined for a new item. */

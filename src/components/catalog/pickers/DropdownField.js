@@ -1,6 +1,6 @@
 // A form field that selects or creates a record. `value` is its id and `valueTitle` its display text.
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
 import { openSheet } from '../../../store/sheetStore.js'
@@ -25,11 +25,19 @@ export default function DropdownField({
   searchOptions,
 }) {
   const dropdownRef = useRef(null)
+  const triggerRef = useRef(null)
   const [isOpen, setIsOpen] = useState(false)
   const selectAction = useAsyncAction()
   const errorMessage = error ?? selectAction.error?.message
   const inputStyle = useInputStyle(errorMessage)
   const pickerProps = { searchLabel, searchOptions, selectedId: value }
+
+  // On web, the list's autofocused input prevents its Modal from restoring the focus on close.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isOpen) return undefined
+    const trigger = triggerRef.current
+    return () => trigger.focus()
+  }, [isOpen])
 
   const selectOption = (option) =>
     selectAction.runAction(async () => onChange(await resolveOptionId(option)))
@@ -62,6 +70,7 @@ export default function DropdownField({
           {...pickerProps}
         />
         <Touchable
+          ref={triggerRef}
           role="combobox"
           label={`${label}: ${valueTitle || placeholder}`}
           aria-expanded={isOpen}

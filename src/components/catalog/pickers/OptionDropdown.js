@@ -1,11 +1,10 @@
-// The searchable list of a DropdownField, opened through `ref` and anchored to its parent view.
+// The searchable list of a DropdownField, opened through `ref` and as wide as its parent view.
 // The library's own trigger has no accessibility role, so it is hidden and serves only as the anchor.
 import { useMemo, useState } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { Dropdown } from 'react-native-element-dropdown'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GAP, RADIUS } from '../../../constants/sizes.js'
-import { useLayout } from '../../../hooks/useLayout.js'
 import { usePalette } from '../../../hooks/usePalette.js'
 import TextField from '../../common/TextField.js'
 import OptionRow from './OptionRow.js'
@@ -28,7 +27,6 @@ export default function OptionDropdown({
 }) {
   const palette = usePalette()
   const insets = useSafeAreaInsets()
-  const { isTablet } = useLayout()
   const [query, setQuery] = useState('')
   const [activeIndex, setActiveIndex] = useState(NO_ACTIVE_INDEX)
   const { options, problem } = useMemo(() => searchOptions(query), [searchOptions, query])
@@ -108,9 +106,7 @@ export default function OptionDropdown({
       style={[StyleSheet.absoluteFill, styles.anchor]}
       containerStyle={[
         styles.list,
-        { backgroundColor: palette.card, borderColor: palette.outline },
-        // On a phone the list is pinned to the top, where the keyboard cannot cover it.
-        !isTablet && { position: 'absolute', top: insets.top + GAP },
+        { backgroundColor: palette.card, borderColor: palette.outline, top: insets.top + GAP },
       ]}
     />
   )
@@ -118,6 +114,7 @@ export default function OptionDropdown({
 
 const styles = StyleSheet.create({
   anchor: Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
-  list: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  // Pinned to the top of the window, where the keyboard cannot cover it.
+  list: { position: 'absolute', borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   search: { padding: GAP },
 })

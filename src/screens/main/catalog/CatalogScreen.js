@@ -99,6 +99,12 @@ export default function CatalogScreen({ navigation }) {
   const [isGrid, toggleLayout] = useIsGridLayout()
   const selection = useItemSelection()
 
+  function handleToggleLayout() {
+    // Closing the detail pane gives the grid the full width.
+    navigation.setParams({ itemId: undefined })
+    toggleLayout()
+  }
+
   const list = (
     <SelectableScreen
       isTabRoot
@@ -106,7 +112,11 @@ export default function CatalogScreen({ navigation }) {
       contentWidth="wide"
       selection={selection}
       headerActions={
-        <CatalogHeaderActions hasItems={hasItems} isGrid={isGrid} onToggleLayout={toggleLayout} />
+        <CatalogHeaderActions
+          hasItems={hasItems}
+          isGrid={isGrid}
+          onToggleLayout={handleToggleLayout}
+        />
       }
     >
       {hasItems ? (
