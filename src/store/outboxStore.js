@@ -9,11 +9,11 @@ import { readEntries, writeWithEviction } from '../services/storageOperations.js
 
 export const isRejected = (entry) => Boolean(entry.errorMessage)
 
-/** True when `edit` patches the record that `entry` creates or patches. */
+/** True when `edit` is sent to the path of `entry`, or to the record that `entry` creates. */
 function canAmend(entry, edit) {
   const { path, body } = entry.request
   const recordPath = entry.optimisticUpdate?.isNew ? `${path}/${body.id}` : path
-  return edit.request.method === 'patch' && edit.request.path === recordPath
+  return edit !== entry && edit.request.path === recordPath
 }
 
 function amendEntry(entry, edit) {
@@ -62,26 +62,31 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
     setEntries(getEntries().filter(({ id }) => !entryIds.includes(id)))
   }
 
-  const requeueEntry = (entry) =>
-    saveEntry({ ...entry, errorMessage: undefined, idempotencyKey: generateId() })
-
   /** Also loads the entries of other browser tabs. The state is unchanged when there are none. */
   async function loadEntries() {
     const storedEntries = (await readEntries(storage, keyPrefix)).map(([, entry]) => entry)
     if (storedEntries.length > 0 || getEntries().length > 0) setEntries(storedEntries)
   }
 
+  /** Retries a rejected entry, amended with the patches of its record that were queued behind it. */
+  async function retryEntry({ id }) {
+    const entry = findEntry(id)
+    if (!entry || !isRejected(entry)) return
+    const patches = getRelatedEntries(entry).filter((other) => canAmend(entry, other))
+    const amendedEntry = patches.reduce(amendEntry, entry)
+    // It stays rejected until `patches` are deleted, so a restart in between sends nothing twice.
+    await saveEntry(amendedEntry)
+    await deleteEntries(patches)
+    await saveEntry({ ...amendedEntry, errorMessage: undefined, idempotencyKey: generateId() })
+  }
+
   /** Resolves once `edit` is persisted. A rejected entry for the same record is amended and retried. */
   async function addEdit(edit) {
-    const relatedEntries = getRelatedEntries(edit)
-    const rejectedEntry = relatedEntries.find((entry) => isRejected(entry) && canAmend(entry, edit))
-    // Later entries could overwrite the amended fields, so in that case `edit` is also appended.
-    if (!rejectedEntry || rejectedEntry !== relatedEntries.at(-1)) {
-      // Based on Date.now(), so that edits from two browser tabs keep their order.
-      const sequence = Math.max((getEntries().at(-1)?.sequence ?? 0) + 1, Date.now())
-      await saveEntry({ ...edit, id: generateId(), idempotencyKey: generateId(), sequence })
-    }
-    if (rejectedEntry) await requeueEntry(amendEntry(rejectedEntry, edit))
+    // Based on Date.now(), so that edits from two browser tabs keep their order.
+    const sequence = Math.max((getEntries().at(-1)?.sequence ?? 0) + 1, Date.now())
+    await saveEntry({ ...edit, id: generateId(), idempotencyKey: generateId(), sequence })
+    const rejectedEntry = getRelatedEntries(edit).find(isRejected)
+    if (rejectedEntry) await retryEntry(rejectedEntry)
   }
 
   /** Returns the first entry whose `orderingKey` has no rejected entry. */
@@ -94,11 +99,6 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
   async function markRejected(entry, errorMessage) {
     const wasDiscarded = !findEntry(entry.id)
     if (!wasDiscarded) await saveEntry({ ...entry, errorMessage })
-  }
-
-  async function retryEntry({ id }) {
-    const entry = findEntry(id)
-    if (entry && isRejected(entry)) await requeueEntry(entry)
   }
 
   /** Discarding the creation of a record also discards the later edits of that record. */

@@ -1,49 +1,122 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
-import { Refusal } from '../../rules/refusal.js'
-import { createDevice } from '../../src/store/device.js'
-import { openBusiness } from '../support/business.js'
-import { createSignedInDevice, createTestServices } from '../support/testDevice.js'
-
-const offlineClient = { sendRequest: () => Promise.reject(new Refusal('offline', 'Offline')) }
-
-async function restartReplica(services) {
-  const device = createDevice(services)
-  await device.restoreSession()
-  return device.sessionStore.getState().replica
-}
-
-async function editDescriptionOffline(testContext, description) {
-  const { server, owner } = await openBusiness(testContext)
-  const { id: itemId } = await owner.addItem()
-  const services = createTestServices(server)
-  await createSignedInDevice(server, owner, services)
-  const replica = await restartReplica({ ...services, backendClient: offlineClient })
-  await replica.enqueueEdits({
-    orderingKey: itemId,
-    label: 'Gold arch',
-    request: { method: 'patch', path: `/items/${itemId}`, body: { description }, kind: 'items' },
-    optimisticUpdate: { kind: 'items', id: itemId, fields: { description } },
-  })
-  return { owner, services, replica, itemId }
-}
+import { categoryEdits } from '../../src/services/requests/categoryRequests.js'
+import { itemEdits } from '../../src/services/requests/itemRequests.js'
+import {
+  createOfflineDevice,
+  createServerError,
+  editItem,
+  getEntries,
+  getItem,
+  restartDevice,
+} from '../support/offlineDevice.js'
+import { rejectAsOffline } from '../support/testNetwork.js'
 
 test('an offline edit is applied optimistically', async (t) => {
-  const { replica, itemId } = await editDescriptionOffline(t, 'Two metres')
-  assert.equal(replica.recordsStore.getState().items.get(itemId).description, 'Two metres')
+  const { replica, item } = await createOfflineDevice(t)
+  await editItem(replica, item, { description: 'Two metres' })
+  assert.equal(getItem(replica, item.id).description, 'Two metres')
 })
 
 test('an offline edit is sent after a restart', async (t) => {
-  const { owner, services, itemId } = await editDescriptionOffline(t, 'Two metres')
-  const replica = await restartReplica(services)
-  await replica.syncChanges()
-  assert.equal((await owner.get(`/items/${itemId}`)).description, 'Two metres')
-  assert.deepEqual(replica.outboxStore.getState().entries, [])
+  const { owner, services, replica, item, reconnect } = await createOfflineDevice(t)
+  await editItem(replica, item, { description: 'Two metres' })
+  const restarted = await restartDevice(services)
+  await reconnect(restarted.replica)
+  assert.equal((await owner.get(`/items/${item.id}`)).description, 'Two metres')
+})
+
+test('three offline edits are sent once each, in order', async (t) => {
+  const { network, replica, item, reconnect } = await createOfflineDevice(t)
+  const edits = [{ description: 'First' }, { qtyOwned: 5 }, { description: 'Third' }]
+  for (const changes of edits) await editItem(replica, item, changes)
+  await reconnect()
+  const sentBodies = network.sentWrites.map((request) => request.body)
+  assert.deepEqual(sentBodies, edits)
 })
 
 test('sending a delayed edit shows the last-write-wins toast', async (t) => {
-  const { services } = await editDescriptionOffline(t, 'Two metres')
-  const replica = await restartReplica(services)
-  await replica.syncChanges()
+  const { services, replica, item, reconnect } = await createOfflineDevice(t)
+  await editItem(replica, item, { description: 'Two metres' })
+  await reconnect()
   assert.match(services.toastMessages[0], /offline edit was sent.*last edit wins/)
+})
+
+test('an edit that is sent at the first attempt shows no toast', async (t) => {
+  const { services, replica, item, reconnect } = await createOfflineDevice(t)
+  await reconnect()
+  await editItem(replica, item, { description: 'Two metres' })
+  assert.deepEqual(services.toastMessages, [])
+})
+
+test('an offline edit of the description does not undo a write-off', async (t) => {
+  const { owner, replica, item, reconnect } = await createOfflineDevice(t, { qtyOwned: 200 })
+  await editItem(replica, item, { description: 'Repainted' })
+  const event = await owner.book(item, 120)
+  await owner.setStatus(event, 'out')
+  await owner.checkIn(event, { returnedQty: 112, damagedQty: 3, missingQty: 5 })
+  await owner.post(`/events/${event.id}/write-offs`, { reservationId: event.reservations[0].id })
+
+  await reconnect()
+  const { qtyOwned, description } = await owner.get(`/items/${item.id}`)
+  assert.deepEqual({ qtyOwned, description }, { qtyOwned: 195, description: 'Repainted' })
+})
+
+test('a retry after a lost response does not overwrite a later edit', async (t) => {
+  const { owner, network, replica, item, reconnect } = await createOfflineDevice(t)
+  network.interceptRequests((request, forwardRequest) =>
+    forwardRequest(request).then(rejectAsOffline),
+  )
+  await editItem(replica, item, { description: 'Earlier' })
+  await owner.patch(`/items/${item.id}`, { description: 'Later' })
+  await reconnect()
+  assert.equal(getItem(replica, item.id).description, 'Later')
+})
+
+for (const [status, code] of [
+  [429, 'too_fast'],
+  [500, 'server_error'],
+]) {
+  test(`an edit is retried after status ${status}`, async (t) => {
+    const { owner, network, replica, item, reconnect } = await createOfflineDevice(t)
+    network.interceptRequests(() => Promise.reject(createServerError(status, code)))
+    await editItem(replica, item, { description: 'Two metres' })
+    await reconnect()
+    assert.equal((await owner.get(`/items/${item.id}`)).description, 'Two metres')
+  })
+}
+
+test('an offline category is replaced by a teammate’s category of the same name', async (t) => {
+  const { owner, replica, item, reconnect } = await createOfflineDevice(t)
+  const categoryId = randomUUID()
+  await replica.enqueueEdits(categoryEdits.createCategory({ id: categoryId, name: 'Arches' }))
+  await editItem(replica, item, { categoryId })
+  const existingCategory = await owner.post('/categories', { name: 'arches' })
+  await reconnect()
+  assert.equal(getItem(replica, item.id).categoryId, existingCategory.id)
+})
+
+test('an edit evicts the record cache when storage is full', async (t) => {
+  const { services, replica, item } = await createOfflineDevice(t)
+  services.storage.setFreeBytes(0)
+  await editItem(replica, item, { description: 'Two metres' })
+  const restarted = await restartDevice(services)
+  assert.equal(getEntries(restarted.replica).length, 1)
+})
+
+test('an edit that cannot be stored is refused and not shown', async (t) => {
+  const { services, replica, item } = await createOfflineDevice(t)
+  services.storage.setFreeBytes(0)
+  const edit = itemEdits.patchItem(item, { description: 'x'.repeat(10_000) })
+  await assert.rejects(replica.enqueueEdits(edit), { code: 'storage_full' })
+  assert.equal(getItem(replica, item.id).description, '')
+})
+
+test('loadOutbox adopts the edits of another browser tab', async (t) => {
+  const { services, replica, item } = await createOfflineDevice(t)
+  const otherTab = await restartDevice(services)
+  await editItem(otherTab.replica, item, { description: 'From the other tab' })
+  await replica.loadOutbox()
+  assert.equal(getItem(replica, item.id).description, 'From the other tab')
 })

@@ -1,0 +1,63 @@
+// The final phase of the simulation: the faults stop, and every replica must match the server.
+import assert from 'node:assert/strict'
+import { createReliableClient, signIn } from './sessions.js'
+import { resolveRejections } from './userActions.js'
+
+const COMPARED_KINDS = ['items', 'categories', 'events']
+const MAX_SYNC_ROUNDS = 100
+
+export async function fetchServerTables(context) {
+  const client = createReliableClient(context, context.accounts[0].id)
+  const { rows, next } = await client.get('/changes?after=0')
+  assert.equal(next, null)
+  const tables = Object.fromEntries(COMPARED_KINDS.map((kind) => [kind, new Map()]))
+  for (const { kind, id, record } of rows) {
+    if (record) tables[kind]?.set(id, record)
+  }
+  return tables
+}
+
+async function syncAndCompare(context, device) {
+  const { replica } = device.sessionStore.getState()
+  await replica?.syncChanges()
+  const isSignedIn = Boolean(device.sessionStore.getState().replica)
+  if (!isSignedIn) return
+
+  const getEntries = () => replica.outboxStore.getState().entries
+  for (let round = 0; round < MAX_SYNC_ROUNDS && getEntries().length > 0; round += 1) {
+    await resolveRejections({ replica })
+    await replica.syncChanges()
+  }
+  assert.deepEqual(getEntries(), [])
+  const serverTables = await fetchServerTables(context)
+  for (const kind of COMPARED_KINDS) {
+    assert.deepEqual(replica.recordsStore.getState()[kind], serverTables[kind])
+  }
+}
+
+async function retryBookings(context) {
+  for (const { userId, request } of context.ledger.bookings) {
+    const { post } = createReliableClient(context, userId)
+    await post(request.path, request.body, { 'Idempotency-Key': request.idempotencyKey })
+  }
+}
+
+export async function convergeDevices(context, devices) {
+  for (const { network, services, killAfter } of devices) {
+    killAfter(0)
+    Object.assign(network, { isConnected: true, isReliable: true })
+    services.storage.setFreeBytes(Infinity)
+  }
+  await context.ledger.waitForRequests()
+  await retryBookings(context)
+
+  for (const { runInApp } of devices) {
+    // The cache that survived the faults is checked first, because a sign-in may replace it.
+    await runInApp((device) => syncAndCompare(context, device))
+    for (const account of context.accounts) {
+      await runInApp((device) => signIn(context, device, account))
+      await runInApp((device) => syncAndCompare(context, device))
+    }
+  }
+  for (const { runInApp } of devices) await runInApp((device) => syncAndCompare(context, device))
+}
