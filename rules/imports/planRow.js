@@ -29,9 +29,9 @@ function buildDescription(row, description, problems) {
 /** `fields` are the row's values as item fields. Returns `{ status, item, problems }`. */
 export function planNewItem(row, fields, { generateId, hasPrices }) {
   const problems = []
-  if (fields.qtyOwned === undefined) problems.push('With no quantity to go by, it starts at 1.')
+  if (fields.qtyOwned === undefined) problems.push('It has no quantity, so it starts at 1.')
   if (fields.rentalPrice === undefined && hasPrices) {
-    problems.push('With no price to go by, it starts at 0.')
+    problems.push('It has no price, so it starts at 0.')
   }
   const item = {
     id: generateId(),

@@ -1,0 +1,24 @@
+// Imports a spreadsheet in steps: file, columns, review and result.
+import { useUnsavedChangesGuard } from '../../../components/common/useUnsavedChangesGuard.js'
+import ColumnsStep from '../../../components/importExport/ColumnsStep.js'
+import DoneStep from '../../../components/importExport/DoneStep.js'
+import FileStep from '../../../components/importExport/FileStep.js'
+import ProgressStep from '../../../components/importExport/ProgressStep.js'
+import ReviewStep from '../../../components/importExport/ReviewStep.js'
+import { useSpreadsheetImport } from '../../../components/importExport/useSpreadsheetImport.js'
+
+const COMPONENTS_BY_STEP = {
+  file: FileStep,
+  columns: ColumnsStep,
+  review: ReviewStep,
+  saving: ProgressStep,
+  syncing: ProgressStep,
+  done: DoneStep,
+}
+
+export default function ImportScreen() {
+  const flow = useSpreadsheetImport()
+  useUnsavedChangesGuard(flow.step === 'columns' || flow.step === 'review')
+  const Step = COMPONENTS_BY_STEP[flow.step]
+  return <Step flow={flow} />
+}
