@@ -2,9 +2,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { isLive } from '../../../rules/holds.js'
-import { subtotalOf } from '../../../rules/money.js'
+import { getEventTotal } from '../../../rules/receipts/eventTotal.js'
 import { GUTTER } from '../../constants/sizes.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
+import { useWorkspace } from '../../hooks/useReplica.js'
+import EventBillingSection from '../billing/EventBillingSection.js'
 import ActionBar from '../common/ActionBar.js'
 import ActionButton from '../common/ActionButton.js'
 import { showMenu } from '../common/dialogs.js'
@@ -13,6 +15,7 @@ import IconButton from '../common/IconButton.js'
 import Screen from '../common/Screen.js'
 import Section from '../common/Section.js'
 import Stack from '../common/Stack.js'
+import EventWarehouseSection from '../warehouse/EventWarehouseSection.js'
 import EventAlerts from './EventAlerts.js'
 import EventLineList from './EventLineList.js'
 import EventSummary from './EventSummary.js'
@@ -20,6 +23,7 @@ import { useEventActions } from './useEventActions.js'
 
 export default function EventContent({ event }) {
   const formatAmount = useMoneyFormatter()
+  const total = getEventTotal(event, useWorkspace())
   const { action, primaryAction, lineActions, menuActions, openEditor, removeBackdrop } =
     useEventActions(event)
 
@@ -37,10 +41,7 @@ export default function EventContent({ event }) {
   const footer = (
     <>
       <ErrorBanner source={action} />
-      <ActionBar
-        label="Subtotal"
-        amount={formatAmount(subtotalOf([...event.reservations, ...event.services]))}
-      >
+      <ActionBar label="Total" amount={formatAmount(total)}>
         <ActionButton
           fill
           isPending={action.isPending}
@@ -68,12 +69,19 @@ export default function EventContent({ event }) {
     </Stack>
   )
 
+  const listFooter = (
+    <Stack gap={GUTTER}>
+      <EventWarehouseSection event={event} />
+      <EventBillingSection event={event} />
+    </Stack>
+  )
+
   return (
     <Screen title="Event" scrollable={false} headerActions={headerActions} footer={footer}>
       <EventLineList
         event={event}
         header={listHeader}
-        footer={null}
+        footer={listFooter}
         onRemoveBackdrop={removeBackdrop}
       />
     </Screen>

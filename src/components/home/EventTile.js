@@ -6,16 +6,19 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { isOverdue } from '../../../rules/holds.js'
-import { subtotalOf } from '../../../rules/money.js'
+import { getEventTotal } from '../../../rules/receipts/eventTotal.js'
+import { useHasUnsubmittedTally } from '../../hooks/useHasUnsubmittedTally.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useNow } from '../../hooks/useNow.js'
 import { usePalette } from '../../hooks/usePalette.js'
+import { useWorkspace } from '../../hooks/useReplica.js'
 import { formatRelativeDay, formatTime } from '../../utils/dates.js'
 import { joinDetails } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
 import Stack from '../common/Stack.js'
+import Tag from '../common/Tag.js'
 import Touchable from '../common/Touchable.js'
 import EventCover from '../events/EventCover.js'
 import EventTags from '../events/EventTags.js'
@@ -48,6 +51,8 @@ function EventTile({ event }) {
   const palette = usePalette()
   const now = useNow()
   const formatAmount = useMoneyFormatter()
+  const workspace = useWorkspace()
+  const hasUnsubmittedTally = useHasUnsubmittedTally(event.id)
   const params = { eventId: event.id }
   const shortcut = event.reservations?.length === 0 ? undefined : SHORTCUTS_BY_STATUS[event.status]
 
@@ -63,6 +68,7 @@ function EventTile({ event }) {
             {joinDetails(event.clientName, event.venue)}
           </AppText>
           <EventTags event={event} />
+          {hasUnsubmittedTally && <Tag color="caution" title="Count not submitted" />}
         </Stack>
         <View style={[styles.datePill, { backgroundColor: palette.card }]}>
           <AppText variant="smallStrong" color={isOverdue(event, now) ? 'danger' : 'foreground'}>
@@ -72,8 +78,7 @@ function EventTile({ event }) {
       </Touchable>
       <Stack row style={styles.footer}>
         <AppText variant="section" style={styles.grow}>
-          {event.reservations &&
-            formatAmount(subtotalOf([...event.reservations, ...event.services]))}
+          {event.reservations && formatAmount(getEventTotal(event, workspace))}
         </AppText>
         {shortcut && (
           <ActionButton
