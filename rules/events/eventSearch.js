@@ -19,7 +19,7 @@ export function filterEventsByQuery(events, query) {
 }
 
 /**
- * Returns up to `maxCount` events with distinct values of `fieldName` that contain `text`.
+ * Returns up to `maxCount` events with distinct values of `fieldName` that have a word starting with `text`.
  * Returns none when `text` is empty or already equals one of those values.
  */
 export function findSuggestedEvents(events, fieldName, text, maxCount) {
@@ -29,7 +29,7 @@ export function findSuggestedEvents(events, fieldName, text, maxCount) {
   for (const event of events) {
     if (event[fieldName] === text) return []
     const lowerValue = event[fieldName].toLowerCase()
-    if (lowerValue.includes(lowerText) && !eventsByValue.has(lowerValue))
+    if (` ${lowerValue}`.includes(` ${lowerText}`) && !eventsByValue.has(lowerValue))
       eventsByValue.set(lowerValue, event)
     if (eventsByValue.size === maxCount) break
   }

@@ -41,7 +41,7 @@ export default function SearchField({ label, placeholder = label, onSearch }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[inputStyle, styles.input]}
+        style={StyleSheet.flatten([inputStyle, styles.input])}
       />
       <View style={styles.searchIcon}>
         <Icon source={Search} color="subtle" size={19} />

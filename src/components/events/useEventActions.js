@@ -1,12 +1,15 @@
 // The actions that an event offers in its current status. Each is `{ title, icon, onPress }`.
 import { useNavigation } from '@react-navigation/native'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Copy from 'lucide-react-native/icons/copy'
+import FileText from 'lucide-react-native/icons/file-text'
 import History from 'lucide-react-native/icons/history'
 import PackageCheck from 'lucide-react-native/icons/package-check'
 import Plus from 'lucide-react-native/icons/plus'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import Theater from 'lucide-react-native/icons/theater'
 import { canCheckIn } from '../../../rules/events/returns.js'
+import { isLive } from '../../../rules/holds.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useReplica } from '../../hooks/useReplica.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
@@ -54,6 +57,8 @@ export function useEventActions(event) {
   const primaryAction = primaryActionsByStatus[event.status]
 
   const menuActions = [
+    isLive(event) && hasLines && createLink('Pull list', ClipboardList, 'PullList'),
+    isLive(event) && createLink('Quote', FileText, 'Quote'),
     canCheckIn(event) && hasLines && checkInAction,
     event.status !== 'cancelled' && receiptAction,
     duplicateAction,

@@ -1,23 +1,18 @@
 // The Home tab: quick actions, overdue returns, alerts and the coming week.
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
-import ChartColumn from 'lucide-react-native/icons/chart-column'
 import PackageCheck from 'lucide-react-native/icons/package-check'
-import Plus from 'lucide-react-native/icons/plus'
-import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import Settings from 'lucide-react-native/icons/settings'
-import Wrench from 'lucide-react-native/icons/wrench'
-import ActionButton from '../../components/common/ActionButton.js'
+import { StyleSheet } from 'react-native'
 import IconButton from '../../components/common/IconButton.js'
-import ListRow from '../../components/common/ListRow.js'
-import RowGroup from '../../components/common/RowGroup.js'
 import Screen from '../../components/common/Screen.js'
-import Section from '../../components/common/Section.js'
 import Stack from '../../components/common/Stack.js'
 import AlertsSection from '../../components/home/AlertsSection.js'
+import BusinessLinks from '../../components/home/BusinessLinks.js'
 import EventTileSection from '../../components/home/EventTileSection.js'
+import QuickActions from '../../components/home/QuickActions.js'
 import ReturnsSheet from '../../components/home/ReturnsSheet.js'
 import SyncRefreshControl from '../../components/sync/SyncRefreshControl.js'
+import { GUTTER } from '../../constants/sizes.js'
 import { useDashboard } from '../../hooks/useDashboard.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
@@ -65,61 +60,41 @@ export default function HomeScreen({ navigation }) {
       headerActions={headerActions}
       refreshControl={<SyncRefreshControl />}
     >
-      <Stack row>
-        <ActionButton
-          fill={!isTablet}
-          variant="outlined"
-          icon={Plus}
-          title="New item"
-          onPress={() => navigation.navigate('ItemEditor')}
-        />
-        <ActionButton
-          fill={!isTablet}
-          icon={CalendarPlus}
-          title="New event"
-          onPress={() => navigation.navigate('EventEditor')}
-        />
+      <Stack gap={isTablet ? 24 : GUTTER} style={isTablet && styles.columns}>
+        <Stack gap={GUTTER} style={isTablet && styles.sideColumn}>
+          <QuickActions />
+          <EventTileSection
+            title="Overdue returns"
+            badgeColor="danger"
+            events={dashboard.overdueEvents}
+            emptyMessage="Nothing is overdue."
+          />
+          <AlertsSection dashboard={dashboard} />
+          {isTablet && <BusinessLinks />}
+        </Stack>
+        <Stack gap={GUTTER} fill={isTablet}>
+          <EventTileSection
+            title="Today"
+            events={dashboard.todayEvents}
+            emptyMessage="No events today."
+            onPressAll={openEvents}
+          />
+          <EventTileSection
+            title="Next 7 days"
+            events={dashboard.upcomingEvents}
+            emptyMessage="Nothing is booked for the next 7 days. Start with New event."
+            onPressAll={openEvents}
+          />
+          <EventTileSection title="Still out" events={dashboard.outEvents} />
+          <EventTileSection
+            title="Ready to bill"
+            events={[...dashboard.unbilledEvents].reverse()}
+          />
+          {!isTablet && <BusinessLinks />}
+        </Stack>
       </Stack>
-      <EventTileSection
-        title="Overdue returns"
-        badgeColor="danger"
-        events={dashboard.overdueEvents}
-        emptyMessage="Nothing is overdue."
-      />
-      <AlertsSection dashboard={dashboard} />
-      <EventTileSection
-        title="Today"
-        events={dashboard.todayEvents}
-        emptyMessage="No events today."
-        onPressAll={openEvents}
-      />
-      <EventTileSection
-        title="Next 7 days"
-        events={dashboard.upcomingEvents}
-        emptyMessage="Nothing is booked for the next 7 days. Start with New event."
-        onPressAll={openEvents}
-      />
-      <EventTileSection title="Still out" events={dashboard.outEvents} />
-      <EventTileSection title="Ready to bill" events={[...dashboard.unbilledEvents].reverse()} />
-      <Section title="Your business">
-        <RowGroup>
-          <ListRow
-            icon={ReceiptText}
-            title="Receipts"
-            onPress={() => navigation.navigate('Receipts')}
-          />
-          <ListRow
-            icon={ChartColumn}
-            title="Insights"
-            onPress={() => navigation.navigate('Insights')}
-          />
-          <ListRow
-            icon={Wrench}
-            title="Missing and in repair"
-            onPress={() => navigation.navigate('Repairs')}
-          />
-        </RowGroup>
-      </Section>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' }, sideColumn: { width: 340 } })
