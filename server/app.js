@@ -1,7 +1,7 @@
 // Builds the Express app from the services that an entry point hands in.
 import compression from 'compression'
 import express from 'express'
-import { errorReply } from './http/errors.js'
+import { createErrorHandler } from './http/errors.js'
 import { createRouter } from './http/router.js'
 import { securityHeaders } from './http/securityHeaders.js'
 import { webApp } from './http/webApp.js'
@@ -18,6 +18,6 @@ export function createApp({ db, files, mailer, clock, log, settings }) {
   app.use('/api/v1', createRouter(routes, { db, files, mailer, clock, log, settings }))
   app.use('/photos', servePhotos(files))
   if (settings.webFolder) app.use(webApp(settings.webFolder))
-  app.use(errorReply(log))
+  app.use(createErrorHandler(log))
   return app
 }

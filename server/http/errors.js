@@ -1,5 +1,4 @@
 // Turns whatever a request throws into `{ error: { code, message, … } }` with its status.
-import multer from 'multer'
 import { Refusal } from '../../rules/refusal.js'
 import { loggable } from '../loggable.js'
 
@@ -21,12 +20,12 @@ const STATUS_BY_CODE = {
 
 const OUT_OF_SPACE = new Set(['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC', 'EDQUOT'])
 
-function toRefusal(error) {
+function convertToRefusal(error) {
   if (error instanceof Refusal) return error
-  if (error.status === 413 || error.code === 'LIMIT_FILE_SIZE') {
+  if (error.status === 413) {
     return new Refusal('too_large', 'That is too large to send.')
   }
-  if (error instanceof multer.MulterError || (error.status >= 400 && error.status < 500)) {
+  if (error.status >= 400 && error.status < 500) {
     const message = 'The request could not be read.'
     return new Refusal('invalid', message, { fields: { body: message } })
   }
@@ -39,10 +38,17 @@ function toRefusal(error) {
   return new Refusal('server_error', 'Something went wrong on the server.')
 }
 
-export const errorReply = (log) => (error, request, response, next) => {
-  if (response.headersSent) return next(error)
-  const { code, message, details } = toRefusal(error)
+// eslint-disable-next-line no-unused-vars -- Express recognises an error handler by its four parameters.
+export const createErrorHandler = (log) => (error, request, response, next) => {
+  const { code, message, details } = convertToRefusal(error)
   const status = STATUS_BY_CODE[code] ?? 409
   if (status >= 500) log.error({ ...loggable(error), route: request.route?.path }, code)
-  response.status(status).json({ error: { code, message, ...details } })
+  // Express's default handler would also close the connection, but it logs `error.message`.
+  if (response.headersSent) return response.destroy()
+  // A download may have set its headers before it failed.
+  response.removeHeader('Content-Disposition')
+  response
+    .status(status)
+    .type('json')
+    .json({ error: { code, message, ...details } })
 }

@@ -1,6 +1,5 @@
 // Mounts the route table. docs/architecture.md describes a route's fields.
 import express from 'express'
-import multer from 'multer'
 import { LIMITS } from '../../rules/limits.js'
 import { invalid, notFound } from '../../rules/refusal.js'
 import { toIso } from '../../rules/time.js'
@@ -8,13 +7,10 @@ import { bearerTokenHash, identify } from './caller.js'
 import { parseInput } from './input.js'
 import { limiterFor, limiterPerUser } from './rateLimit.js'
 import { attemptOf } from './replies.js'
+import { readUpload } from './upload.js'
 import { runWrite } from './write.js'
 
 const readJson = express.json({ limit: LIMITS.requestBytes, type: () => true })
-const readUpload = multer({
-  defParamCharset: 'utf8',
-  limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10 },
-}).single('file')
 
 // The caller is known before the body is read, so a stranger can't make the server hold an upload.
 const beginCall = (route, services) => (request, response, next) => {
