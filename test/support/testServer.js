@@ -25,6 +25,8 @@ export async function startTestServer({ now = TEST_NOW, mailer = null, environme
     settings: readSettings({ DATA_DIR: folder, ...environment }),
   }
   const server = createApp(services).listen(0, '127.0.0.1')
+  // No idle timeout: a slow test could otherwise reuse a connection just as the server closes it.
+  server.keepAliveTimeout = 0
   await once(server, 'listening')
 
   return {

@@ -1,16 +1,18 @@
-// The steps that write to items, backdrops and the workspace, and the passing of time.
+// The steps that write to items and the workspace, and the step that advances the clock.
 import { countIn, lineOf } from './counting.js'
 import { someItem } from './eventSteps.js'
 import { isIn, refuseIf } from './eventWrites.js'
+
+export const UNIT_PRICE = 3
 
 const TURNAROUNDS = [0, 0, 3, 30]
 // Longer than any turnaround may be, so that finished events reach devices without their lines.
 const LONG_ABSENCE = 750
 
-export function addItem(model, dice) {
-  const fields = { qtyOwned: dice.between(3, 12), turnaroundHours: dice.pick(TURNAROUNDS) }
+export function addItem(model, random) {
+  const fields = { qtyOwned: random.between(3, 12), turnaroundHours: random.pick(TURNAROUNDS) }
   return {
-    request: ['post', '/items', { name: 'Chair', ...fields }],
+    request: ['post', '/items', { name: 'Chair', rentalPrice: String(UNIT_PRICE), ...fields }],
     apply: () => model.items.push({ id: null, deleted: false, ...fields }),
   }
 }
@@ -42,15 +44,6 @@ export function deleteItem(model, dice) {
     }
   }
   return item && { request: ['delete', `/items/${item.id}`], apply, isFact: true }
-}
-
-export function addBackdrop(model, dice) {
-  const items = new Set(dice.several(3, () => dice.pick(model.items.filter((i) => !i.deleted))))
-  const lines = [...items].map((item) => ({ itemId: item.id, qty: dice.between(1, 3) }))
-  return {
-    request: ['post', '/backdrops', { name: 'Stage', type: 'stage', lines }],
-    apply: () => model.backdrops.push({ id: null, lines }),
-  }
 }
 
 export function switchCounting(model) {

@@ -50,26 +50,26 @@ function booking({ model, dice, event }, [method, path, body], lines, change) {
 
 const UNSTARTED = { id: null, status: 'draft', tentative: false, outAt: null, checkedIn: false }
 
-export function createEvent(model, dice) {
-  const startAt = model.now + dice.between(-6, 60)
-  const endAt = startAt + dice.between(1, dice.oneIn(4) ? 60 : 8)
+export function createEvent(model, random) {
+  const startAt = model.now + random.between(-6, 60)
+  const endAt = startAt + random.between(1, random.oneIn(4) ? 60 : 8)
   const times = {
     startAt,
     endAt,
-    ...(dice.oneIn(4) && { leavesAt: startAt - dice.between(0, 12) }),
-    ...(!dice.oneIn(4) && { returnDueAt: endAt + dice.between(0, 6) }),
+    ...(random.oneIn(4) && { leavesAt: startAt - random.between(0, 12) }),
+    ...(!random.oneIn(4) && { returnDueAt: endAt + random.between(0, 6) }),
   }
-  const lines = dice.oneIn(5) ? [] : someLines(model, dice)
+  const lines = random.oneIn(5) ? [] : someLines(model, random)
+  const backdrop = random.oneIn(6) ? random.pick(model.backdrops) : undefined
+  const body = { name: 'Party', clientName: 'Ada', ...times, lines, backdropId: backdrop?.id }
   const event = { ...UNSTARTED, leavesAt: null, returnDueAt: endAt + 24, ...times, lines: [] }
-  return booking(
-    { model, dice, event },
-    ['post', '/events', { name: 'Party', clientName: 'Ada', ...times, lines }],
-    lines,
-    () => {
-      model.events.push(event)
-      reserveLines(model, event, lines)
-    },
-  )
+  return booking({ model, dice: random, event }, ['post', '/events', body], lines, () => {
+    model.events.push(event)
+    reserveLines(model, event, lines)
+    for (const { itemId, qty } of backdrop?.lines ?? []) {
+      writes.add(model, event, itemId, qty, backdrop.id)
+    }
+  })
 }
 
 /** Makes a step about an event that `suits`, given as `{ model, dice, event, path }`. */
@@ -244,3 +244,9 @@ export const writeOff = onLine(
     return { request, apply, isFact: true }
   },
 )
+
+export const recordPull = onLine(Boolean, ({ dice: random, path }, { itemId, qty }) => ({
+  request: ['post', `${path}/pulls`, { itemId, qty: random.between(0, qty) }],
+  // Pulling units changes no hold, so the model is unchanged.
+  apply() {},
+}))

@@ -1,27 +1,22 @@
-// Drives the real API with random sequences of writes, in step with the naive model.
+// Generates random sequences of writes with fast-check and runs each against a new server.
 import fc from 'fast-check'
-import { newOwner } from '../apiUser.js'
-import { startTestServer } from '../testServer.js'
-import * as catalog from './catalogSteps.js'
-import {
-  checkNothingOverbooked,
-  checkServer,
-  checkVerdict,
-  expectationsOf,
-  isoOf,
-} from './checks.js'
-import { lineOf } from './counting.js'
-import { diceOf } from './dice.js'
-import * as events from './eventSteps.js'
-import { Refused } from './eventWrites.js'
+import * as backdropSteps from './backdropSteps.js'
+import * as catalogSteps from './catalogSteps.js'
+import * as eventSteps from './eventSteps.js'
+import * as receiptSteps from './receiptSteps.js'
+import { runSequence } from './sequence.js'
 
-const STEPS = { ...catalog, ...events }
+const STEP_BUILDERS = { ...backdropSteps, ...catalogSteps, ...eventSteps, ...receiptSteps }
+const RANDOM_NUMBERS_PER_STEP = 40
+const MAX_SEQUENCE_LENGTH = 200
 
-export const WEIGHTS = {
+export const STEP_WEIGHTS = {
   addItem: 1,
   editItem: 3,
   deleteItem: 2,
   addBackdrop: 2,
+  editBackdrop: 1,
+  deleteBackdrop: 1,
   switchCounting: 1,
   wait: 8,
   createEvent: 9,
@@ -34,96 +29,52 @@ export const WEIGHTS = {
   removeLine: 2,
   removeBackdrop: 2,
   setStatus: 13,
+  recordPull: 1,
   checkIn: 12,
   find: 3,
   holdForRepair: 3,
   repair: 3,
   writeOff: 4,
+  saveRentalReceipt: 3,
+  saveDamageReceipt: 1,
+  voidReceipt: 1,
 }
 
-const stepOf = (name) =>
+const generateStep = (name) =>
   fc.record({
     name: fc.constant(name),
-    numbers: fc.noShrink(fc.array(fc.nat(9999), { minLength: 40, maxLength: 40 })),
+    randomNumbers: fc.array(fc.nat(9999), {
+      minLength: RANDOM_NUMBERS_PER_STEP,
+      maxLength: RANDOM_NUMBERS_PER_STEP,
+    }),
   })
-const anyStep = fc.oneof(
-  ...Object.entries(WEIGHTS).map(([name, weight]) => ({ weight, arbitrary: stepOf(name) })),
-)
 
-const withRealTimes = (body) =>
-  body &&
-  JSON.parse(JSON.stringify(body), (key, value) =>
-    key.endsWith('At') && value !== null ? isoOf(value) : value,
+const weightedSteps = Object.entries(STEP_WEIGHTS).map(([name, weight]) => ({
+  weight,
+  arbitrary: generateStep(name),
+}))
+
+const sequenceArbitrary = fc
+  .tuple(
+    fc.tuple(...['addItem', 'addItem', 'addItem', 'addBackdrop'].map(generateStep)),
+    fc.array(generateStep('switchCounting'), { maxLength: 1 }),
+    fc.array(fc.oneof(...weightedSteps), { maxLength: MAX_SEQUENCE_LENGTH, size: 'max' }),
   )
+  .map((parts) => parts.flat())
 
-function refusalFrom(apply) {
-  try {
-    apply()
-    return null
-  } catch (error) {
-    if (error instanceof Refused) return error
-    throw error
-  }
-}
-
-function adoptIds(model, reply) {
-  for (const record of [...model.items, ...model.backdrops, ...model.events]) record.id ??= reply.id
-  const event = model.events.find(({ id }) => id === reply.id)
-  for (const { id, itemId } of reply.reservations ?? []) {
-    Object.assign(lineOf(event, itemId) ?? {}, { id })
-  }
-}
-
-async function play({ server, owner }, steps, tally) {
-  let model = { now: 0, reuseStock: false, items: [], backdrops: [], events: [] }
-  const story = []
-  try {
-    for (const { name, numbers } of steps) {
-      const dice = diceOf(numbers)
-      const next = structuredClone(model)
-      const step = STEPS[name](next, dice)
-      if (!step) continue
-      const [method, path, body] = step.request
-      const refusal = refusalFrom(step.apply)
-      story.push(`hour ${next.now}: ${JSON.stringify(step.request)} ${refusal?.message ?? ''}`)
-
-      server.setTime(isoOf(next.now))
-      const reply = await owner.send(method, path, withRealTimes(body))
-      checkVerdict(reply, refusal)
-      if (!refusal) {
-        adoptIds(next, reply.body)
-        if (!step.isFact) checkNothingOverbooked(model, next)
-        model = next
-      }
-
-      const from = dice.oneIn(10) ? dice.between(0, model.now) : model.now + dice.between(-10, 90)
-      const expected = expectationsOf(model, { from, until: from + dice.between(1, 60) })
-      await checkServer(owner, expected)
-      tally({ name, reuseStock: model.reuseStock, outcome: reply.body.error?.code ?? 'saved' })
-    }
-  } catch (error) {
-    throw new Error(`After these writes:\n${story.join('\n')}`, { cause: error })
-  }
-}
-
-/** Gives `{ name, reuseStock, outcome }` for each step taken. A disagreement throws its story. */
-export async function runModel({ seed, runs, longest }) {
-  const taken = []
-  const property = fc.asyncProperty(
-    fc.tuple(stepOf('addItem'), stepOf('addItem'), stepOf('addItem'), stepOf('addBackdrop')),
-    fc.array(stepOf('switchCounting'), { maxLength: 1 }),
-    fc.array(anyStep, { maxLength: longest, size: 'max' }),
-    async (...parts) => {
-      const server = await startTestServer()
-      try {
-        await play({ server, owner: await newOwner(server) }, parts.flat(), (step) =>
-          taken.push(step),
-        )
-      } finally {
-        await server.stop()
-      }
-    },
-  )
-  await fc.assert(property, { seed, numRuns: runs, unbiased: true, endOnFailure: true })
-  return taken
+/** Returns `{ name, reuseStock, outcome }` per executed step. Throws on the first mismatch. */
+export async function runModel({ seed, sequenceCount }) {
+  const results = []
+  const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
+    results.push(...(await runSequence(sequence, STEP_BUILDERS)))
+  })
+  const { failed, errorInstance } = await fc.check(property, {
+    seed,
+    numRuns: sequenceCount,
+    unbiased: true,
+    endOnFailure: true,
+  })
+  // The error lists the requests, which are easier to read than the counterexample's numbers.
+  if (failed) throw new Error(`Model mismatch with seed=${seed}`, { cause: errorInstance })
+  return results
 }
