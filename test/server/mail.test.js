@@ -108,6 +108,10 @@ test('the mailer requires TLS for a host that is not loopback', (t) => {
   assert.equal(getTransportOptions(t, 'smtp://mail.example:587').requireTLS, true)
 })
 
+test('requireTLS=false in SMTP_URL allows a cleartext relay', (t) => {
+  assert.equal(getTransportOptions(t, 'smtp://relay.example?requireTLS=false').requireTLS, false)
+})
+
 test('SMTP_URL requires MAIL_FROM', () => {
   assert.throws(() => readSettings({ SMTP_URL: 'smtp://mail.example' }), /MAIL_FROM/)
 })

@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { setUpTeam } from '../support/accounts.js'
+import { getMemberPath, removeMember, setUpTeam } from '../support/accounts.js'
 import { newOwner, signUp } from '../support/apiUser.js'
 import { openBusiness } from '../support/business.js'
-
-async function getMemberPath(apiUser) {
-  const { rows } = await apiUser.get('/members')
-  return `/members/${rows.find((row) => row.email === apiUser.email).id}`
-}
-
-const removeMember = async (owner, member) => owner.delete(await getMemberPath(member))
 
 const transferOwnership = async (owner, member) =>
   owner.post(`${await getMemberPath(member)}/ownership`)

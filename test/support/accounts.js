@@ -23,3 +23,10 @@ export const sendSignIn = (server, email, password = TEST_PASSWORD, headers) =>
 
 export const deleteAccount = (server, { email }, fields) =>
   apiClient(server).post('/auth/delete-account', { email, password: TEST_PASSWORD, ...fields })
+
+export async function getMemberPath(apiUser) {
+  const { rows } = await apiUser.get('/members')
+  return `/members/${rows.find((row) => row.email === apiUser.email).id}`
+}
+
+export const removeMember = async (owner, member) => owner.delete(await getMemberPath(member))

@@ -10,7 +10,6 @@ import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import EmptyState from '../common/EmptyState.js'
 import ErrorBanner from '../common/ErrorBanner.js'
-import Icon from '../common/Icon.js'
 import ListRow from '../common/ListRow.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
@@ -33,7 +32,7 @@ export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClos
       value={code}
       color={code === selectedCode ? 'accent' : 'foreground'}
       aria-current={code === selectedCode}
-      trailing={code === selectedCode && <Icon source={Check} color="accent" />}
+      icon={code === selectedCode && Check}
       hasChevron={false}
       onPress={() => selectCurrency(code)}
       style={styles.row}

@@ -1,12 +1,14 @@
 // The settings that are stored on this device only.
 import { useNavigation } from '@react-navigation/native'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
+import Compass from 'lucide-react-native/icons/compass'
 import Moon from 'lucide-react-native/icons/moon'
 import Sun from 'lucide-react-native/icons/sun'
 import { useDevice } from '../../hooks/useDevice.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useOutbox } from '../../hooks/useReplica.js'
 import { saveColorScheme } from '../../store/appearanceStore.js'
+import { restartWalkthrough } from '../../store/walkthroughStore.js'
 import { showMenu } from '../common/dialogs.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
@@ -29,6 +31,11 @@ export default function DeviceSettings() {
     showMenu('Theme', options)
   }
 
+  function replayWalkthrough() {
+    navigation.popTo('Tabs', { screen: 'Home' })
+    restartWalkthrough(storage)
+  }
+
   return (
     <RowGroup label="This device">
       <ListRow
@@ -43,6 +50,7 @@ export default function DeviceSettings() {
         value={unsentCount === 0 ? 'None' : String(unsentCount)}
         onPress={() => navigation.navigate('PendingEdits')}
       />
+      <ListRow icon={Compass} title="Replay walkthrough" onPress={replayWalkthrough} />
     </RowGroup>
   )
 }

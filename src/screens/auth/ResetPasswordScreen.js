@@ -8,12 +8,12 @@ import { accountRequests } from '../../services/requests/accountRequests.js'
 export default function ResetPasswordScreen({ navigation, route }) {
   const { email, isCodeRequested } = route.params
   const introduction = isCodeRequested
-    ? 'If that address has an account, a code is on its way.'
+    ? 'If you have an account, a code is on its way.'
     : 'Enter the code you were given.'
   return (
     <BrandedLayout
       title="Choose a new password"
-      message={`${introduction} It works for ${RESET_CODE_TTL_MINUTES} minutes.`}
+      message={`${introduction}\nIt works for ${RESET_CODE_TTL_MINUTES} minutes.`}
     >
       <CredentialsForm
         schema={passwordResetSchema}

@@ -21,10 +21,10 @@ export default function SettingsMenuScreen() {
           <WorkspaceSummary />
           <BusinessSettings />
           <BookingSettings />
+          <DeviceSettings />
         </Stack>
         <Stack fill={isSplitView} gap={GROUP_GAP}>
           <ScreenLinks />
-          <DeviceSettings />
           <AccountSettings />
         </Stack>
       </Stack>
