@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native'
 import Screen from '../../../components/common/Screen.js'
 import Stack from '../../../components/common/Stack.js'
+import ReminderSettings from '../../../components/reminders/ReminderSettings.js'
 import AccountSettings from '../../../components/settings/AccountSettings.js'
 import BookingSettings from '../../../components/settings/BookingSettings.js'
 import BusinessSettings from '../../../components/settings/BusinessSettings.js'
@@ -21,6 +22,7 @@ export default function SettingsMenuScreen() {
           <WorkspaceSummary />
           <BusinessSettings />
           <BookingSettings />
+          <ReminderSettings />
           <DeviceSettings />
         </Stack>
         <Stack fill={isSplitView} gap={GROUP_GAP}>
