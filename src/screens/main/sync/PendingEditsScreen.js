@@ -15,7 +15,7 @@ import { isRejected } from '../../../store/outboxStore.js'
 
 const renderEntry = ({ item: entry }) => (
   <View style={styles.row}>
-    <PendingEditCard key={entry.id} entry={entry} />
+    <PendingEditCard entry={entry} />
   </View>
 )
 

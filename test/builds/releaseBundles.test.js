@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict'
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { after, before, test } from 'node:test'
+import { SAMPLE_LOGINS } from '../../dev/sample/index.js'
+import { runExpo } from '../../scripts/expo.js'
+import { TEST_PASSWORD } from '../support/apiUser.js'
+
+const FORBIDDEN_STRINGS = [
+  TEST_PASSWORD,
+  ...SAMPLE_LOGINS.flatMap(({ email, password }) => [email, password]),
+]
+
+const outputDirectory = mkdtempSync(join(tmpdir(), 'festoon-bundles-'))
+
+function readOutputFiles(platform, extension) {
+  const directory = join(outputDirectory, '_expo/static/js', platform)
+  return readdirSync(directory)
+    .filter((fileName) => fileName.endsWith(extension))
+    .map((fileName) => readFileSync(join(directory, fileName), 'utf8'))
+}
+
+/** Returns the path of every module and asset in the bundle, relative to the repository root. */
+const listSourcePaths = (platform) =>
+  readOutputFiles(platform, '.map').flatMap((sourceMap) => JSON.parse(sourceMap).sources)
+
+const hasCrashlytics = (platform) =>
+  listSourcePaths(platform).some((path) => path.includes('@react-native-firebase/crashlytics'))
+
+before(() => runExpo(['export', '--source-maps', '--no-bytecode', '--output-dir', outputDirectory]))
+after(() => rmSync(outputDirectory, { recursive: true }))
+
+for (const platform of ['web', 'ios', 'android']) {
+  test(`the ${platform} bundle has only the notifier from dev/, and no test or server code`, () => {
+    const paths = listSourcePaths(platform).filter((path) =>
+      /^\/(dev|test|bench|server)\//.test(path),
+    )
+    assert.deepEqual(paths, ['/dev/localNotifier.js'])
+  })
+
+  test(`the ${platform} bundle has no sample or test login`, () => {
+    const code = readOutputFiles(platform, '.js').join('\n')
+    assert.ok(code.includes('Connect to book'), 'The bundle is not readable as text')
+    assert.deepEqual(
+      FORBIDDEN_STRINGS.filter((text) => code.includes(text)),
+      [],
+    )
+  })
+}
+
+test('only the native bundles have Crashlytics', () => {
+  assert.deepEqual(['web', 'ios', 'android'].filter(hasCrashlytics), ['ios', 'android'])
+})
