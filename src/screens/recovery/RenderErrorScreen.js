@@ -6,9 +6,9 @@ import ResetSessionButton from '../../components/recovery/ResetSessionButton.js'
 
 export default function RenderErrorScreen({ onRestart }) {
   function restartApp() {
-    // In a browser the URL would reopen the screen that threw.
-    if (Platform.OS === 'web') window.history.replaceState(null, '', '/')
-    onRestart()
+    // Loading the root URL leaves the screen that threw, and retries a bundle that failed to download.
+    if (Platform.OS === 'web') window.location.replace('/')
+    else onRestart()
   }
 
   return (
