@@ -15,6 +15,12 @@ export function requirePhotos({ db, workspaceId }, urls = []) {
 
 export const isKnownPhoto = (db, id) => Boolean(db.get('SELECT 1 FROM photos WHERE id = ?', id))
 
+/** Returns epoch milliseconds, or Infinity when the database has no account. */
+export function getOldestAccountTime(db) {
+  const { createdAt } = db.get('SELECT min(createdAt) AS createdAt FROM users')
+  return createdAt ? Date.parse(createdAt) : Infinity
+}
+
 export const workspacesWithPhotos = (db) =>
   db.all('SELECT DISTINCT workspaceId FROM photos').map((row) => row.workspaceId)
 

@@ -4,6 +4,7 @@ import { DAY, HOUR, toIso } from '../../rules/time.js'
 import { fileNamesOf } from './files.js'
 import {
   deletePhotosUnusedSince,
+  getOldestAccountTime,
   isKnownPhoto,
   noteUnusedPhotos,
   workspacesWithPhotos,
@@ -25,17 +26,20 @@ async function sweepUnused({ db, files }, now) {
   }
 }
 
-async function sweepRowless({ db, files }, now) {
-  const strays = new Set()
+async function deleteOrphanFiles({ db, files }, now) {
+  // A file older than every account belongs to a database that is missing and may yet be restored.
+  const oldestAccountTime = getOldestAccountTime(db)
+  const orphanIds = new Set()
   for (const { name, id } of await files.list()) {
     if (!fileNamesOf(id).includes(name) || isKnownPhoto(db, id)) continue
-    if ((await files.writtenAt(name)) < now - ROWLESS_GRACE) strays.add(id)
+    const modifiedTime = await files.writtenAt(name)
+    if (modifiedTime >= oldestAccountTime && modifiedTime < now - ROWLESS_GRACE) orphanIds.add(id)
   }
-  for (const id of strays) await files.remove(id)
+  for (const id of orphanIds) await files.remove(id)
 }
 
 export async function sweepPhotos(services) {
   const now = services.clock()
   await sweepUnused(services, now)
-  await sweepRowless(services, now)
+  await deleteOrphanFiles(services, now)
 }

@@ -20,9 +20,9 @@ async function runCleanupOnDays(server, ...dayOffsets) {
 
 const getPhotoStatus = async (server, url) => (await fetch(server.url + url)).status
 
-function writeOrphanFile({ services }, ageMs) {
+function writeOrphanFile({ services }, offsetMs) {
   const filePath = join(services.files.folder, `${'a'.repeat(32)}.jpg`)
-  const modifiedAt = new Date(START_TIME - ageMs)
+  const modifiedAt = new Date(START_TIME + offsetMs)
   writeFileSync(filePath, 'jpeg')
   utimesSync(filePath, modifiedAt, modifiedAt)
 }
@@ -80,15 +80,22 @@ test('a photo that is referenced again within 90 days is retained', async (t) =>
 
 test('a photo file without a database row is deleted', async (t) => {
   const { server } = await openBusiness(t, WITHOUT_BACKUPS)
-  writeOrphanFile(server, 2 * HOUR)
-  await runCleanupOnDays(server, 0)
+  writeOrphanFile(server, HOUR)
+  await runCleanupOnDays(server, 1)
   assert.deepEqual(readdirSync(server.services.files.folder), [])
 })
 
 test('the file of an upload in progress is retained', async (t) => {
   const { server } = await openBusiness(t, WITHOUT_BACKUPS)
-  writeOrphanFile(server, MINUTE)
-  await runCleanupOnDays(server, 0)
+  writeOrphanFile(server, DAY - MINUTE)
+  await runCleanupOnDays(server, 1)
+  assert.equal(readdirSync(server.services.files.folder).length, 1)
+})
+
+test('a server that starts without its database retains the existing photo files', async (t) => {
+  const { server } = await openBusiness(t, WITHOUT_BACKUPS)
+  writeOrphanFile(server, -DAY)
+  await runCleanupOnDays(server, 1)
   assert.equal(readdirSync(server.services.files.folder).length, 1)
 })
 
