@@ -18,7 +18,7 @@ const STATUS_BY_CODE = {
   disk_full: 507,
 }
 
-const OUT_OF_SPACE = new Set(['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC', 'EDQUOT'])
+const OUT_OF_SPACE = new Set(['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC', 'EDQUOT', 'EFBIG'])
 
 function convertToRefusal(error) {
   if (error instanceof Refusal) return error
@@ -34,6 +34,10 @@ function convertToRefusal(error) {
   }
   if (OUT_OF_SPACE.has(error.code)) {
     return new Refusal('disk_full', 'The server’s disk is full, so nothing was saved.')
+  }
+  // SQLite reports EDQUOT, EFBIG and EIO with this one code.
+  if (error.code === 'SQLITE_IOERR_WRITE') {
+    return new Refusal('disk_full', 'The server’s disk is full or failing, so nothing was saved.')
   }
   return new Refusal('server_error', 'Something went wrong on the server.')
 }

@@ -53,3 +53,12 @@ test('a photo upload that fails with ENOSPC returns 507', async (t) => {
   })
   await assert.rejects(uploadPhoto(owner), /507.*disk_full/)
 })
+
+test('a write that exceeds a disk quota returns 507', async (t) => {
+  const server = await startDiskServer(t)
+  const owner = await newOwner(server)
+  t.mock.method(server.services.db, 'write', () => {
+    throw Object.assign(new Error('disk I/O error'), { code: 'SQLITE_IOERR_WRITE' })
+  })
+  await assert.rejects(owner.addItem(), /507.*disk_full/)
+})
