@@ -7,12 +7,17 @@ import { isAllCounted } from './status.js'
 
 const wrongCount = (line, problem) => new Refusal('wrong_count', `${line.itemName}: ${problem}`)
 
-// Each batch starts its own turnaround. A correction takes from the newest batches.
-function intakesAfter(intakes, qty, at) {
-  if (qty === 0) return intakes
+// Each intake starts its own turnaround. A negative `qty` is subtracted from the newest intakes.
+function adjustIntakes(intakes, qty, at) {
   if (qty > 0) return [...intakes, { at, qty }]
-  const newest = intakes.at(-1)
-  return intakesAfter(intakes.slice(0, -1), newest.qty + qty, newest.at)
+  let remainingQty = intakes.reduce((sum, intake) => sum + intake.qty, qty)
+  const keptIntakes = []
+  for (const intake of intakes) {
+    if (remainingQty <= 0) break
+    keptIntakes.push({ ...intake, qty: Math.min(intake.qty, remainingQty) })
+    remainingQty -= intake.qty
+  }
+  return keptIntakes
 }
 
 /** How many more of a line's damaged units can be held for repair. Sub-hired ones can't. */
@@ -55,7 +60,7 @@ function counted(line, count, at) {
     throw wrongCount(line, 'units that were written off can’t be counted again.')
   }
   next.repairQty = Math.min(line.repairQty, next.damagedQty - line.scrappedQty)
-  next.intakes = intakesAfter(line.intakes, returnedQty + damagedQty, at)
+  next.intakes = adjustIntakes(line.intakes, returnedQty + damagedQty, at)
   return reported(heldForRepair(next, repairQty), count, at)
 }
 
