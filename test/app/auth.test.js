@@ -2,6 +2,15 @@ import { screen } from '@testing-library/react-native'
 import { signUp, TEST_PASSWORD } from '../support/apiUser.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
+async function openWorkspaceSetup() {
+  const apiUser = await signUp(server)
+  await renderApp()
+  await fillField('E-mail', apiUser.email)
+  await fillField('Password', TEST_PASSWORD)
+  await pressButton('Sign in')
+  return apiUser
+}
+
 test('Show password reveals the hidden text', async () => {
   await renderApp()
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true)
@@ -16,8 +25,7 @@ test('Forgot password says when the server cannot send e-mail', async () => {
 })
 
 test('a new workspace uses the selected currency', async () => {
-  const apiUser = await signUp(server)
-  await renderApp(apiUser)
+  const apiUser = await openWorkspaceSetup()
   await fillField('Business name', 'Petal & Prop')
   await pressButton(/^Currency/)
   await pressButton(/^Euro/)
@@ -27,8 +35,7 @@ test('a new workspace uses the selected currency', async () => {
 })
 
 test('a user with no workspace deletes the account', async () => {
-  const apiUser = await signUp(server)
-  await renderApp(apiUser)
+  const apiUser = await openWorkspaceSetup()
   await pressButton('Delete account')
   await fillField('Password', TEST_PASSWORD)
   await pressButton('Delete my account')
