@@ -41,4 +41,13 @@ export const deleteWorkspaceRows = ({ db, workspaceId }) =>
   db.run('DELETE FROM workspaces WHERE id = ?', workspaceId)
 
 /** `secure_delete` zeroes deleted rows, but the WAL keeps their old pages until it is truncated. */
-export const truncateWriteAheadLog = (db) => db.sqlite.pragma('wal_checkpoint(TRUNCATE)')
+export function truncateWriteAheadLog({ sqlite }) {
+  const busyTimeoutMs = sqlite.pragma('busy_timeout', { simple: true })
+  // Waiting for a backup's read transaction would block the event loop, so that case is skipped.
+  sqlite.pragma('busy_timeout = 0')
+  try {
+    sqlite.pragma('wal_checkpoint(TRUNCATE)')
+  } finally {
+    sqlite.pragma(`busy_timeout = ${busyTimeoutMs}`)
+  }
+}

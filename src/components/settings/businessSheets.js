@@ -10,6 +10,9 @@ import CurrencySheet from './CurrencySheet.js'
 
 const taxFormSchema = z.object({ taxPct: typedNumber(workspaceChangesSchema.shape.taxPct, 0) })
 
+// Until the request is sent, `logoUrl` may be a local photo name, which the API schema rejects.
+const logoFormSchema = z.object({ logoUrl: z.string().nullable() })
+
 const openSettingSheet = ({ field, value, ...sheetProps }) =>
   openSheet(FormSheet, {
     schema: workspaceChangesSchema,
@@ -31,6 +34,7 @@ export const editLogo = ({ logoUrl }) =>
   openSettingSheet({
     title: 'Business logo',
     message: 'It is printed beside your name on receipts and quotes.',
+    schema: logoFormSchema,
     value: logoUrl,
     field: { name: 'logoUrl', label: 'Logo', as: PhotoField, contentFit: 'contain' },
   })
