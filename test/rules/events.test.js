@@ -92,3 +92,10 @@ test('lowering a line takes its loose units, then those of the newest backdrop',
     withLineChanged(event, 'line', { qty }).reservations[0].shares.map((share) => share.qty)
   assert.deepEqual([5, 4, 2].map(sharesAt), [[3, 2], [3, 1], [2]])
 })
+
+test('one correction can undo 15,000 separate counts', () => {
+  const intakes = Array(15_000).fill({ at: june(12), qty: 1 })
+  const line = { ...out.reservations[0], qty: 15_000, returnedQty: 15_000, intakes }
+  const correctedEvent = counting({ ...out, reservations: [line] }, -15_000)
+  assert.deepEqual(correctedEvent.reservations[0].intakes, [])
+})

@@ -16,6 +16,9 @@ import { lineOf } from './counting.js'
 import { diceOf } from './dice.js'
 import { Refused } from './eventWrites.js'
 
+// The device is replaced at this interval, so that both initial and incremental sync are checked.
+const STEPS_PER_DEVICE = 20
+
 const EMPTY_MODEL = {
   now: 0,
   reuseStock: false,
@@ -98,8 +101,7 @@ export async function runSequence(sequence, stepBuilders) {
   let model = EMPTY_MODEL
   try {
     const owner = await newOwner(server)
-    const { replica } = await createSignedInDevice(server, owner)
-    const system = { server, owner, replica }
+    const system = { server, owner, replica: null }
     for (const { name, randomNumbers } of sequence) {
       const random = diceOf(randomNumbers)
       const nextModel = structuredClone(model)
@@ -108,6 +110,9 @@ export async function runSequence(sequence, stepBuilders) {
       requestLog.push(`hour ${model.now}: ${JSON.stringify(step.request)}`)
       const result = await runStep(system, step, model, nextModel)
       model = result.model
+      if (results.length % STEPS_PER_DEVICE === 0) {
+        system.replica = (await createSignedInDevice(server, owner)).replica
+      }
       await assertStateMatches(system, model, pickWindow(model, random))
       results.push({ name, reuseStock: model.reuseStock, outcome: result.outcome })
     }
