@@ -138,7 +138,9 @@ const PAST_EVENT_OVERRIDES = {
   'Midsummer benefit': createSubHiredGala(200, 80),
   'Hospital foundation ball': createSubHiredGala(180, 40),
   'Novak & Chen wedding': { billing: { correctedDiscount: '150.00' } },
+  'Castillo & Webb wedding': { billing: { billsDamage: true } },
   'Northwind awards night': {
+    billing: { billsDamage: true },
     counts: {
       'chiavari-chair': { missingQty: 2 },
       uplight: { damagedQty: 1, damageNote: 'The lens is cracked.' },
@@ -155,7 +157,6 @@ export function eventPlans(now) {
     hours: [16, 22],
     reaches: 'closed',
     counts: WEAR[index % WEAR.length],
-    billing: { billsDamage: true },
     ...PAST_EVENT_OVERRIDES[details.name],
   }))
   return [...past, ...AROUND_TODAY]

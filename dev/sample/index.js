@@ -14,7 +14,7 @@ export const SAMPLE_LOGINS = [
 const BUSINESS = {
   taxPct: 8.25,
   address: '418 Foundry Lane, Unit 6\nRiverside, CA 92501',
-  contact: '(951) 555-0100 · hello@wildrose.example',
+  contact: '(951) 555-0100\nhello@wildrose.example',
   terms:
     'The balance is due within 14 days. Please have everything packed and ready at the return time. Missing or damaged pieces are charged at their replacement cost.',
 }

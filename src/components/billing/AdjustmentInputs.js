@@ -1,6 +1,5 @@
 // The discount, tax and deposit of a draft. A damage receipt has no deposit.
-import { StyleSheet } from 'react-native'
-import Stack from '../common/Stack.js'
+import FieldRow from '../common/FieldRow.js'
 import TextField from '../common/TextField.js'
 import { ADJUSTMENT_FIELDS } from './adjustmentFields.js'
 
@@ -8,7 +7,7 @@ export default function AdjustmentInputs({ draft }) {
   const hasDeposit = draft.content.kind !== 'damage'
   const fields = ADJUSTMENT_FIELDS.filter(({ name }) => hasDeposit || name !== 'deposit')
   return (
-    <Stack row gap={8} style={styles.row}>
+    <FieldRow>
       {fields.map(({ name, ...inputProps }) => (
         <TextField
           key={name}
@@ -19,8 +18,6 @@ export default function AdjustmentInputs({ draft }) {
           {...inputProps}
         />
       ))}
-    </Stack>
+    </FieldRow>
   )
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } })

@@ -7,10 +7,11 @@ import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { openSheet } from '../../store/sheetStore.js'
+import { pickChangedFields } from '../../utils/changedFields.js'
 import { joinDetails } from '../../utils/text.js'
 import FormSheet from '../common/FormSheet.js'
 import ListRow from '../common/ListRow.js'
-import { ADJUSTMENT_FIELDS, getChangedAdjustments, toAdjustmentTexts } from './adjustmentFields.js'
+import { ADJUSTMENT_FIELDS, toAdjustmentTexts } from './adjustmentFields.js'
 
 const TITLE = 'Discount, tax and deposit'
 
@@ -32,7 +33,7 @@ export default function AdjustmentsRow({ event }) {
       defaultValues: toAdjustmentTexts(adjustments),
       fields: ADJUSTMENT_FIELDS,
       onSubmit: (values, sendRequest) =>
-        sendRequest(eventRequests.patchEvent(event.id, getChangedAdjustments(adjustments, values))),
+        sendRequest(eventRequests.patchEvent(event.id, pickChangedFields(adjustments, values))),
     })
   }
 

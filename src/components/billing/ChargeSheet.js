@@ -1,5 +1,4 @@
 // Adds, edits or removes one charge. `onEdit({ previous, next }, sendRequest)` applies the change.
-import { StyleSheet } from 'react-native'
 import { chargeFormSchema } from '../../../rules/schemas/receiptForms.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
@@ -7,6 +6,7 @@ import ActionButton from '../common/ActionButton.js'
 import Chip from '../common/Chip.js'
 import ChipRow from '../common/ChipRow.js'
 import ErrorBanner from '../common/ErrorBanner.js'
+import FieldRow from '../common/FieldRow.js'
 import FormField from '../common/FormField.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
@@ -74,12 +74,10 @@ export default function ChargeSheet({ title, charge, suggestions = [], onEdit, o
         </ChipRow>
       )}
       <FormField name="name" label="Description" {...fieldProps} />
-      <Stack row style={styles.numbers}>
+      <FieldRow>
         <FormField name="qty" label="Quantity" inputMode="numeric" {...numberProps} />
         <FormField name="unitPrice" label="Price each" inputMode="decimal" {...numberProps} />
-      </Stack>
+      </FieldRow>
     </Sheet>
   )
 }
-
-const styles = StyleSheet.create({ numbers: { alignItems: 'flex-start' } })

@@ -19,7 +19,7 @@ function Detail({ children }) {
 
 function Party({ label, name, detail }) {
   return (
-    <Stack fill gap={2}>
+    <Stack gap={2} style={styles.party}>
       <PaperText variant="label" color="accent">
         {label}
       </PaperText>
@@ -58,7 +58,7 @@ export default function DocumentHeader({ text, status }) {
           </PaperText>
         )}
       </Stack>
-      <Stack row style={styles.parties}>
+      <Stack row wrap style={styles.parties}>
         <Party label={text.clientLabel} name={text.clientName} detail={text.clientContact} />
         <Party label="Event" name={text.eventName} detail={text.venue} />
       </Stack>
@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
   logo: { backgroundColor: PALETTES.light.card },
   status: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: 6, borderWidth: BORDER_WIDTH },
   parties: { alignItems: 'flex-start' },
+  party: { minWidth: '45%', maxWidth: '100%', flexGrow: 1 },
   dates: { paddingBottom: GUTTER, borderBottomWidth: 1, borderColor: PALETTES.light.foreground },
 })

@@ -5,7 +5,7 @@ import PaperText from './PaperText.js'
 
 export default function PaperRow({ label, value, variant, labelColor = 'muted', style }) {
   return (
-    <Stack row wrap gap={0} accessible style={[styles.row, style]}>
+    <Stack row wrap gap={6} accessible style={style}>
       <PaperText variant={variant} color={labelColor}>
         {label}
       </PaperText>
@@ -17,6 +17,5 @@ export default function PaperRow({ label, value, variant, labelColor = 'muted', 
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 12 },
   value: { marginLeft: 'auto', flexShrink: 1 },
 })

@@ -15,7 +15,3 @@ export const toAdjustmentTexts = ({ discount, taxPct, deposit }) => ({
   taxPct: toFieldText(taxPct),
   deposit: toFieldText(deposit),
 })
-
-/** Only changed fields are sent, so a colleague's concurrent edit to another field is kept. */
-export const getChangedAdjustments = (before, after) =>
-  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]))

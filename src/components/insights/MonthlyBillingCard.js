@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import moment from 'moment'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { GUTTER } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { formatCount, formatMoney } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
@@ -50,7 +51,7 @@ export default function MonthlyBillingCard({ report: { months, currency } }) {
           onPress={() => setSelectedIndex(selectedIndex + 1)}
         />
       </Stack>
-      <Stack row wrap gap={4} style={styles.legend}>
+      <Stack row wrap gap={GUTTER}>
         <LegendEntry
           color={SERIES_COLORS.billed}
           label="Billed"
@@ -69,6 +70,5 @@ export default function MonthlyBillingCard({ report: { months, currency } }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: 20 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 })

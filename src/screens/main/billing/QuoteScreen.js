@@ -1,7 +1,6 @@
 // An event's quote: the receipt layout with item photos, and no receipt number.
 import { useNavigation } from '@react-navigation/native'
 import { getRentalLines } from '../../../../rules/receipts/buildReceipt.js'
-import { getChangedAdjustments } from '../../../components/billing/adjustmentFields.js'
 import AdjustmentInputs from '../../../components/billing/AdjustmentInputs.js'
 import BillableEventLoader from '../../../components/billing/BillableEventLoader.js'
 import DraftScreen from '../../../components/billing/DraftScreen.js'
@@ -13,6 +12,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
 import { useIsOwner, useTable } from '../../../hooks/useReplica.js'
 import { eventRequests } from '../../../services/requests/eventRequests.js'
 import { showToast } from '../../../store/toastStore.js'
+import { pickChangedFields } from '../../../utils/changedFields.js'
 
 const TITLE = 'Quote'
 
@@ -33,7 +33,7 @@ function Quote({ event }) {
   useUnsavedChangesGuard(draft.isDirty)
 
   async function saveAdjustments(sendRequest) {
-    const changes = getChangedAdjustments(draft.defaults, draft.adjustments)
+    const changes = pickChangedFields(draft.defaults, draft.adjustments)
     await sendRequest(eventRequests.patchEvent(event.id, changes))
     draft.resetTexts()
     showToast('Saved to the event')
