@@ -28,10 +28,12 @@ function formatFrozenTime(heading, fieldName) {
 }
 
 /** Returns `{ label, value, isRefund }`. A negative total is shown as a positive refund. */
-export function formatTotal({ total, currency }) {
-  const isRefund = isAmountGreater('0', total)
+export function formatTotal({ kind, total, deposit, currency }) {
   const value = formatMoney(getAbsoluteAmount(total), currency)
-  return { label: isRefund ? 'Refund due' : 'Total', value, isRefund }
+  if (isAmountGreater('0', total)) return { label: 'Refund due', value, isRefund: true }
+  // A client who has not paid yet could read "Total" on a quote as the full price.
+  const isQuotedBalance = kind === 'quote' && isAmountGreater(deposit, '0')
+  return { label: isQuotedBalance ? 'Total after deposit' : 'Total', value, isRefund: false }
 }
 
 function formatSummaryRows({ kind, currency, subtotal, discount, taxPct, tax, deposit }) {

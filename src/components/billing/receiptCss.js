@@ -106,6 +106,8 @@ export function renderReceiptCss(paperSize, title) {
     }
     .party {
       flex: 1;
+      max-width: 36%;
+      overflow-wrap: break-word;
     }
     .row {
       display: flex;
@@ -159,10 +161,16 @@ export function renderReceiptCss(paperSize, title) {
     .closing {
       break-inside: avoid;
     }
+    .summary {
+      display: flex;
+      align-items: flex-start;
+      gap: 28pt;
+      margin: 6pt 0 10pt;
+    }
     .totals {
-      width: fit-content;
+      flex: none;
       min-width: 220pt;
-      margin: 6pt 0 0 auto;
+      margin-left: auto;
     }
     .totals .row {
       padding: 2.5pt 0;
@@ -175,12 +183,11 @@ export function renderReceiptCss(paperSize, title) {
       font-weight: bold;
     }
     .terms {
-      margin-top: 16pt;
+      flex: 1;
       padding: 10pt 12pt;
       border-radius: 6pt;
       font-size: 8.5pt;
       background: ${page};
-      break-inside: avoid;
     }
   </style>`
 }

@@ -5,6 +5,10 @@ import { joinDetails } from '../../utils/text.js'
 import { formatLine, formatReceipt } from './formatReceipt.js'
 import { renderReceiptCss } from './receiptCss.js'
 
+// Terms up to this many printed lines fit beside the totals. Longer terms follow the table.
+const MAX_SIDE_TERMS_LINES = 8
+const SIDE_TERMS_LINE_LENGTH = 55
+
 // Returns null for a photo that has not been uploaded, because iOS cannot print local files.
 function renderImage(className, url, serverUrl) {
   if (!PHOTO_URL.test(url)) return null
@@ -64,7 +68,7 @@ function renderLines({ lines, currency }, serverUrl) {
 }
 
 // The last line shares an unbreakable row group with the totals, so they never start a page alone.
-const renderTable = (text, lineRows) =>
+const renderTable = (text, lineRows, sideTerms) =>
   html`<table>
     <thead>
       <tr>
@@ -81,11 +85,14 @@ const renderTable = (text, lineRows) =>
       ${lineRows.at(-1)}
       <tr>
         <td colspan="4">
-          <div class="totals">
-            ${text.summaryRows.map(renderRow)}
-            <p class="row total">
-              <span>${text.total.label}</span> <span>${text.total.value}</span>
-            </p>
+          <div class="summary">
+            ${sideTerms}
+            <div class="totals">
+              ${text.summaryRows.map(renderRow)}
+              <p class="row total">
+                <span>${text.total.label}</span> <span>${text.total.value}</span>
+              </p>
+            </div>
           </div>
         </td>
       </tr>
@@ -98,8 +105,17 @@ const renderTerms = (terms) =>
     <p class="muted">${terms}</p>
   </section>`
 
+function canFitBesideTotals(terms) {
+  const lineCount = terms
+    .split('\n')
+    .reduce((sum, paragraph) => sum + 1 + Math.floor(paragraph.length / SIDE_TERMS_LINE_LENGTH), 0)
+  return lineCount <= MAX_SIDE_TERMS_LINES
+}
+
 export function renderReceiptHtml(receipt, { paperSize, serverUrl }) {
   const text = formatReceipt(receipt)
+  const terms = text.terms && renderTerms(text.terms)
+  const hasSideTerms = canFitBesideTotals(text.terms)
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -109,8 +125,8 @@ export function renderReceiptHtml(receipt, { paperSize, serverUrl }) {
       </head>
       <body>
         ${renderHeader(text, receipt.status, serverUrl)} ${renderDetails(text)}
-        ${renderTable(text, renderLines(receipt, serverUrl))}
-        ${text.terms && renderTerms(text.terms)}
+        ${renderTable(text, renderLines(receipt, serverUrl), hasSideTerms && terms)}
+        ${!hasSideTerms && terms}
       </body>
     </html>`.source
 }
