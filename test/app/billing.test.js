@@ -49,7 +49,7 @@ test('an item renamed after booking is billed under its current name', async () 
 test('the Owner can replace the earlier receipt when saving a second one', async () => {
   const { owner, event } = await createBilledEvent()
   await openPreview(owner, event)
-  await pressButton('Save')
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
   await pressButton(/^Replace receipt #1/)
   await findHeading('Receipt #2')
   expect((await listReceipts(owner)).map(({ status }) => status)).toEqual(['replaced', 'issued'])
@@ -58,7 +58,7 @@ test('the Owner can replace the earlier receipt when saving a second one', async
 test('a member must confirm a second receipt', async () => {
   const { owner, event } = await createBilledEvent()
   await openPreview(await newMember(server, owner), event)
-  await pressButton('Save')
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
   await pressButton('Save another')
   expect(await findHeading('Receipt #2')).toBeOnTheScreen()
 })
@@ -66,7 +66,7 @@ test('a member must confirm a second receipt', async () => {
 test('the Owner can void a receipt', async () => {
   const { owner, receipt } = await createBilledEvent()
   await renderApp(owner, `receipts/${receipt.id}`)
-  await pressButton('Void or replace')
+  fireEvent.press(await screen.findByRole('button', { name: 'Void or replace' }))
   await pressButton(/^Mark as void/)
   await pressButton('Mark void')
   expect(await screen.findByText(/This receipt is void/)).toBeOnTheScreen()

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import * as Print from 'expo-print'
 import * as Sharing from 'expo-sharing'
 import { getPaperSize } from '../../src/utils/paperSize.js'
@@ -31,9 +31,17 @@ async function openSavedReceipt(eventFields) {
   return reportError
 }
 
+// act() flushes the handler's settled promises without waiting for a dialog that is still open.
+async function pressPrint() {
+  const button = await screen.findByRole('button', { name: 'Print' })
+  await act(async () => {
+    fireEvent.press(button)
+  })
+}
+
 test('Print passes the receipt and the page layout to the system dialog', async () => {
   await openSavedReceipt()
-  await pressButton('Print')
+  await pressPrint()
   const { width, height } = getPaperSize()
   expect(Print.printAsync).toHaveBeenCalledWith({
     html: expect.stringContaining('<h1>Receipt #1</h1>'),
@@ -49,8 +57,8 @@ test('cancelling the iOS print dialog is not an error', async () => {
     Object.assign(cancellation, { code: 'ERR_PRINT_INCOMPLETE' }),
   )
   const reportError = await openSavedReceipt()
-  await pressButton('Print')
-  await pressButton('Print')
+  await pressPrint()
+  await pressPrint()
   expect(Print.printAsync).toHaveBeenCalledTimes(2)
   expect(reportError).not.toHaveBeenCalled()
 })
@@ -58,15 +66,15 @@ test('cancelling the iOS print dialog is not an error', async () => {
 test('a second press is ignored while the print dialog is open', async () => {
   Print.printAsync.mockReturnValue(new Promise(() => {}))
   await openSavedReceipt()
-  await pressButton('Print')
-  await pressButton('Print')
+  await pressPrint()
+  await pressPrint()
   expect(Print.printAsync).toHaveBeenCalledTimes(1)
 })
 
 test('a print failure is shown', async () => {
   Print.printAsync.mockRejectedValue(new Error('No print service'))
   await openSavedReceipt()
-  await pressButton('Print')
+  await pressPrint()
   expect(await screen.findByText('That didn’t work. Try again.')).toBeOnTheScreen()
 })
 

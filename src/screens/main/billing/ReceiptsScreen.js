@@ -80,6 +80,7 @@ export default function ReceiptsScreen({ navigation }) {
         </ChipRow>
       </Stack>
       <FlashList
+        key={`${selectedFilter.title}/${query}`}
         data={visibleReceipts}
         keyExtractor={(receipt) => receipt.id}
         renderItem={renderReceipt}
