@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { DeviceEventEmitter } from 'react-native'
 import { Rect } from 'react-native-svg'
 import { newMember, newOwner } from '../support/apiUser.js'
 import { bookArchesAndVases, listReceipts, saveReceipt } from '../support/billing.js'
@@ -35,6 +36,15 @@ test('a deposit above the charges shows a refund in the document and the footer'
   await fillField('Deposit', '360')
   expect(await screen.findAllByText('Refund due')).toHaveLength(2)
   expect(screen.getAllByText('$10.00')).toHaveLength(2)
+})
+
+test('the keyboard hides Print and keeps Save', async () => {
+  const { owner, event } = await createBookedEvent()
+  await openPreview(owner, event)
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 }
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }))
+  expect(screen.queryByRole('button', { name: 'Print' })).toBeNull()
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled()
 })
 
 test('an item renamed after booking is billed under its current name', async () => {
@@ -93,7 +103,7 @@ test('a service from an earlier event is suggested with its price', async () => 
   const { owner } = await createBookedEvent({ services })
   const event = await owner.addEvent()
   await renderApp(owner, `events/${event.id}`)
-  await pressButton('Add a service')
+  fireEvent.press(await screen.findByRole('button', { name: 'Add a service' }))
   await pressButton('Van delivery')
   await pressButton('Add')
   expect(await screen.findByText('1 × $180.00')).toBeOnTheScreen()

@@ -1,5 +1,6 @@
 // The layout of an unsaved receipt or quote: the preview, its total, Print, Share PDF and Save.
 import { StyleSheet } from 'react-native'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js'
 import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import ErrorBanner from '../common/ErrorBanner.js'
@@ -39,24 +40,36 @@ export default function DraftScreen({
   children,
 }) {
   const disabled = !draft.isValid || receipt.lines.length === 0
+  // While the keyboard is visible, Save moves to the header and the footer shows only the total.
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const saveButton = onSave && (
+    <ActionButton
+      title="Save"
+      small={isKeyboardVisible}
+      isPending={action.isPending}
+      disabled={disabled}
+      onPress={onSave}
+    />
+  )
   const footer = (
     <>
       {!disabled && onSave && <ErrorBanner source={action} onRetry={onSave} />}
       <DraftTotal receipt={receipt} errors={draft.errors} />
-      <DocumentActions receipt={receipt} disabled={disabled}>
-        {onSave && (
-          <ActionButton
-            title="Save"
-            isPending={action.isPending}
-            disabled={disabled}
-            onPress={onSave}
-          />
-        )}
-      </DocumentActions>
+      {!isKeyboardVisible && (
+        <DocumentActions receipt={receipt} disabled={disabled}>
+          {saveButton}
+        </DocumentActions>
+      )}
     </>
   )
   return (
-    <Screen title={title} subtitle={receipt.heading.eventName} scrollable={false} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={receipt.heading.eventName}
+      headerActions={isKeyboardVisible && saveButton}
+      scrollable={false}
+      footer={footer}
+    >
       <DocumentPreview receipt={receipt}>{children}</DocumentPreview>
     </Screen>
   )
