@@ -24,6 +24,10 @@ export const addCountToLine = (line, count) => ({
   missingQty: line.missingQty + count.missingQty,
 })
 
+/** The inverse of addCountToLine: the quantities that bring the saved counts to `totals`. */
+export const getCountForTotals = (line, totals) =>
+  Object.fromEntries(COUNT_FIELDS.map((field) => [field, totals[field] - line[field]]))
+
 /** Negative when another user has saved a count of the same units. */
 export const getRemainingQty = (line, count) => uncountedQty(addCountToLine(line, count))
 

@@ -42,8 +42,8 @@ test('labels start at the start position and continue on the next sheet', () => 
   assert.deepEqual(paginateLabels(['a', 'b'], options), [[null, null, null, 'a', 'a', 'b'], ['b']])
 })
 
-test('markup in a name is printed as text', () => {
+test('markup in a name is printed as text', async () => {
   const label = { code: ITEM_CODE, title: '<b>Arch</b>', subtitle: 'A1 & <i>' }
-  const { html } = buildLabelDocument([[label]], LABEL_TEMPLATES[0])
+  const { html } = await buildLabelDocument([[label]], LABEL_TEMPLATES[0])
   assert.match(html, /&lt;b&gt;Arch&lt;\/b&gt;.*A1 &amp; &lt;i&gt;/s)
 })

@@ -51,6 +51,21 @@ test('a change after pulling reads as the difference', () => {
   assert.equal(formatPullDifferences(rows), '15 more chairs, put back 2 vases')
 })
 
+test('a line added after pulling began reads as a difference', () => {
+  const event = setPulledQty(createEvent([createLine('Chair', { qty: 9 })]), {
+    itemId: 'Chair',
+    qty: 9,
+  })
+  const reservations = [...event.reservations, createLine('Vase', { qty: 4 })]
+  assert.equal(formatPullDifferences(listPullRows({ ...event, reservations })), '4 more vases')
+})
+
+test('a line that has not been reached yet is not a difference', () => {
+  const lines = [createLine('Chair', { qty: 9 }), createLine('Vase', { qty: 4 })]
+  const event = setPulledQty(createEvent(lines), { itemId: 'Chair', qty: 9 })
+  assert.equal(formatPullDifferences(listPullRows(event)), '')
+})
+
 test('a cancelled event asks for the pulled units to be put back', () => {
   const event = createEvent([createLine('Gold arch', { qty: 2 })], { 'Gold arch': 2 })
   const rows = listPullRows({ ...event, status: 'cancelled' })
@@ -59,7 +74,7 @@ test('a cancelled event asks for the pulled units to be put back', () => {
 
 test('a name that does not end in its noun is not pluralized', () => {
   const rows = [{ itemName: 'Vase, tall, gold', requiredQty: 5, pulledQty: 2 }]
-  assert.equal(formatPullDifferences(rows), '3 more of Vase, tall, gold')
+  assert.equal(formatPullDifferences(rows), '3 more of “Vase, tall, gold”')
 })
 
 test('a pull beyond LIMITS.pulledItems is invalid', () => {

@@ -50,24 +50,24 @@ test('a location label with several rows selects none', () => {
 })
 
 test('a code that stays in view is reported once', () => {
-  const isNewScan = createRepeatFilter()
+  const { acceptCode } = createRepeatFilter()
   const frameTimes = Array.from({ length: 100 }, (_, index) => index * 200)
   assert.deepEqual(
-    frameTimes.filter((time) => isNewScan('A', time)),
+    frameTimes.filter((time) => acceptCode('A', time)),
     [0],
   )
 })
 
 test('two codes that alternate in view are each reported once', () => {
-  const isNewScan = createRepeatFilter()
+  const { acceptCode } = createRepeatFilter()
   assert.deepEqual(
-    ['A', 'B', 'A', 'B'].filter((code, index) => isNewScan(code, index * 200)),
+    ['A', 'B', 'A', 'B'].filter((code, index) => acceptCode(code, index * 200)),
     ['A', 'B'],
   )
 })
 
 test('a code is reported again after it was out of view', () => {
-  const isNewScan = createRepeatFilter()
-  isNewScan('A', 0)
-  assert.equal(isNewScan('A', REPEAT_TIMEOUT_MS), true)
+  const { acceptCode } = createRepeatFilter()
+  acceptCode('A', 0)
+  assert.equal(acceptCode('A', REPEAT_TIMEOUT_MS), true)
 })

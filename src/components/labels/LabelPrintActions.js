@@ -15,8 +15,8 @@ import { buildLabelDocument } from './labelDocument.js'
 export default function LabelPrintActions({ sheets, template, labelCount }) {
   const action = useAsyncAction()
   const canPrint = sheets.length > 0
-  const printLabels = () => printDocument(buildLabelDocument(sheets, template))
-  const shareLabels = () => sharePdf(buildLabelDocument(sheets, template), 'Labels.pdf')
+  const printLabels = async () => printDocument(await buildLabelDocument(sheets, template))
+  const shareLabels = async () => sharePdf(await buildLabelDocument(sheets, template), 'Labels.pdf')
 
   return (
     <>

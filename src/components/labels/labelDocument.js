@@ -50,8 +50,18 @@ const renderSheet = (slots, template) =>
     ${slots.map((label, slotIndex) => label && renderLabel(label, slotIndex, template))}
   </section>`
 
+// Encoding QR codes is slow on a phone, so the event loop runs between sheets.
+async function renderSheets(sheets, template) {
+  const renderedSheets = []
+  for (const slots of sheets) {
+    await new Promise((resolve) => setTimeout(resolve))
+    renderedSheets.push(renderSheet(slots, template))
+  }
+  return renderedSheets
+}
+
 /** `sheets` is the result of paginateLabels. Returns the options for printDocument and sharePdf. */
-export function buildLabelDocument(sheets, template) {
+export async function buildLabelDocument(sheets, template) {
   const { paper, labelWidth, labelHeight } = template
   const contentHeight = getContentHeight(template)
   const codeWidth = Math.min(labelHeight, labelWidth * MAX_CODE_WIDTH_RATIO)
@@ -121,7 +131,7 @@ export function buildLabelDocument(sheets, template) {
         </style>
       </head>
       <body>
-        ${sheets.map((slots) => renderSheet(slots, template))}
+        ${await renderSheets(sheets, template)}
       </body>
     </html>`
   const margins = { top: 0, right: 0, bottom: 0, left: 0 }

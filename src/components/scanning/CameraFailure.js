@@ -56,5 +56,5 @@ export default function CameraFailure({ failure, onRetry }) {
 
 const styles = StyleSheet.create({
   container: { maxWidth: 400, alignItems: 'center', padding: GUTTER },
-  buttons: { justifyContent: 'center' },
+  buttons: { justifyContent: 'center', marginTop: 4 },
 })

@@ -1,6 +1,6 @@
 // Receives codes from the camera and from a handheld scanner, and shows the result of the last one.
 import { useIsFocused } from '@react-navigation/native'
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo, Platform, StyleSheet, Vibration } from 'react-native'
 import { GUTTER } from '../../constants/sizes.js'
 import { useSheetStore } from '../../store/sheetStore.js'
@@ -18,8 +18,15 @@ const VIBRATION_MS = 40
 export default function ScanPanel({ isCameraOpen, fill, onScan }) {
   const isFocused = useIsFocused()
   const isSheetOpen = useSheetStore((state) => state.sheets.length > 0)
-  const [isNewScan] = useState(createRepeatFilter)
+  const [repeatFilter] = useState(createRepeatFilter)
   const [feedback, setFeedback] = useState(null)
+  const lastCameraCodeRef = useRef(null)
+  const isCameraActive = isFocused && isCameraOpen
+
+  // When the camera restarts, the last code may still be in view and must not fire again.
+  useEffect(() => {
+    if (isCameraActive) repeatFilter.markSeen(lastCameraCodeRef.current, Date.now())
+  }, [isCameraActive, repeatFilter])
 
   function handleCode(code) {
     const { successMessage, errorMessage } = onScan(code)
@@ -29,7 +36,8 @@ export default function ScanPanel({ isCameraOpen, fill, onScan }) {
   }
 
   function handleCameraCode(code) {
-    if (!isNewScan(code, Date.now()) || isSheetOpen) return
+    lastCameraCodeRef.current = code
+    if (!repeatFilter.acceptCode(code, Date.now()) || isSheetOpen) return
     if (Platform.OS !== 'web') Vibration.vibrate(VIBRATION_MS)
     handleCode(code)
   }
@@ -37,7 +45,7 @@ export default function ScanPanel({ isCameraOpen, fill, onScan }) {
   return (
     <Stack fill={fill} gap={8} style={(isCameraOpen || feedback) && styles.panel}>
       {isFocused && !isSheetOpen && <KeyboardScanner onCode={handleCode} />}
-      {isFocused && isCameraOpen && <Viewfinder fill={fill} onCode={handleCameraCode} />}
+      {isCameraActive && <Viewfinder fill={fill} onCode={handleCameraCode} />}
       {feedback && (
         <Banner {...feedback} buttonProps={{ title: 'OK', onPress: () => setFeedback(null) }} />
       )}

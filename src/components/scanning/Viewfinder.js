@@ -6,9 +6,9 @@ import { usePalette } from '../../hooks/usePalette.js'
 import Card from '../common/Card.js'
 import BrowserCamera from './BrowserCamera.js'
 import CameraFailure from './CameraFailure.js'
-import NativeCamera from './NativeCamera.js'
 
-const Camera = Platform.OS === 'web' ? BrowserCamera : NativeCamera
+// The conditional require keeps expo-camera, whose web scanner refers to a CDN, out of the web build.
+const Camera = Platform.OS === 'web' ? BrowserCamera : require('./NativeCamera.js').default
 const WINDOW_HEIGHT_RATIO = 0.22
 
 /** `fill` takes all the available height. Otherwise the preview leaves room for a list. */

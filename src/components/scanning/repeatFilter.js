@@ -2,12 +2,17 @@
 
 export const REPEAT_TIMEOUT_MS = 2500
 
-/** Returns `isNewScan(code, now)`, which is true when `code` was out of view for REPEAT_TIMEOUT_MS. */
 export function createRepeatFilter() {
   const lastSeenTimes = new Map()
-  return function isNewScan(code, now) {
+
+  const markSeen = (code, now) => lastSeenTimes.set(code, now)
+
+  /** Returns true when `code` was out of view for REPEAT_TIMEOUT_MS, and marks it as seen. */
+  function acceptCode(code, now) {
     const lastSeenTime = lastSeenTimes.get(code) ?? -Infinity
-    lastSeenTimes.set(code, now)
+    markSeen(code, now)
     return now - lastSeenTime >= REPEAT_TIMEOUT_MS
   }
+
+  return { markSeen, acceptCode }
 }

@@ -36,7 +36,7 @@ export default function CheckInFooter({ event, totals, hasTally }) {
   return (
     <>
       {hasTally && !saveAction.isPending && <TallyWarning event={event} />}
-      {hasTally && <ErrorBanner source={saveAction} />}
+      <ErrorBanner source={saveAction} />
       {hasNextSteps && (
         <Stack row>
           {totals.damagedQty + totals.missingQty > 0 && (

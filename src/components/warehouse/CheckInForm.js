@@ -20,6 +20,7 @@ import DiscardTallyButton from './DiscardTallyButton.js'
 import GroupedList from './GroupedList.js'
 import LargeButton from './LargeButton.js'
 import ProgressSummary from './ProgressSummary.js'
+import SearchableList from './SearchableList.js'
 
 export default function CheckInForm({ event }) {
   const { recordsStore } = useReplica()
@@ -33,7 +34,11 @@ export default function CheckInForm({ event }) {
   const totals = getCheckInTotals(lines, counts)
 
   const changeCount = useCallback(
-    (lineId, count) => updateCounts(event.id, (current) => ({ ...current, [lineId]: count })),
+    (line, changes) =>
+      updateCounts(event.id, (current) => ({
+        ...current,
+        [line.id]: { ...getCount(current, line), ...changes },
+      })),
     [updateCounts, event.id],
   )
 
@@ -51,6 +56,9 @@ export default function CheckInForm({ event }) {
     <CheckInLineCard line={line} count={getCount(counts, line)} onChangeCount={changeCount} />
   )
 
+  // The key clears the error of a failed Save once that tally is gone.
+  const footer = <CheckInFooter key={hasTally} event={event} totals={totals} hasTally={hasTally} />
+
   if (!canCheckIn(event) || lines.length === 0) return <CheckInUnavailable event={event} />
   return (
     <Screen
@@ -58,7 +66,7 @@ export default function CheckInForm({ event }) {
       subtitle={event.name}
       scrollable={false}
       headerActions={<CameraToggle isOpen={isCameraOpen} onChange={setIsCameraOpen} />}
-      footer={<CheckInFooter event={event} totals={totals} hasTally={hasTally} />}
+      footer={footer}
     >
       <ScanPanel isCameraOpen={isCameraOpen} onScan={showScannedLine} />
       <ProgressSummary
@@ -92,7 +100,7 @@ export default function CheckInForm({ event }) {
           }
         />
       ) : (
-        <GroupedList
+        <SearchableList
           rows={lines}
           renderRow={renderRow}
           header={

@@ -1,5 +1,6 @@
 // One line of a check-in: its counters, what is already saved, and the damage options.
 import { memo } from 'react'
+import { uncountedQty } from '../../../rules/holds.js'
 import {
   addCountToLine,
   COUNT_FIELDS,
@@ -21,8 +22,22 @@ import SavedCountRow from './SavedCountRow.js'
 function CheckInLineCard({ line, count, onChangeCount }) {
   const { isTablet } = useLayout()
   const excessQty = -getRemainingQty(line, count)
-  const onChange = (nextCount) => onChangeCount(line.id, nextCount)
+  const isFullySaved = uncountedQty(line) === 0 && COUNT_FIELDS.every((field) => count[field] === 0)
+  const onChange = (changes) => onChangeCount(line, changes)
   const lineProps = { line, count, onChange }
+
+  const renderCounter = (field) => (
+    <CounterRow
+      key={field}
+      title={COUNT_FIELD_STYLES[field].title}
+      color={count[field] === 0 ? 'muted' : COUNT_FIELD_STYLES[field].color}
+      itemName={line.itemName}
+      isColumn={isTablet}
+      value={count[field]}
+      onChange={(value) => onChange(setCountField(line, count, field, value))}
+      {...getCountRange(line, count, field)}
+    />
+  )
 
   return (
     <Card>
@@ -40,20 +55,12 @@ function CheckInLineCard({ line, count, onChangeCount }) {
           }}
         />
       )}
-      <Stack row={isTablet} gap={6}>
-        {COUNT_FIELDS.map((field) => (
-          <CounterRow
-            key={field}
-            title={COUNT_FIELD_STYLES[field].title}
-            color={count[field] === 0 ? 'muted' : COUNT_FIELD_STYLES[field].color}
-            itemName={line.itemName}
-            isColumn={isTablet}
-            value={count[field]}
-            onChange={(value) => onChange(setCountField(line, count, field, value))}
-            {...getCountRange(line, count, field)}
-          />
-        ))}
-      </Stack>
+      {/* The key stops a recycled list cell from keeping another line's focused input. */}
+      {!isFullySaved && (
+        <Stack key={line.id} row={isTablet} gap={6}>
+          {COUNT_FIELDS.map(renderCounter)}
+        </Stack>
+      )}
       {addCountToLine(line, count).damagedQty > 0 && <DamageOptions {...lineProps} />}
     </Card>
   )

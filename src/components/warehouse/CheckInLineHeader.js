@@ -1,6 +1,10 @@
 // The photo, name and status of a check-in line. Its checkbox counts the remainder as returned.
 import { StyleSheet } from 'react-native'
-import { countRemainingAsReturned, getRemainingQty } from '../../../rules/warehouse/tally.js'
+import {
+  addCountToLine,
+  countRemainingAsReturned,
+  getRemainingQty,
+} from '../../../rules/warehouse/tally.js'
 import { joinDetails } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
 import Photo from '../common/Photo.js'
@@ -8,7 +12,7 @@ import Stack from '../common/Stack.js'
 import Touchable from '../common/Touchable.js'
 import CheckIndicator from './CheckIndicator.js'
 import { LARGE_TOUCH_SIZE, ROW_PHOTO_SIZE } from './sizes.js'
-import { formatSupplierReturn } from './warehouseText.js'
+import { formatSubHireStatus } from './warehouseText.js'
 
 export default function CheckInLineHeader({ line, count, onChange }) {
   const remainingQty = getRemainingQty(line, count)
@@ -35,7 +39,7 @@ export default function CheckInLineHeader({ line, count, onChange }) {
         </AppText>
         {line.subHiredQty > 0 && (
           <AppText variant="smallStrong" color="tentative">
-            {formatSupplierReturn(line.subHiredQty, line.supplier)}
+            {formatSubHireStatus(addCountToLine(line, count))}
           </AppText>
         )}
       </Stack>

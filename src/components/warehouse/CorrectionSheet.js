@@ -1,6 +1,7 @@
-// Edits a line's totals, because a numeric keypad has no minus key. Closes with the resulting count.
+// Edits a line's totals, because a numeric keypad has no minus key. Closes with the totals.
 import { useState } from 'react'
 import {
+  addCountToLine,
   COUNT_FIELDS,
   getCountRange,
   getRemainingQty,
@@ -38,7 +39,12 @@ export default function CorrectionSheet({ line, initialCount, onClose }) {
       title="Correct the count"
       subtitle={line.itemName}
       isDirty={count !== initialCount}
-      footer={<LargeButton title="Use these totals" onPress={() => onClose(count)} />}
+      footer={
+        <LargeButton
+          title="Use these totals"
+          onPress={() => onClose(addCountToLine(line, count))}
+        />
+      }
     >
       <Stack gap={6}>{COUNT_FIELDS.map(renderCounter)}</Stack>
       <AppText color="muted">

@@ -23,6 +23,9 @@ export default function DamageOptions({ line, count, onChange }) {
   const { damageNote, damagePhotoUrl } = count
   const repairableQty = getRepairableQty(line, count)
   const isHeld = count.maxRepairQty > 0
+  const savedCount = line.damageReports.length
+  const hint =
+    savedCount > 0 ? `${savedCount} saved. Add another` : 'For the repair and the damage bill'
 
   async function editReport() {
     const report = await openSheet(FormSheet, {
@@ -33,7 +36,7 @@ export default function DamageOptions({ line, count, onChange }) {
       submitTitle: 'Done',
       onSubmit: (values) => values,
     })
-    if (report) onChange({ ...count, ...report })
+    if (report) onChange(report)
   }
 
   return (
@@ -49,7 +52,7 @@ export default function DamageOptions({ line, count, onChange }) {
           }
           trailing={<CheckIndicator isChecked={isHeld} />}
           hasChevron={false}
-          onPress={() => onChange({ ...count, maxRepairQty: isHeld ? 0 : LIMITS.quantity })}
+          onPress={() => onChange({ maxRepairQty: isHeld ? 0 : LIMITS.quantity })}
           style={styles.row}
         />
       )}
@@ -61,13 +64,13 @@ export default function DamageOptions({ line, count, onChange }) {
           value={getRepairQty(line, count)}
           min={1}
           max={repairableQty}
-          onChange={(maxRepairQty) => onChange({ ...count, maxRepairQty })}
+          onChange={(maxRepairQty) => onChange({ maxRepairQty })}
         />
       )}
       <ListRow
         label={`Note and photo, ${line.itemName}`}
         title="Note and photo"
-        subtitle={damageNote || 'For the repair and the damage bill'}
+        subtitle={damageNote || hint}
         leading={<Photo url={damagePhotoUrl} size={44} icon={Camera} />}
         onPress={editReport}
         style={styles.row}

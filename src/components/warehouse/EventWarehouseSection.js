@@ -5,10 +5,12 @@ import PackageCheck from 'lucide-react-native/icons/package-check'
 import Warehouse from 'lucide-react-native/icons/warehouse'
 import Wrench from 'lucide-react-native/icons/wrench'
 import { canCheckIn } from '../../../rules/events/returns.js'
+import { DAY } from '../../../rules/time.js'
 import { listEventIncidents, sumIncidentQty } from '../../../rules/warehouse/incidents.js'
 import { isPulled } from '../../../rules/warehouse/pullList.js'
 import { getCheckInTotals } from '../../../rules/warehouse/tally.js'
 import { useHasUnsubmittedTally } from '../../hooks/useHasUnsubmittedTally.js'
+import { useNow } from '../../hooks/useNow.js'
 import { usePullRows } from '../../hooks/usePullRows.js'
 import { joinDetails } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
@@ -19,6 +21,8 @@ import Tag from '../common/Tag.js'
 import { formatCounts } from './countFields.js'
 import { INCIDENT_KINDS } from './incidentActions.js'
 import { formatPullDifferences } from './warehouseText.js'
+
+const PUT_AWAY_VISIBILITY_MS = 7 * DAY
 
 function formatIncidents(incidents) {
   const phrases = Object.entries(INCIDENT_KINDS).map(([kind, { suffix }]) => {
@@ -37,7 +41,8 @@ export default function EventWarehouseSection({ event }) {
   const pullDifferences = formatPullDifferences(pullRows)
   const hasPullList = pullRows.length > 0 && !['returned', 'closed'].includes(event.status)
   const hasCheckIn = hasTally || (canCheckIn(event) && Boolean(event.checkedInAt))
-  const hasPutAway = totals.returnedQty + totals.damagedQty > 0
+  const isRecentCheckIn = useNow() - Date.parse(event.checkedInAt) < PUT_AWAY_VISIBILITY_MS
+  const hasPutAway = isRecentCheckIn && totals.returnedQty + totals.damagedQty > 0
   const openScreen = (name) => navigation.navigate(name, { eventId: event.id })
 
   if (!hasPullList && !hasCheckIn && !hasPutAway && incidents.length === 0) return null

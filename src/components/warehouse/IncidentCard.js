@@ -28,7 +28,7 @@ export default function IncidentCard({ incident }) {
     <Card>
       <ListRow
         title={itemName}
-        subtitle={joinDetails(event.name, formatDay(event.endAt))}
+        subtitle={joinDetails(formatDay(event.endAt), event.name)}
         leading={<Photo url={item?.photoUrls[0]} size={ROW_PHOTO_SIZE} />}
         onPress={() => navigation.navigate('Event', { eventId: event.id })}
         style={styles.header}

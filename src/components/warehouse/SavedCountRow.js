@@ -1,8 +1,10 @@
 // The counts that are already saved for a line, with the button that corrects them.
 import { StyleSheet } from 'react-native'
-import { addCountToLine, COUNT_FIELDS } from '../../../rules/warehouse/tally.js'
+import { lineById } from '../../../rules/events/lines.js'
+import { addCountToLine, COUNT_FIELDS, getCountForTotals } from '../../../rules/warehouse/tally.js'
 import { RADIUS } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
+import { useReplica } from '../../hooks/useReplica.js'
 import { openSheet } from '../../store/sheetStore.js'
 import { joinDetails } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
@@ -13,11 +15,15 @@ import LargeButton from './LargeButton.js'
 
 export default function SavedCountRow({ line, count, onChange }) {
   const palette = usePalette()
+  const { recordsStore } = useReplica()
   const isCorrection = COUNT_FIELDS.some((field) => count[field] < 0)
 
   async function correctCount() {
-    const nextCount = await openSheet(CorrectionSheet, { line, initialCount: count })
-    if (nextCount) onChange(nextCount)
+    const totals = await openSheet(CorrectionSheet, { line, initialCount: count })
+    if (!totals) return
+    // A sync may have changed the saved counts while the sheet was open.
+    const currentLine = lineById(recordsStore.getState().events.get(line.eventId), line.id)
+    onChange(getCountForTotals(currentLine, totals))
   }
 
   return (

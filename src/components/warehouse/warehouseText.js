@@ -17,10 +17,10 @@ const DAY_FORMATS = {
 
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1)
 
-/** Returns "chairs", or "of Vase, tall" when the last word of `itemName` may not be its noun. */
+/** Returns "chairs", or the quoted name when the last word of `itemName` may not be its noun. */
 function formatItemNoun(itemName, qty) {
   const canInflect = PLAIN_NAME_PATTERN.test(itemName) && !PREPOSITION_PATTERN.test(itemName)
-  if (!canInflect) return `of ${itemName}`
+  if (!canInflect) return `of “${itemName}”`
   const noun = SENTENCE_CASE_PATTERN.test(itemName) ? itemName.toLowerCase() : itemName
   return qty === 1 ? noun : pluralize(noun)
 }
@@ -32,8 +32,10 @@ function formatDifference({ requiredQty, pulledQty }) {
 }
 
 /** Returns "15 more (120 pulled)". */
-export const formatRowDifference = (row) =>
-  capitalizeText(`${formatDifference(row)} (${row.pulledQty} pulled)`)
+export function formatRowDifference(row) {
+  if (row.isLateAddition) return 'Added since pulling began'
+  return capitalizeText(`${formatDifference(row)} (${row.pulledQty} pulled)`)
+}
 
 /** Returns "15 more chairs, put back 2 vases", or an empty string when nothing differs. */
 export function formatPullDifferences(rows) {
@@ -51,8 +53,14 @@ export function formatPullScan(row) {
   return `Ticked ${row.itemName}: ${instruction}`
 }
 
-export const formatSupplierReturn = (qty, supplier) =>
+const formatSupplierReturn = (qty, supplier) =>
   supplier ? `${qty} back to supplier (${supplier})` : `${qty} back to supplier`
+
+/** Missing units count against `subHiredQty` first. */
+export function formatSubHireStatus({ subHiredQty, missingQty, supplier }) {
+  if (missingQty >= subHiredQty) return `The supplier’s ${subHiredQty} count as missing`
+  return formatSupplierReturn(subHiredQty - missingQty, supplier)
+}
 
 /** Returns "Keep 80 for Saturday’s wedding; 40 go back to A1". */
 export function formatPutAwayInstruction(row, now) {

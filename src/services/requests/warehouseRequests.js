@@ -1,4 +1,5 @@
 // Request builders for pulling, checking in and resolving incidents.
+import { hasPulledUnits } from '../../../rules/warehouse/pullList.js'
 
 const buildRequest = (eventId, resource, body) => ({
   method: 'post',
@@ -25,5 +26,12 @@ export const buildPullEdit = (event, { itemId, itemName }, qty) => ({
   orderingKey: `pull/${event.id}/${itemId}`,
   label: `Pull list for ${event.name}: ${itemName}`,
   request: buildRequest(event.id, 'pulls', { itemId, qty }),
-  optimisticUpdate: { kind: 'events', id: event.id, fields: { pulled: { [itemId]: qty } } },
+  optimisticUpdate: {
+    kind: 'events',
+    id: event.id,
+    fields: {
+      pulled: { [itemId]: qty },
+      ...(!hasPulledUnits(event.pulled) && { isFirstPullUnsent: true }),
+    },
+  },
 })
