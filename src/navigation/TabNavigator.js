@@ -1,21 +1,19 @@
 // The tab navigator. On a tablet the tab bar is rendered by WorkspaceLayout as a rail.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { useIsFocused } from '@react-navigation/native'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform } from 'react-native'
 import { useItemDraftRecovery } from '../hooks/useItemDraftRecovery.js'
 import { useLayout } from '../hooks/useLayout.js'
 import TabBar from './TabBar.js'
 import { TAB_SCREENS } from './tabScreens.js'
+import WebScreenLayout from './WebScreenLayout.js'
 
 const Tabs = createBottomTabNavigator()
 
-// On web, inactive tabs stay in the DOM and would remain reachable by keyboard focus.
-function TabContainer({ children }) {
-  const isHidden = !useIsFocused() && Platform.OS === 'web'
-  return <View style={[styles.container, isHidden && styles.hidden]}>{children}</View>
+const WEB_NAVIGATOR_PROPS = {
+  backBehavior: 'fullHistory',
+  detachInactiveScreens: false,
+  screenLayout: (props) => <WebScreenLayout {...props} />,
 }
-
-const renderTabContainer = ({ children }) => <TabContainer>{children}</TabContainer>
 
 export default function TabNavigator() {
   const { isTablet } = useLayout()
@@ -26,10 +24,9 @@ export default function TabNavigator() {
     )
   return (
     <Tabs.Navigator
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       tabBar={renderTabBar}
-      screenLayout={renderTabContainer}
       screenOptions={{ headerShown: false }}
+      {...(Platform.OS === 'web' && WEB_NAVIGATOR_PROPS)}
     >
       {TAB_SCREENS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
@@ -37,5 +34,3 @@ export default function TabNavigator() {
     </Tabs.Navigator>
   )
 }
-
-const styles = StyleSheet.create({ container: { flex: 1 }, hidden: { visibility: 'hidden' } })

@@ -1,5 +1,6 @@
 // The stack over the tabs. It runs the sync loop and waits for the initial sync.
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { Platform } from 'react-native'
 import { useRecords } from '../hooks/useReplica.js'
 import { useSyncLoop } from '../hooks/useSyncLoop.js'
 import InitialSyncScreen from '../screens/main/InitialSyncScreen.js'
@@ -7,6 +8,7 @@ import NavigationRoot from './NavigationRoot.js'
 import { STACK_SCREENS } from './stackScreens.js'
 import TabNavigator from './TabNavigator.js'
 import { TAB_SCREENS } from './tabScreens.js'
+import WebScreenLayout from './WebScreenLayout.js'
 import WorkspaceLayout from './WorkspaceLayout.js'
 
 const NativeStack = createNativeStackNavigator()
@@ -22,6 +24,12 @@ const LINKING = {
   },
 }
 
+// 'transparentModal' keeps covered screens laid out, so that WebScreenLayout can hide them.
+const WEB_NAVIGATOR_PROPS = {
+  screenOptions: { headerShown: false, presentation: 'transparentModal' },
+  screenLayout: (props) => <WebScreenLayout {...props} />,
+}
+
 const renderLayout = (props) => <WorkspaceLayout {...props} />
 
 export default function WorkspaceNavigator() {
@@ -30,7 +38,11 @@ export default function WorkspaceNavigator() {
   if (!isReady) return <InitialSyncScreen />
   return (
     <NavigationRoot linking={LINKING}>
-      <NativeStack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
+      <NativeStack.Navigator
+        layout={renderLayout}
+        screenOptions={{ headerShown: false }}
+        {...(Platform.OS === 'web' && WEB_NAVIGATOR_PROPS)}
+      >
         <NativeStack.Screen name="Tabs" component={TabNavigator} />
         {STACK_SCREENS.map(({ name, title, component }) => (
           <NativeStack.Screen key={name} name={name} component={component} options={{ title }} />

@@ -1,5 +1,5 @@
 // The stack of open sheets. One Modal renders all of them, because iOS cannot present sibling Modals.
-import { Platform } from 'react-native'
+import { Keyboard, Platform } from 'react-native'
 import { create } from 'zustand'
 
 export const useSheetStore = create(() => ({ sheets: [] }))
@@ -15,6 +15,8 @@ export function runDismissCallbacks() {
 /** Renders `<Content {...props} onClose />`. Resolves with the value passed to `onClose`. */
 export function openSheet(Content, props) {
   runDismissCallbacks()
+  // A focused input stays focused behind a sheet, and its keyboard would cover the sheet.
+  Keyboard.dismiss()
   const key = nextSheetKey++
   return new Promise((resolve) => {
     function onClose(result) {

@@ -111,7 +111,7 @@ test('selecting a calendar day lists only that day’s events', async ({ page, o
   await owner.addEvent({ name: 'Gala', startAt: june(20), endAt: june(21) })
   await signIn(page, owner, '/events')
   await pressButton(page, 'Next month')
-  await pressButton(page, 'Sunday 20 June, 1 event')
+  await pressButton(page, 'Sunday 20 June, 1 tentative event')
 
   await expect(getButton(page, /^Gala/)).toBeVisible()
   await expect(getButton(page, /^Wedding/)).toBeHidden()

@@ -1,5 +1,4 @@
 // Lists the backdrops for an event. Selecting one deploys it.
-import { FlashList } from '@shopify/flash-list'
 import Theater from 'lucide-react-native/icons/theater'
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
@@ -13,6 +12,7 @@ import EmptyState from '../common/EmptyState.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import ListRow from '../common/ListRow.js'
 import Sheet from '../common/Sheet.js'
+import VirtualList from '../common/VirtualList.js'
 import BackdropCover from './BackdropCover.js'
 import BackdropFitTag from './BackdropFitTag.js'
 
@@ -49,7 +49,7 @@ export default function BackdropPickerSheet({ event, onClose }) {
       scrollable={false}
       footer={action.error && <ErrorBanner source={action} />}
     >
-      <FlashList
+      <VirtualList
         data={deployableBackdrops}
         keyExtractor={(backdrop) => backdrop.id}
         renderItem={renderBackdrop}

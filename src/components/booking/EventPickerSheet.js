@@ -1,5 +1,4 @@
 // Selects an event that can take more items. Selecting a row submits immediately.
-import { FlashList } from '@shopify/flash-list'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Plus from 'lucide-react-native/icons/plus'
 import { useMemo, useState } from 'react'
@@ -19,6 +18,7 @@ import ListRow from '../common/ListRow.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 import DateBadge from '../events/DateBadge.js'
 
 /**
@@ -85,11 +85,10 @@ export default function EventPickerSheet({
         {children}
         <SearchField label="Find an event" onSearch={setQuery} />
       </Stack>
-      <FlashList
+      <VirtualList
         key={query}
         data={events}
         keyExtractor={(event) => event.id}
-        keyboardShouldPersistTaps="handled"
         renderItem={renderEvent}
         ListEmptyComponent={
           <EmptyState icon={CalendarDays} title={query ? 'No event matches' : 'No open events'} />

@@ -1,5 +1,4 @@
 // Selects several items, each with a quantity. With `event`, each row shows what is free for it.
-import { FlashList } from '@shopify/flash-list'
 import Armchair from 'lucide-react-native/icons/armchair'
 import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -17,6 +16,7 @@ import ErrorBanner from '../common/ErrorBanner.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 import ItemPickerRow from './ItemPickerRow.js'
 
 const NO_ITEMS = { title: 'No items yet', message: 'Add your decor in the Catalog first.' }
@@ -86,12 +86,11 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
           ))}
         </ChipRow>
       </Stack>
-      <FlashList
+      <VirtualList
         key={`${query}/${categoryId}`}
         data={results}
         extraData={quantities}
         keyExtractor={({ item }) => item.id}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState icon={Armchair} {...(query || categoryId ? NO_MATCHES : NO_ITEMS)} />
         }

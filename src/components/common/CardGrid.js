@@ -1,4 +1,4 @@
-// A non-virtualized grid with as many columns of `minColumnWidth` as fit. Use FlashList for long lists.
+// A non-virtualized grid with as many columns of `minColumnWidth` as fit. Use VirtualList for long lists.
 import { Children, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GAP } from '../../constants/sizes.js'

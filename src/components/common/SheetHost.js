@@ -33,7 +33,12 @@ export default function SheetHost() {
   function renderSheet({ key, Content, props, onClose }) {
     const isTop = key === topSheet.key
     return (
-      <View key={key} style={[panelStyle, !isTop && styles.hidden]}>
+      <View
+        key={key}
+        aria-hidden={!isTop}
+        collapsable={false}
+        style={[panelStyle, !isTop && styles.hidden]}
+      >
         <SheetContext value={{ dismissSheet, setSheetInfo: isTop ? setSheetInfo : null }}>
           <Content {...props} onClose={onClose} />
         </SheetContext>
@@ -87,5 +92,11 @@ const styles = StyleSheet.create({
     paddingBottom: FORM_PADDING,
     borderRadius: RADIUS.sheet,
   },
-  hidden: { display: 'none' },
+  // Not `display: none`, under which a FlashList measures its rows at height 0 and renders all of them.
+  hidden: {
+    position: 'absolute',
+    opacity: 0,
+    pointerEvents: 'none',
+    ...(Platform.OS === 'web' && { visibility: 'hidden' }),
+  },
 })

@@ -1,5 +1,4 @@
 // The virtualized list of an event's lines, grouped by backdrop.
-import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { groupLinesByBackdrop } from '../../../rules/events/lineGroups.js'
@@ -9,6 +8,7 @@ import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 import SyncRefreshControl from '../sync/SyncRefreshControl.js'
 import EventLineRow from './EventLineRow.js'
 
@@ -61,13 +61,12 @@ export default function EventLineList({ event, header, footer, onRemoveBackdrop 
     )
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       extraData={event}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}

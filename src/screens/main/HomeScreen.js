@@ -11,6 +11,7 @@ import BusinessLinks from '../../components/home/BusinessLinks.js'
 import EventTileSection from '../../components/home/EventTileSection.js'
 import QuickActions from '../../components/home/QuickActions.js'
 import ReturnsSheet from '../../components/home/ReturnsSheet.js'
+import NotificationPermissionBanner from '../../components/reminders/NotificationPermissionBanner.js'
 import SyncRefreshControl from '../../components/sync/SyncRefreshControl.js'
 import { GUTTER } from '../../constants/sizes.js'
 import { useDashboard } from '../../hooks/useDashboard.js'
@@ -63,6 +64,7 @@ export default function HomeScreen({ navigation }) {
       <Stack gap={isTablet ? 24 : GUTTER} style={isTablet && styles.columns}>
         <Stack gap={GUTTER} style={isTablet && styles.sideColumn}>
           <QuickActions />
+          <NotificationPermissionBanner />
           <EventTileSection
             title="Overdue returns"
             badgeColor="danger"

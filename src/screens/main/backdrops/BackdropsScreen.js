@@ -1,5 +1,4 @@
 // The Backdrops tab: a grid of sets with their availability on the selected dates.
-import { FlashList } from '@shopify/flash-list'
 import Plus from 'lucide-react-native/icons/plus'
 import SearchX from 'lucide-react-native/icons/search-x'
 import Theater from 'lucide-react-native/icons/theater'
@@ -20,6 +19,7 @@ import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
 import SplitView from '../../../components/common/SplitView.js'
 import Stack from '../../../components/common/Stack.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import SyncRefreshControl from '../../../components/sync/SyncRefreshControl.js'
 import { BACKDROP_TYPE_TITLES } from '../../../constants/backdropTypes.js'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
@@ -77,14 +77,12 @@ export default function BackdropsScreen({ navigation }) {
         </ChipRow>
         {!hasDetailPane && <AvailabilityNote />}
       </Stack>
-      <FlashList
+      <VirtualList
         key={`${columnCount}/${selectedType}/${query}`}
         data={visibleBackdrops}
         extraData={selectedId}
         numColumns={columnCount}
         keyExtractor={(backdrop) => backdrop.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={

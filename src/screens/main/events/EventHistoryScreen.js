@@ -1,5 +1,4 @@
 // Who changed what on an event, newest first.
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ActionButton from '../../../components/common/ActionButton.js'
@@ -9,6 +8,7 @@ import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import NotFoundScreen from '../../../components/common/NotFoundScreen.js'
 import Screen from '../../../components/common/Screen.js'
 import Skeleton from '../../../components/common/Skeleton.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import { GUTTER } from '../../../constants/sizes.js'
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter.js'
 import { useRecord } from '../../../hooks/useReplica.js'
@@ -55,7 +55,7 @@ export default function EventHistoryScreen({ route }) {
 
   return (
     <Screen title="History" subtitle={event.name} contentWidth="form" scrollable={false}>
-      <FlashList
+      <VirtualList
         key={cursor}
         tabIndex={0}
         data={query.data?.rows}

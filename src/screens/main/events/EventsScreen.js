@@ -1,5 +1,4 @@
 // The Events tab: search, the month calendar and the agenda.
-import { FlashList } from '@shopify/flash-list'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Plus from 'lucide-react-native/icons/plus'
 import SearchX from 'lucide-react-native/icons/search-x'
@@ -11,6 +10,7 @@ import IconButton from '../../../components/common/IconButton.js'
 import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
 import SplitView from '../../../components/common/SplitView.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import AgendaRow from '../../../components/events/AgendaRow.js'
 import EventCalendar from '../../../components/events/EventCalendar.js'
 import EventView from '../../../components/events/EventView.js'
@@ -81,13 +81,11 @@ export default function EventsScreen({ navigation }) {
           onSearch={setQuery}
         />
       </View>
-      <FlashList
+      <VirtualList
         key={query}
         data={events}
         extraData={selectedId}
         keyExtractor={(event) => event.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.listContent}
         ListHeaderComponent={
