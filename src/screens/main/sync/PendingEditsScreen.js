@@ -1,8 +1,7 @@
 // Lists the outbox: rejected entries first, then waiting entries in sending order.
-import { FlashList } from '@shopify/flash-list'
 import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import { StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 import Banner from '../../../components/common/Banner.js'
 import EmptyState from '../../../components/common/EmptyState.js'
 import Screen from '../../../components/common/Screen.js'
@@ -45,11 +44,11 @@ export default function PendingEditsScreen() {
 
   return (
     <Screen title="Unsent edits" contentWidth="form" scrollable={false}>
-      <FlashList
+      {/* FlashList 2.0.2 throws when rows are removed in quick succession, as they are here. */}
+      <FlatList
         data={[...entries.filter(isRejected), ...waitingEntries]}
         keyExtractor={(entry) => entry.id}
         renderItem={renderEntry}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={isBlocked ? banner : null}
