@@ -4,7 +4,7 @@ import { useDevice, useSession } from '../hooks/useDevice.js'
 import { ReplicaContext } from '../hooks/useReplica.js'
 import { closeAllSheets } from '../store/sheetStore.js'
 import AuthNavigator from './AuthNavigator.js'
-import WorkspaceNavigator from './WorkspaceNavigator.js'
+import LazyWorkspaceNavigator from './LazyWorkspaceNavigator.js'
 
 export default function SessionNavigator() {
   const { sessionStore } = useDevice()
@@ -22,7 +22,7 @@ export default function SessionNavigator() {
   if (!replica) return <AuthNavigator />
   return (
     <ReplicaContext key={replica.scope} value={replica}>
-      <WorkspaceNavigator />
+      <LazyWorkspaceNavigator />
     </ReplicaContext>
   )
 }

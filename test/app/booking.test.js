@@ -4,12 +4,6 @@ import { Platform } from 'react-native'
 import { newOwner } from '../support/apiUser.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: require('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn() },
-}))
-
 function answerAndroidDialog(expectedMode, date) {
   const [{ mode, onValueChange }] = DateTimePickerAndroid.open.mock.lastCall
   expect(mode).toBe(expectedMode)

@@ -11,6 +11,7 @@ test.beforeEach(async ({ page, openApp }) => {
   await pressButton(page, 'Sign up')
   await fillFields(page, { 'Business name': 'Petal & Prop' })
   await pressButton(page, 'Create workspace')
+  await expect(getWalkthrough(page)).toBeVisible()
 })
 
 test('acceptance check 1: a new account sees the walkthrough, and Skip leads to an empty Home', async ({

@@ -19,6 +19,12 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 )
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
+
 jest.mock('expo-font', () => ({ useFonts: () => [true] }))
 
 // Non-zero insets, as on a phone with a notch and a home indicator.

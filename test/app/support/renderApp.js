@@ -20,8 +20,10 @@ export async function renderApp(user, path = '', serviceOverrides = {}) {
   return services
 }
 
-export const pressButton = async (name, role = 'button') =>
+// The handler's result is not returned, because it may be a promise that resolves when a sheet closes.
+export async function pressButton(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }))
+}
 
 export const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text)
