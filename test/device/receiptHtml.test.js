@@ -50,6 +50,11 @@ test('dates are printed at the receipt’s stored UTC offsets', () => {
   assert.match(renderText(createReceipt()), /Starts Thu 10 Jun 2027, (7:00\spm|19:00)/)
 })
 
+test('long terms follow the table, where they can break across pages', () => {
+  const html = renderHtml(createReceipt({ text: 'Clause\n'.repeat(40) }))
+  assert.ok(html.indexOf('<h2>Terms</h2>') > html.indexOf('</table>'))
+})
+
 test('a void receipt is marked as void', () => {
   assert.match(renderHtml({ ...createReceipt(), status: 'void' }), />Void</)
 })

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { createRanking } from '../../rules/insights/ranking.js'
 import { draftDamageCharges } from '../../rules/receipts/charges.js'
+import { getEventTotal } from '../../rules/receipts/eventTotal.js'
 import { filterReceipts } from '../../rules/receipts/filterReceipts.js'
 import { createAdjustmentsSchema } from '../../rules/schemas/receiptForms.js'
 
@@ -29,6 +30,12 @@ test('an item without a replacement cost is drafted at 0.00', () => {
   assert.deepEqual(draftCharges({ missingQty: 1 }, null), [
     { name: 'Chair, lost', qty: 1, unitPrice: '0.00' },
   ])
+})
+
+test('an event’s total caps a stored discount at the subtotal', () => {
+  const services = [{ name: 'Delivery', qty: 1, unitPrice: '40.00' }]
+  const event = { reservations: [], services, discount: '90.00', taxPct: 8, deposit: '0.00' }
+  assert.equal(getEventTotal(event, { taxPct: 0 }), '0.00')
 })
 
 test('the adjustments form parses amounts as people type them', () => {
