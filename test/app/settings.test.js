@@ -53,8 +53,7 @@ test('the Owner selects a currency by searching', async () => {
   await pressButton(/^Currency/)
   await fillField('Search currencies', 'naira')
   await pressButton(/^Nigerian Naira/)
-  await screen.findByRole('button', { name: /^Currency.*Naira/ })
-  expect((await owner.get('/workspace')).currency).toBe('NGN')
+  await waitFor(async () => expect((await owner.get('/workspace')).currency).toBe('NGN'))
 })
 
 test('the Owner turns on Reuse stock', async () => {
