@@ -51,7 +51,7 @@ export const CURRENCY_NAMES = {
   GMD: 'Gambian Dalasi',
   GNF: 'Guinean Franc',
   GTQ: 'Guatemalan Quetzal',
-  GYD: 'Guyanaese Dollar',
+  GYD: 'Guyanese Dollar',
   HKD: 'Hong Kong Dollar',
   HNL: 'Honduran Lempira',
   HTG: 'Haitian Gourde',

@@ -28,7 +28,7 @@ export default function PasswordField({ label, error, isNew, onChange, ...inputP
           onChangeText={onChange}
           selectionColor={palette.accentFill}
           keyboardAppearance={palette.scheme}
-          style={[inputStyle, styles.input]}
+          style={StyleSheet.flatten([inputStyle, styles.input])}
           {...inputProps}
         />
         <IconButton

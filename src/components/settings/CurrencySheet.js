@@ -1,5 +1,4 @@
 // A searchable list of currencies. It stays open, with Retry, until `onSelect` succeeds.
-import { FlashList } from '@shopify/flash-list'
 import Check from 'lucide-react-native/icons/check'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState } from 'react'
@@ -14,6 +13,7 @@ import ListRow from '../common/ListRow.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 
 /** `onSelect` is called with `(code, sendRequest)`. */
 export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClose }) {
@@ -45,13 +45,12 @@ export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClos
         <SearchField label="Search currencies" onSearch={setQuery} />
         <ErrorBanner source={action} />
       </Stack>
-      <FlashList
+      <VirtualList
         // The key resets the scroll offset for each query.
         key={query}
         data={searchCurrencies(query, selectedCode)}
         renderItem={renderCurrency}
         keyExtractor={(code) => code}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
