@@ -7,6 +7,7 @@ import { createStore } from 'zustand/vanilla'
 import { Refusal } from '../../rules/refusal.js'
 import { buildCheckInLines, subtractSavedLines } from '../../rules/warehouse/tally.js'
 import { warehouseRequests } from '../services/requests/warehouseRequests.js'
+import { readEntries } from '../services/storageOperations.js'
 
 const SAVED_ELSEWHERE_MESSAGE =
   'Part of this count was saved from another window. Check it before you save again.'
@@ -112,10 +113,8 @@ export function createTallyStore({ storage, generateId, showToast }, replica) {
     )
 
   async function loadTallies() {
-    const tallies = new Map()
-    for (const key of await storage.listKeys(keyPrefix)) {
-      tallies.set(key.slice(keyPrefix.length), await storage.getValue(key))
-    }
+    const entries = await readEntries(storage, keyPrefix)
+    const tallies = new Map(entries.map(([key, tally]) => [key.slice(keyPrefix.length), tally]))
     store.setState({ tallies, isLoaded: true })
   }
 

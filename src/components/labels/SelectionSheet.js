@@ -1,5 +1,4 @@
 // A searchable checklist in a sheet. Closes with the selected ids.
-import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -11,6 +10,7 @@ import Photo from '../common/Photo.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 import CheckIndicator from '../warehouse/CheckIndicator.js'
 
 /** `options` are the current search results, each `{ id, title, subtitle, photoUrl?, icon? }`. */
@@ -67,12 +67,10 @@ export default function SelectionSheet({ pluralNoun, options, initialIds, onSear
       <Stack style={[styles.inset, styles.search]}>
         <SearchField label={`Search ${pluralNoun}`} onSearch={onSearch} />
       </Stack>
-      <FlashList
+      <VirtualList
         data={options}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}

@@ -1,8 +1,8 @@
 // A virtualized list of cards, with a heading above each run of rows that share a group title.
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 import { GUTTER } from '../../constants/sizes.js'
 import AppText from '../common/AppText.js'
+import VirtualList from '../common/VirtualList.js'
 import SyncRefreshControl from '../sync/SyncRefreshControl.js'
 
 const getItemId = (row) => row.itemId
@@ -43,15 +43,13 @@ export default function GroupedList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderItem}
       keyExtractor={getKey}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       refreshControl={<SyncRefreshControl />}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   )

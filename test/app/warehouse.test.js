@@ -1,0 +1,106 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { printAsync } from 'expo-print'
+import { newMember, newOwner } from '../support/apiUser.js'
+import { bookGala, getEventTimes, markGalaOut, recordPull } from '../support/warehouse.js'
+import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }))
+
+/** Returns an event with everything checked in. `chairCounts` covers its 120 chairs. */
+async function checkInGala(chairCounts) {
+  const owner = await newOwner(server)
+  const gala = await markGalaOut(owner)
+  await owner.checkIn(gala.event, { returnedQty: 1 }, chairCounts, { returnedQty: 12 })
+  return { owner, ...gala, checkInPath: `events/${gala.event.id}/check-in` }
+}
+
+test('a negative count corrects a saved count', async () => {
+  const { owner, checkInPath } = await checkInGala({ returnedQty: 30 })
+  await renderApp(owner, checkInPath)
+  await pressButton('Decrease Returned, Chair')
+  await pressButton('Save')
+  expect(await screen.findByText('Saved: 29 returned')).toBeOnTheScreen()
+})
+
+test('a typed total corrects a saved count', async () => {
+  const { owner, checkInPath } = await checkInGala({ returnedQty: 120 })
+  await renderApp(owner, checkInPath)
+  await pressButton('Correct Chair')
+  await fillField('Returned in all, Chair', '12')
+  await pressButton('Use these totals')
+  await pressButton('Save')
+  expect(await screen.findByText('Saved: 12 returned')).toBeOnTheScreen()
+})
+
+test('a count that overlaps another user’s count is flagged on its line', async () => {
+  const { owner, event, checkInPath } = await checkInGala({})
+  await renderApp(owner, checkInPath)
+  await pressButton('All back')
+  await owner.checkIn(event, {}, { returnedQty: 30 })
+  await pressButton('Save')
+  expect(await screen.findByText('30 too many')).toBeOnTheScreen()
+})
+
+test('the damage bill is one tap away after a loss', async () => {
+  const { owner, checkInPath } = await checkInGala({ returnedQty: 115 })
+  await renderApp(owner, checkInPath)
+  await fillField('Missing, Chair', '5')
+  await pressButton('Save')
+  await pressButton('Bill for damage')
+  expect(await screen.findAllByText('$200.00')).not.toHaveLength(0)
+})
+
+test('the put-away list is one tap away and says what to keep out', async () => {
+  const { owner, chair, checkInPath } = await checkInGala({ returnedQty: 120 })
+  await owner.book(chair, 80, { name: 'wedding', ...getEventTimes(1) })
+  await renderApp(owner, checkInPath)
+  await pressButton('Put away')
+  expect(
+    await screen.findByText('Keep 80 for tomorrow’s wedding; 40 go back to A1'),
+  ).toBeOnTheScreen()
+})
+
+test('a pull list shows the difference after the order changes', async () => {
+  const owner = await newOwner(server)
+  const { event, chair, vase } = await bookGala(owner)
+  await recordPull(owner, event, chair, 105)
+  await recordPull(owner, event, vase, 14)
+  await renderApp(owner, `events/${event.id}/pull-list`)
+  expect(await screen.findByText('15 more chairs, put back 2 vases')).toBeOnTheScreen()
+})
+
+test('marking the last units repaired empties the list', async () => {
+  const { owner } = await checkInGala({ returnedQty: 117, damagedQty: 3, repairQty: 3 })
+  await renderApp(owner, 'repairs')
+  await pressButton('Repaired, Chair')
+  await pressButton('Mark 3 repaired')
+  expect(await screen.findByText('Nothing is missing or in repair')).toBeOnTheScreen()
+})
+
+test('a write-off lowers the quantity owned', async () => {
+  const { owner, chair } = await checkInGala({ returnedQty: 115, missingQty: 5 })
+  await renderApp(owner, 'repairs')
+  await pressButton('Write off, Chair')
+  await fillField('How many, Chair', '2')
+  await pressButton('Write off 2')
+  await screen.findByText('3 missing')
+  expect((await owner.get(`/items/${chair.id}`)).qtyOwned).toBe(198)
+})
+
+test('a member is not offered a write-off', async () => {
+  const { owner } = await checkInGala({ returnedQty: 115, missingQty: 5 })
+  await renderApp(await newMember(server, owner), 'repairs')
+  await screen.findByRole('button', { name: 'Found, Chair' })
+  expect(screen.queryByRole('button', { name: 'Write off, Chair' })).toBeNull()
+})
+
+test('an A4 label sheet is printed at A4 size', async () => {
+  const owner = await newOwner(server)
+  await renderApp(owner, `labels?itemIds=${(await owner.addItem()).id}`)
+  await pressButton(/^Avery/)
+  await pressButton(/^Avery L7163/)
+  await waitFor(() => expect(screen.getAllByRole('radio')).toHaveLength(14))
+  await pressButton('Print')
+  await waitFor(() => expect(printAsync).toHaveBeenCalled())
+  expect(printAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 })
+})
