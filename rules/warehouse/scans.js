@@ -8,7 +8,9 @@ export function findScannedRecord(code, tables) {
   if (!label) return { errorMessage: 'That isn’t a Festoon label.' }
   const record = tables[label.kind].get(label.id)
   if (record) return { kind: label.kind, record }
-  return { errorMessage: 'That label is from another business, or for something you deleted.' }
+  return {
+    errorMessage: 'That label isn’t in your catalog. It may be deleted, or from another business.',
+  }
 }
 
 function findRowInLocation(location, rows, { items, locations }) {

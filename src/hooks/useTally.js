@@ -9,7 +9,10 @@ const storesByReplica = new WeakMap()
 
 function openTallyStore(services, replica) {
   const tallyStore = createTallyStore(services, replica)
-  tallyStore.loadTallies().catch(services.crashReporter.reportError)
+  tallyStore
+    .loadTallies()
+    .then(tallyStore.reconcileTallies)
+    .catch(services.crashReporter.reportError)
   replica.connectionStore.subscribe((state, previousState) => {
     if (state.syncedAt !== previousState.syncedAt) tallyStore.reconcileTallies()
   })

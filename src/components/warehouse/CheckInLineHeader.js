@@ -1,5 +1,6 @@
 // The photo, name and status of a check-in line. Its checkbox counts the remainder as returned.
-import { StyleSheet } from 'react-native'
+import Check from 'lucide-react-native/icons/check'
+import { StyleSheet, View } from 'react-native'
 import {
   addCountToLine,
   countRemainingAsReturned,
@@ -7,6 +8,7 @@ import {
 } from '../../../rules/warehouse/tally.js'
 import { joinDetails } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
+import Icon from '../common/Icon.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
 import Touchable from '../common/Touchable.js'
@@ -17,10 +19,11 @@ import { formatSubHireStatus } from './warehouseText.js'
 export default function CheckInLineHeader({ line, count, onChange }) {
   const remainingQty = getRemainingQty(line, count)
   const isCounted = remainingQty <= 0
+  const canToggle = !isCounted || count.returnedQty > 0
   const isPartlyCounted = remainingQty > 0 && remainingQty < line.qty
 
   function toggleAllBack() {
-    if (isCounted) onChange({ ...count, returnedQty: Math.min(0, count.returnedQty) })
+    if (isCounted) onChange({ returnedQty: 0 })
     else onChange(countRemainingAsReturned(line, count))
   }
 
@@ -43,15 +46,21 @@ export default function CheckInLineHeader({ line, count, onChange }) {
           </AppText>
         )}
       </Stack>
-      <Touchable
-        role="checkbox"
-        label={`${line.itemName}, all counted`}
-        aria-checked={isCounted}
-        onPress={toggleAllBack}
-        style={styles.checkbox}
-      >
-        <CheckIndicator isChecked={isCounted} />
-      </Touchable>
+      {canToggle ? (
+        <Touchable
+          role="checkbox"
+          label={`${line.itemName}, all counted`}
+          aria-checked={isCounted}
+          onPress={toggleAllBack}
+          style={styles.checkbox}
+        >
+          <CheckIndicator isChecked={isCounted} />
+        </Touchable>
+      ) : (
+        <View style={styles.checkbox}>
+          <Icon source={Check} color="positive" />
+        </View>
+      )}
     </Stack>
   )
 }
