@@ -1,6 +1,6 @@
 // A virtualized list or photo grid of search results, with pull to refresh and multi-select.
 import { FlashList } from '@shopify/flash-list'
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
@@ -14,7 +14,7 @@ const SCROLL_ANCHORING = { disabled: true }
 
 const getResultKey = ({ item }) => item.id
 
-/** `selection` comes from useItemSelection. The list scrolls to the top when `filterKey` changes. */
+/** `selection` comes from useItemSelection. A new `filterKey` remounts the list at the top. */
 export default function ItemList({
   results,
   filterKey,
@@ -27,13 +27,8 @@ export default function ItemList({
 }) {
   const { window } = useAvailabilityWindow()
   const { fontScale } = useWindowDimensions()
-  const listRef = useRef(null)
   const [listWidth, setListWidth] = useState(0)
   const fittingTileCount = Math.floor(listWidth / (MIN_TILE_WIDTH * fontScale))
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false })
-  }, [filterKey])
 
   function handleLayout({ nativeEvent }) {
     // A hidden screen reports a width of 0.
@@ -56,8 +51,7 @@ export default function ItemList({
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <FlashList
-        key={isGrid ? 'grid' : 'rows'}
-        ref={listRef}
+        key={`${isGrid}/${filterKey}`}
         data={results}
         numColumns={isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1}
         renderItem={renderResult}
