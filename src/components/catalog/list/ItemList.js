@@ -1,16 +1,14 @@
 // A virtualized list or photo grid of search results, with pull to refresh and multi-select.
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
 import SyncRefreshControl from '../../sync/SyncRefreshControl.js'
 import ItemCell from './ItemCell.js'
+import VirtualList from '../../common/VirtualList.js'
 
 const MIN_TILE_WIDTH = 190
 const MIN_GRID_COLUMN_COUNT = 2
-// By default FlashList keeps the first visible row in place, which hides rows inserted above it.
-const SCROLL_ANCHORING = { disabled: true }
 
 const getResultKey = ({ item }) => item.id
 
@@ -50,14 +48,12 @@ export default function ItemList({
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <FlashList
+      <VirtualList
         key={`${isGrid}/${filterKey}`}
         data={results}
         numColumns={isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1}
         renderItem={renderResult}
         keyExtractor={getResultKey}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
         // On web any scroll event counts as a drag, which would blur the search field while typing.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         refreshControl={<SyncRefreshControl />}

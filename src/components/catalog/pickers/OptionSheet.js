@@ -1,5 +1,4 @@
 // A sheet that closes with the selected option. See utils/options.js for an option's shape.
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FORM_PADDING } from '../../../constants/sizes.js'
@@ -7,6 +6,7 @@ import AppText from '../../common/AppText.js'
 import RowGroup from '../../common/RowGroup.js'
 import SearchField from '../../common/SearchField.js'
 import Sheet from '../../common/Sheet.js'
+import VirtualList from '../../common/VirtualList.js'
 import OptionRow from './OptionRow.js'
 
 /** Without `searchLabel` the list is neither searchable nor virtualized, so it must be short. */
@@ -32,11 +32,10 @@ export default function OptionSheet({ title, searchLabel, searchOptions, selecte
       <View style={styles.search}>
         <SearchField label={searchLabel} onSearch={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         key={query}
         data={options}
         renderItem={({ item: option }) => <OptionRow {...getRowProps(option)} style={styles.row} />}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <AppText color="muted" style={styles.message}>
             {problem ?? 'Nothing matches. Try another name.'}

@@ -1,5 +1,4 @@
 // The list of categories, with add, rename and delete.
-import { FlashList } from '@shopify/flash-list'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import Shapes from 'lucide-react-native/icons/shapes'
@@ -15,6 +14,7 @@ import IconButton from '../../../components/common/IconButton.js'
 import ListRow from '../../../components/common/ListRow.js'
 import Screen from '../../../components/common/Screen.js'
 import Stack from '../../../components/common/Stack.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import SyncRefreshControl from '../../../components/sync/SyncRefreshControl.js'
 import { GUTTER } from '../../../constants/sizes.js'
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
@@ -98,11 +98,10 @@ export default function CategoriesScreen() {
       }
       footer={deleteAction.error && <ErrorBanner source={deleteAction} />}
     >
-      <FlashList
+      <VirtualList
         data={categories}
         renderItem={renderCategory}
         keyExtractor={(category) => category.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
         ListEmptyComponent={

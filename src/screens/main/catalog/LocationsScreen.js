@@ -1,5 +1,4 @@
 // The tree of aisles, shelves and bins, with item counts.
-import { FlashList } from '@shopify/flash-list'
 import Plus from 'lucide-react-native/icons/plus'
 import Warehouse from 'lucide-react-native/icons/warehouse'
 import { useMemo, useState } from 'react'
@@ -10,6 +9,7 @@ import EmptyState from '../../../components/common/EmptyState.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import IconButton from '../../../components/common/IconButton.js'
 import Screen from '../../../components/common/Screen.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import LocationTreeRow from '../../../components/locations/LocationTreeRow.js'
 import {
   promptForNewLocation,
@@ -67,11 +67,10 @@ export default function LocationsScreen({ navigation }) {
       }
       footer={deleteAction.error && <ErrorBanner source={deleteAction} />}
     >
-      <FlashList
+      <VirtualList
         data={visibleLocations}
         renderItem={renderLocation}
         keyExtractor={(location) => location.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
