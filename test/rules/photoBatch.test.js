@@ -11,7 +11,7 @@ import {
 const ITEM_NAMES = ['Gold arch', 'Crème drape', 'Bride’s chair', 'Table', 'Table 12', 'Urn', 'Urn']
 const findItems = createFileNameMatcher(ITEM_NAMES.map((name) => ({ name })))
 
-const createPhoto = (fileName, target = null) => ({ photoName: fileName, fileName, target })
+const createPhoto = (fileName, target = null) => ({ photoName: randomUUID(), fileName, target })
 
 const MATCH_CASES = [
   ['gold-arch.jpg', ['Gold arch']],
@@ -57,7 +57,7 @@ test('photos past an item’s limit are marked and not saved', () => {
   const items = new Map([['urn', { name: 'Urn', photoUrls: Array(5).fill('/photos/a.jpg') }]])
   const photos = ['urn.jpg', 'urn-2.jpg'].map((fileName) => createPhoto(fileName, { id: 'urn' }))
   const { rows, groups } = planPhotoBatch(photos, items)
-  assert.deepEqual([rows[1].status, groups[0].photoNames], ['full', ['urn.jpg']])
+  assert.deepEqual([rows[1].status, groups[0].photoNames], ['full', [photos[0].photoName]])
 })
 
 test('the unnumbered photo sorts before its copies', () => {
