@@ -15,8 +15,8 @@ import LeadTimeRow from './LeadTimeRow.js'
 import { usePermissionGuidance } from './usePermissionGuidance.js'
 
 const FOOTNOTE =
-  'These are yours alone. You’re also reminded around 7 am on the day, and daily while a return is late.'
-const EMAIL_SUBTITLE = 'Today’s, upcoming and overdue events, at 7 am.'
+  'These are yours alone. You’re also reminded around 7\u00a0am on the day, and daily while a return is late.'
+const EMAIL_SUBTITLE = 'Today’s, upcoming and overdue events, at 7\u00a0am.'
 const NO_MAILER_SUBTITLE = 'Your server isn’t set up to send e-mail.'
 
 export default function ReminderSettings() {

@@ -1,5 +1,4 @@
 // Lists the workspace's own synonym groups, followed by the built-in ones.
-import { FlashList } from '@shopify/flash-list'
 import Plus from 'lucide-react-native/icons/plus'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, useState } from 'react'
@@ -11,6 +10,7 @@ import EmptyState from '../../../components/common/EmptyState.js'
 import IconButton from '../../../components/common/IconButton.js'
 import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import { buildSynonymRows } from '../../../components/search/buildSynonymRows.js'
 import SynonymGroupCard from '../../../components/search/SynonymGroupCard.js'
 import SynonymGroupSheet from '../../../components/search/SynonymGroupSheet.js'
@@ -66,7 +66,7 @@ export default function RelatedWordsScreen() {
       <View style={styles.searchField}>
         <SearchField label="Find a word" onSearch={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         key={query}
         data={rows}
         renderItem={renderRow}
@@ -74,8 +74,6 @@ export default function RelatedWordsScreen() {
         getItemType={(row) => row.type}
         ListHeaderComponent={synonyms.size === 0 && !searchedText ? introduction : null}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </Screen>

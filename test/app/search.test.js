@@ -1,0 +1,90 @@
+import { act, renderHook, screen } from '@testing-library/react-native'
+import { useItemSearch } from '../../src/hooks/useItemSearch.js'
+import { ReplicaContext } from '../../src/hooks/useReplica.js'
+import { itemEdits } from '../../src/services/requests/itemRequests.js'
+import { newOwner } from '../support/apiUser.js'
+import { createSignedInDevice } from '../support/testDevice.js'
+import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
+
+const TERMS_LABEL = 'Words that mean the same'
+
+function renderItemSearch(replica, query) {
+  const wrapper = ({ children }) => <ReplicaContext value={replica}>{children}</ReplicaContext>
+  return renderHook(() => useItemSearch(query), { wrapper }).result
+}
+
+async function createReplicaWithItem() {
+  const owner = await newOwner(server)
+  const item = await owner.addItem()
+  const { replica } = await createSignedInDevice(server, owner)
+  return { owner, item, replica }
+}
+
+async function renderRelatedWords(terms) {
+  const owner = await newOwner(server)
+  if (terms) await owner.post('/synonyms', { terms })
+  await renderApp(owner, 'related-words')
+}
+
+describe('useItemSearch', () => {
+  test('finds an item by an edit that has not been sent', async () => {
+    const { item, replica } = await createReplicaWithItem()
+    const results = renderItemSearch(replica, 'velvet')
+    await act(() => replica.outboxStore.addEdit(itemEdits.patchItem(item, { tags: ['velvet'] })))
+    expect(results.current).toMatchObject([{ item: { id: item.id, isPending: true } }])
+  })
+
+  test('uses a synonym group that arrives in a sync', async () => {
+    const { owner, replica } = await createReplicaWithItem()
+    const results = renderItemSearch(replica, 'portal')
+    await owner.post('/synonyms', { terms: ['portal', 'arch'] })
+    await act(replica.syncChanges)
+    expect(results.current).toMatchObject([{ matchedSynonym: 'arch' }])
+  })
+
+  test('shares the sorted list between components', async () => {
+    const { replica } = await createReplicaWithItem()
+    expect(renderItemSearch(replica, '').current).toBe(renderItemSearch(replica, '').current)
+  })
+})
+
+describe('Related words', () => {
+  test('adds a group', async () => {
+    await renderRelatedWords()
+    await pressButton('Add first group')
+    await fillField(TERMS_LABEL, 'riser, block')
+    await pressButton('Save')
+    expect(await screen.findByLabelText('Edit riser, block')).toBeOnTheScreen()
+  })
+
+  test('rejects a group of one word', async () => {
+    await renderRelatedWords()
+    await pressButton('New group')
+    await fillField(TERMS_LABEL, 'riser')
+    await pressButton('Save')
+    expect(await screen.findByText(/at least two words/)).toBeOnTheScreen()
+  })
+
+  test('edits a group', async () => {
+    await renderRelatedWords(['riser', 'block'])
+    await pressButton('Edit riser, block')
+    await fillField(TERMS_LABEL, 'riser, step')
+    await pressButton('Save')
+    expect(await screen.findByLabelText('Edit riser, step')).toBeOnTheScreen()
+  })
+
+  test('deletes a group', async () => {
+    await renderRelatedWords(['riser', 'block'])
+    await pressButton('Edit riser, block')
+    await pressButton('Delete')
+    await pressButton('Delete group')
+    expect(await screen.findByRole('button', { name: 'Add first group' })).toBeOnTheScreen()
+  })
+
+  test('starts a group from a built-in group that a search found', async () => {
+    await renderRelatedWords()
+    await fillField('Find a word', 'serviettes')
+    await pressButton('Add a word to napkin, serviette')
+    expect(await screen.findByLabelText(TERMS_LABEL)).toHaveDisplayValue('napkin, serviette, ')
+  })
+})
