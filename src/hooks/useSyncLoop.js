@@ -29,6 +29,15 @@ function subscribeToNetwork(listener) {
 export function useSyncLoop() {
   const replica = useReplica()
 
+  // A browser may evict a site's storage unless it is persistent. The request can show a prompt,
+  // so it is made only when unsent edits depend on it.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return undefined
+    return replica.connectionStore.subscribe((state, previousState) => {
+      if (state.isOutboxDelayed && !previousState.isOutboxDelayed) navigator.storage?.persist()
+    })
+  }, [replica])
+
   useEffect(() => {
     let timerId
     let failureCount = 0

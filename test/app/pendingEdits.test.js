@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import NetInfo from '@react-native-community/netinfo'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { itemEdits } from '../../src/services/requests/itemRequests.js'
 import { newOwner } from '../support/apiUser.js'
 import { createSignedInDevice, createTestServices } from '../support/testDevice.js'
@@ -27,11 +27,6 @@ function restoreConnection(network) {
   networkListener({ isConnected: true })
 }
 
-/** Unlike `pressButton`, this does not await the handler, which waits for the confirmation. */
-async function openConfirmation(buttonName) {
-  fireEvent.press(await screen.findByRole('button', { name: buttonName }))
-}
-
 async function openRejectedEdit() {
   restoreConnection(await renderWithUnsentEdits('', [{ locationId: randomUUID() }]))
   await pressButton('1 edit not accepted')
@@ -56,8 +51,14 @@ test('the status line opens the list of waiting edits', async () => {
 
 test('a rejected edit can be discarded', async () => {
   await openRejectedEdit()
-  await openConfirmation('Discard edit to Gold arch')
+  await pressButton('Discard edit to Gold arch')
   await pressButton('Discard')
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen()
+})
+
+test('an edit whose location was deleted can be sent without it', async () => {
+  await openRejectedEdit()
+  await pressButton('Send without location: Gold arch')
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen()
 })
 
@@ -69,6 +70,6 @@ test('Fix opens the item editor', async () => {
 
 test('sign-out warns about unsent edits', async () => {
   await renderWithUnsentEdits('settings', [{ description: 'Tall' }])
-  await openConfirmation('Sign out')
+  await pressButton('Sign out')
   expect(await screen.findByText('1 edit not sent yet')).toBeOnTheScreen()
 })

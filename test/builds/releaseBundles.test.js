@@ -3,6 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { after, before, test } from 'node:test'
+import { gzipSync } from 'node:zlib'
 import { SAMPLE_LOGINS } from '../../dev/sample/index.js'
 import { runExpo } from '../../scripts/expo.js'
 import { TEST_PASSWORD } from '../support/apiUser.js'
@@ -11,6 +12,8 @@ const FORBIDDEN_STRINGS = [
   TEST_PASSWORD,
   ...SAMPLE_LOGINS.flatMap(({ email, password }) => [email, password]),
 ]
+
+const MAX_FIRST_LOAD_BYTES = 700_000
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'festoon-bundles-'))
 
@@ -48,6 +51,18 @@ for (const platform of ['web', 'ios', 'android']) {
     )
   })
 }
+
+test('the sign-in page loads at most 700 KB gzipped, including fonts', (t) => {
+  const html = readFileSync(join(outputDirectory, 'index.html'), 'utf8')
+  const linkedPaths = [...html.matchAll(/(?:href|src)="([^"]+)"/g)].map(([, url]) =>
+    join(outputDirectory, url),
+  )
+  const byteCount = [...linkedPaths, 'assets/splash-icon.png']
+    .map((path) => gzipSync(readFileSync(path)).length)
+    .reduce((sum, length) => sum + length, gzipSync(html).length)
+  t.diagnostic(`firstLoadBytes=${byteCount}`)
+  assert.ok(byteCount <= MAX_FIRST_LOAD_BYTES, `firstLoadBytes=${byteCount}`)
+})
 
 test('only the native bundles have Crashlytics', () => {
   assert.deepEqual(['web', 'ios', 'android'].filter(hasCrashlytics), ['ios', 'android'])

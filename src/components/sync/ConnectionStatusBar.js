@@ -1,5 +1,5 @@
 // The status line under every screen. It is absent while the device is online and up to date.
-import { useNavigation } from '@react-navigation/native'
+import { useNavigation, useNavigationState } from '@react-navigation/native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
@@ -12,6 +12,7 @@ import StatusLine from './StatusLine.js'
 
 export default function ConnectionStatusBar() {
   const navigation = useNavigation()
+  const isListOpen = useNavigationState(({ routes }) => routes.at(-1).name === 'PendingEdits')
   const isOnline = useConnection((state) => state.isOnline)
   const isOutboxDelayed = useConnection((state) => state.isOutboxDelayed)
   const entryCount = useOutbox((state) => state.entries.length)
@@ -32,7 +33,7 @@ export default function ConnectionStatusBar() {
           waitingCount > 0 && `${formatCount(waitingCount, 'edit')} waiting`,
           rejectedCount > 0 && `${formatCount(rejectedCount, 'edit')} not accepted`,
         )}
-        onPress={() => navigation.navigate('PendingEdits')}
+        onPress={isListOpen ? undefined : () => navigation.navigate('PendingEdits')}
       />
     )
   }

@@ -1,12 +1,9 @@
-// One outbox entry. A rejected entry also shows the reason, the typed values and its actions.
-import { useNavigation } from '@react-navigation/native'
+// One outbox entry, with a button that discards it.
 import Trash from 'lucide-react-native/icons/trash'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
-import { useRecord, useReplica } from '../../hooks/useReplica.js'
+import { useReplica } from '../../hooks/useReplica.js'
 import { isRejected } from '../../store/outboxStore.js'
 import { formatDateTime } from '../../utils/dates.js'
-import { joinDetails } from '../../utils/text.js'
-import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
 import { confirmAction } from '../common/dialogs.js'
@@ -14,7 +11,7 @@ import ErrorBanner from '../common/ErrorBanner.js'
 import IconButton from '../common/IconButton.js'
 import Stack from '../common/Stack.js'
 import Tag from '../common/Tag.js'
-import { formatTypedValues, summarizeEdit } from './describeEdit.js'
+import { summarizeEdit } from './describeEdit.js'
 
 const confirmDiscardEntry = ({ label, optimisticUpdate }) =>
   confirmAction({
@@ -28,16 +25,8 @@ const confirmDiscardEntry = ({ label, optimisticUpdate }) =>
   })
 
 export default function PendingEditCard({ entry }) {
-  const navigation = useNavigation()
   const { outboxStore, syncChanges } = useReplica()
-  const item = useRecord('items', entry.optimisticUpdate?.id)
   const action = useAsyncAction()
-  const typedValues = formatTypedValues(entry)
-
-  async function retryEntry() {
-    await outboxStore.retryEntry(entry)
-    syncChanges()
-  }
 
   async function discardEntry() {
     if (!(await confirmDiscardEntry(entry))) return
@@ -56,7 +45,10 @@ export default function PendingEditCard({ entry }) {
           )}
           <AppText variant="strong">{entry.label}</AppText>
           <AppText variant="small" color="muted">
-            {joinDetails(summarizeEdit(entry), formatDateTime(entry.sequence))}
+            {summarizeEdit(entry)}
+          </AppText>
+          <AppText variant="small" color="subtle">
+            {formatDateTime(entry.sequence)}
           </AppText>
         </Stack>
         <IconButton
@@ -65,36 +57,7 @@ export default function PendingEditCard({ entry }) {
           onPress={() => action.runAction(discardEntry)}
         />
       </Stack>
-      {isRejected(entry) && (
-        <>
-          <AppText color="danger">{entry.errorMessage}</AppText>
-          {Boolean(typedValues) && (
-            <AppText variant="small" color="muted" selectable>
-              {typedValues}
-            </AppText>
-          )}
-          <Stack row>
-            {item && (
-              <ActionButton
-                fill
-                small
-                variant="outlined"
-                title="Fix"
-                label={`Fix ${entry.label}`}
-                onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
-              />
-            )}
-            <ActionButton
-              fill
-              small
-              variant="outlined"
-              title="Try again"
-              label={`Try again with ${entry.label}`}
-              onPress={() => action.runAction(retryEntry)}
-            />
-          </Stack>
-        </>
-      )}
+      {isRejected(entry) && <RejectedEditDetails entry={entry} />}
       <ErrorBanner source={action} />
     </Card>
   )

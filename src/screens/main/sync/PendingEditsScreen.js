@@ -1,10 +1,11 @@
 // Lists the outbox: rejected entries first, then waiting entries in sending order.
 import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Banner from '../../../components/common/Banner.js'
 import EmptyState from '../../../components/common/EmptyState.js'
 import Screen from '../../../components/common/Screen.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import PendingEditCard from '../../../components/sync/PendingEditCard.js'
 import SyncRefreshControl from '../../../components/sync/SyncRefreshControl.js'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
@@ -44,8 +45,7 @@ export default function PendingEditsScreen() {
 
   return (
     <Screen title="Unsent edits" contentWidth="form" scrollable={false}>
-      {/* FlashList 2.0.2 throws when rows are removed in quick succession, as they are here. */}
-      <FlatList
+      <VirtualList
         data={[...entries.filter(isRejected), ...waitingEntries]}
         keyExtractor={(entry) => entry.id}
         renderItem={renderEntry}
