@@ -10,9 +10,13 @@ function createCrashlyticsReporter({ getCrashlytics, recordError, setUserId }) {
   const crashlytics = getCrashlytics()
   const { ErrorUtils, HermesInternal } = globalThis
   const crashlyticsHandler = ErrorUtils.getGlobalHandler()
-  ErrorUtils.setGlobalHandler((error, isFatal) => crashlyticsHandler(scrubError(error), isFatal))
-
   const reportError = (error) => recordError(crashlytics, scrubError(error))
+
+  // With handler chaining disabled in firebase.json, `crashlyticsHandler` always terminates the app.
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    if (isFatal) crashlyticsHandler(scrubError(error), isFatal)
+    else reportError(error)
+  })
   // The library tracks only the `promise` polyfill, which Hermes does not use.
   HermesInternal?.enablePromiseRejectionTracker({
     allRejections: true,

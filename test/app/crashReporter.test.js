@@ -35,6 +35,12 @@ test('an uncaught error is scrubbed before the library’s handler receives it',
   expect(libraryHandler).toHaveBeenCalledWith(SCRUBBED_ERROR, true)
 })
 
+test('a non-fatal error does not reach the handler that terminates the app', () => {
+  const { libraryHandler } = createReporter()
+  globalThis.ErrorUtils.getGlobalHandler()(PRIVATE_ERROR, false)
+  expect(libraryHandler).not.toHaveBeenCalled()
+})
+
 test('a reported error is scrubbed', () => {
   createReporter().reportError(PRIVATE_ERROR)
   expect(recordError).toHaveBeenCalledWith(CRASHLYTICS_INSTANCE, SCRUBBED_ERROR)

@@ -12,6 +12,7 @@ import IconButton from '../common/IconButton.js'
 import Stack from '../common/Stack.js'
 import Tag from '../common/Tag.js'
 import { summarizeEdit } from './describeEdit.js'
+import RejectedEditDetails from './RejectedEditDetails.js'
 
 const confirmDiscardEntry = ({ label, optimisticUpdate }) =>
   confirmAction({

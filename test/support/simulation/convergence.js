@@ -1,4 +1,4 @@
-// The final phase of the simulation: the faults stop, and every replica must match the server.
+// Compares the simulated replicas with the server, during a run and after its faults stop.
 import assert from 'node:assert/strict'
 import { createReliableClient, signIn } from './sessions.js'
 import { resolveRejections } from './userActions.js'
@@ -15,6 +15,20 @@ export async function fetchServerTables(context) {
     if (record) tables[kind]?.set(id, record)
   }
   return tables
+}
+
+/** At any moment, a replica must hold every server record whose revision its cursor has passed. */
+export async function assertCompleteUpToCursor(context, { recordsStore }) {
+  const tables = recordsStore.getState()
+  const { cursor } = recordsStore.getSyncState()
+  if (!tables.isReady) return
+  const serverTables = await fetchServerTables(context)
+  for (const kind of COMPARED_KINDS) {
+    for (const [id, expected] of serverTables[kind]) {
+      const actual = tables[kind].get(id)
+      if (expected.revision <= cursor && !actual?.isPending) assert.deepEqual(actual, expected)
+    }
+  }
 }
 
 async function syncAndCompare(context, device) {

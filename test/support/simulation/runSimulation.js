@@ -5,7 +5,7 @@ import { deleteOtherSessions } from '../../../server/accounts/sessionQueries.js'
 import { newMember, newOwner } from '../apiUser.js'
 import { startTestServer } from '../testServer.js'
 import { plainPicture } from '../uploads.js'
-import { convergeDevices, fetchServerTables } from './convergence.js'
+import { assertCompleteUpToCursor, convergeDevices, fetchServerTables } from './convergence.js'
 import { assertInvariants } from './invariants.js'
 import { createLedger } from './ledger.js'
 import { createRandom } from './random.js'
@@ -15,6 +15,7 @@ import * as userActions from './userActions.js'
 
 const DEVICE_NAMES = ['phone', 'tablet', 'laptop']
 const FAULT_PROBABILITY = 0.3
+const STEPS_PER_CHECK = 3
 
 const ACTION_WEIGHTS = {
   createItem: 3,
@@ -72,6 +73,11 @@ async function runStep(context) {
   }
 }
 
+async function checkReplica(context, simulatedDevice) {
+  const replica = await simulatedDevice.runInApp((device) => device.sessionStore.getState().replica)
+  if (replica) await assertCompleteUpToCursor(context, replica)
+}
+
 /** Throws when an invariant fails. Returns the counts of edits and of each injected fault. */
 export async function runSimulation({ seed, stepCount }) {
   const server = await startTestServer()
@@ -83,7 +89,9 @@ export async function runSimulation({ seed, stepCount }) {
   try {
     const context = { server, random, ledger, ...(await createWorkspace(server)) }
     for (let step = 0; step < stepCount; step += 1) {
-      await runStep({ ...context, simulatedDevice: random.pickElement(devices) })
+      const simulatedDevice = random.pickElement(devices)
+      await runStep({ ...context, simulatedDevice })
+      if (step % STEPS_PER_CHECK === 0) await checkReplica(context, simulatedDevice)
     }
     await convergeDevices(context, devices)
     assertInvariants(ledger, await fetchServerTables(context))
