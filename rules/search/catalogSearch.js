@@ -7,47 +7,61 @@ import { getFieldTexts, normalizeText, tokenizeText } from './tokens.js'
 
 const padNumber = (digits) => digits.padStart(10, '0')
 
-/** The default string order of document keys is name order, with "2" before "10", and no collator. */
-const createDocumentKey = (item) =>
+/** The default string order of sort keys is name order, with "2" before "10", and needs no collator. */
+const createSortKey = (item) =>
   [normalizeText(item.name).replace(/\d+/g, padNumber), item.id].join('\0')
 
+function getBucketResults({ keys: results, synonym }) {
+  results.sort((a, b) => a.sortIndex - b.sortIndex)
+  return synonym ? results.map(({ item }) => ({ item, matchedSynonym: synonym })) : results
+}
+
 export function createCatalogSearch() {
+  // The index's document keys are the result objects themselves, so a query needs no lookup per result.
   const index = createInvertedIndex()
-  const documentsById = new Map()
-  const resultsByKey = new Map()
+  const entriesById = new Map()
+  const resultsBySortKey = new Map()
   let tables = {}
   let thesaurus
-  let sortedKeys = []
-  let unindexedKeys = []
+  let sortKeys = []
+  let unindexedSortKeys = []
   let allResults = []
 
   const getCategoryName = (item) => tables.categories.get(item.categoryId)?.name
-  const getResults = (keys) => keys.map(resultsByKey.get, resultsByKey)
-  const filterExistingKeys = (keys) => keys.filter(resultsByKey.has, resultsByKey)
+  const getResults = (keys) => keys.map(resultsBySortKey.get, resultsBySortKey)
+  const filterExistingKeys = (keys) => keys.filter(resultsBySortKey.has, resultsBySortKey)
 
-  function removeStaleDocuments() {
-    documentsById.forEach(({ key, item, categoryName }, id) => {
-      if (tables.items.get(id) === item && getCategoryName(item) === categoryName) return
-      documentsById.delete(id)
-      resultsByKey.delete(key)
-      index.removeDocument(key)
+  function removeStaleEntries() {
+    entriesById.forEach(({ result, sortKey, categoryName }, id) => {
+      const item = tables.items.get(id)
+      if (item === result.item && getCategoryName(item) === categoryName) return
+      entriesById.delete(id)
+      resultsBySortKey.delete(sortKey)
+      index.removeDocument(result)
     })
-    sortedKeys = filterExistingKeys(sortedKeys)
-    unindexedKeys = filterExistingKeys(unindexedKeys)
+    sortKeys = filterExistingKeys(sortKeys)
+    unindexedSortKeys = filterExistingKeys(unindexedSortKeys)
   }
 
-  function addMissingDocuments() {
+  function addMissingEntries() {
     tables.items.forEach((item, id) => {
-      if (documentsById.has(id)) return
-      const key = createDocumentKey(item)
-      documentsById.set(id, { key, item, categoryName: getCategoryName(item) })
-      resultsByKey.set(key, { item })
-      sortedKeys.push(key)
-      unindexedKeys.push(key)
+      if (entriesById.has(id)) return
+      const result = { item, sortIndex: 0 }
+      const sortKey = createSortKey(item)
+      entriesById.set(id, { result, sortKey, categoryName: getCategoryName(item) })
+      resultsBySortKey.set(sortKey, result)
+      sortKeys.push(sortKey)
+      unindexedSortKeys.push(sortKey)
     })
-    sortedKeys.sort()
-    // Indexing in key order leaves the postings nearly sorted, which makes sorting results cheap.
-    unindexedKeys.sort()
+  }
+
+  function sortEntries() {
+    allResults = getResults(sortKeys.sort())
+    allResults.forEach((result, sortIndex) => {
+      result.sortIndex = sortIndex
+    })
+    // Indexing in name order leaves the postings nearly sorted, which makes sorting results cheap.
+    unindexedSortKeys.sort()
   }
 
   /** `nextTables` is `{ items, categories, synonyms }`: immutable Maps of immutable records by id. */
@@ -58,24 +72,18 @@ export function createCatalogSearch() {
       thesaurus = createThesaurus(Array.from(tables.synonyms.values(), (group) => group.terms))
     }
     if (tables.items !== previousTables.items || tables.categories !== previousTables.categories) {
-      removeStaleDocuments()
-      addMissingDocuments()
-      allResults = getResults(sortedKeys)
+      removeStaleEntries()
+      addMissingEntries()
+      sortEntries()
     }
   }
 
   /** Indexes at most `batchSize` new or changed items. Returns true while more remain. */
   function indexNextBatch(batchSize) {
-    for (const key of unindexedKeys.splice(0, batchSize)) {
-      const { item } = resultsByKey.get(key)
-      index.addDocument(key, getFieldTexts(item, getCategoryName(item)))
+    for (const result of getResults(unindexedSortKeys.splice(0, batchSize))) {
+      index.addDocument(result, getFieldTexts(result.item, getCategoryName(result.item)))
     }
-    return unindexedKeys.length > 0
-  }
-
-  function getBucketResults({ keys, synonym }) {
-    const results = getResults(keys.sort())
-    return synonym ? results.map(({ item }) => ({ item, matchedSynonym: synonym })) : results
+    return unindexedSortKeys.length > 0
   }
 
   /** Returns `[{ item, matchedSynonym? }]` in rank order, or every item when `query` has no words. */

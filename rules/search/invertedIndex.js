@@ -1,4 +1,4 @@
-// An inverted index over documents that have a string key and a list of field texts.
+// An inverted index over documents. Each has a list of field texts, and a key of any type.
 import { intersectSets } from './collections.js'
 import { createVocabulary } from './vocabulary.js'
 
@@ -11,17 +11,33 @@ function containsSequence(terms, sequence) {
   return false
 }
 
+const findCommonKeys = (firstTerm, secondTerm) =>
+  firstTerm.postings.flatMap((firstSet) =>
+    secondTerm.postings.flatMap((secondSet) => intersectSets(firstSet, secondSet)),
+  )
+
 export function createInvertedIndex() {
   const vocabulary = createVocabulary()
   const fieldTermsByKey = new Map()
   const phraseTermCache = new Map()
+  // Incremented per added document, so that addPosting detects a repeated term without a Set.
+  let documentNumber = 0
+
+  /** Posts a document only under the first field that contains `term`, which is its best rank. */
+  function addPosting(term, key, fieldIndex) {
+    if (term.lastDocumentNumber === documentNumber) return
+    term.lastDocumentNumber = documentNumber
+    term.postings[fieldIndex] ??= new Set()
+    term.postings[fieldIndex].add(key)
+  }
 
   function addDocument(key, fieldTexts) {
+    documentNumber += 1
     const fieldTerms = fieldTexts.map(vocabulary.internText)
     fieldTerms.forEach((terms, fieldIndex) => {
-      terms.forEach(({ postings }) => {
-        postings[fieldIndex] ??= new Set()
-        postings[fieldIndex].add(key)
+      terms.forEach((term) => {
+        addPosting(term, key, fieldIndex)
+        addPosting(term.initialTerm, key, fieldIndex)
       })
     })
     fieldTermsByKey.set(key, fieldTerms)
@@ -30,30 +46,34 @@ export function createInvertedIndex() {
 
   /** Does nothing when `key` is not indexed. */
   function removeDocument(key) {
-    fieldTermsByKey.get(key)?.forEach((terms, fieldIndex) => {
-      terms.forEach(({ postings }) => postings[fieldIndex].delete(key))
-    })
+    for (const term of fieldTermsByKey.get(key)?.flat() ?? []) {
+      term.postings.forEach((keySet) => keySet.delete(key))
+      term.initialTerm.postings.forEach((keySet) => keySet.delete(key))
+    }
     fieldTermsByKey.delete(key)
     phraseTermCache.clear()
   }
 
-  function buildPhraseTerm(sequence) {
-    const postings = sequence[0].postings.map((firstKeys, fieldIndex) => {
-      const candidateKeys = intersectSets(firstKeys, sequence[1].postings[fieldIndex] ?? new Set())
-      const hasPhrase = (key) => containsSequence(fieldTermsByKey.get(key)[fieldIndex], sequence)
-      return new Set(candidateKeys.filter(hasPhrase))
-    })
-    return { postings }
-  }
-
-  /** Returns a term for the documents that contain `stems` consecutively, or undefined. */
-  function findPhrase(stems) {
+  function buildPhraseTerm(stems) {
     const sequence = stems.map(vocabulary.findByStem)
     if (sequence.includes(undefined)) return undefined
     if (sequence.length === 1) return sequence[0]
-    const cacheKey = stems.join(' ')
-    if (!phraseTermCache.has(cacheKey)) phraseTermCache.set(cacheKey, buildPhraseTerm(sequence))
-    return phraseTermCache.get(cacheKey)
+    const postings = []
+    for (const key of findCommonKeys(sequence[0], sequence[1])) {
+      const fieldIndex = fieldTermsByKey
+        .get(key)
+        .findIndex((terms) => containsSequence(terms, sequence))
+      if (fieldIndex < 0) continue
+      postings[fieldIndex] ??= new Set()
+      postings[fieldIndex].add(key)
+    }
+    return { postings }
+  }
+
+  /** Returns a term for the documents that contain `stems` consecutively. Cached by array identity. */
+  function findPhrase(stems) {
+    if (!phraseTermCache.has(stems)) phraseTermCache.set(stems, buildPhraseTerm(stems))
+    return phraseTermCache.get(stems)
   }
 
   return { vocabulary, addDocument, removeDocument, findPhrase }

@@ -20,11 +20,14 @@ function createMatchers(terms, baseCost, synonym) {
   return matchersByField.filter(Boolean)
 }
 
-const createSynonymMatchers = (index, synonyms, baseCost) =>
-  synonyms.flatMap(({ label, stems }) => {
+function createSynonymMatchers(index, synonyms, baseCost) {
+  const matchers = []
+  for (const { label, stems } of synonyms) {
     const term = index.findPhrase(stems)
-    return term ? createMatchers([term], baseCost, label) : []
-  })
+    if (term) matchers.push(...createMatchers([term], baseCost, label))
+  }
+  return matchers
+}
 
 /** Returns the exact, prefix and synonym matchers of each word. */
 export function buildMatchers(index, thesaurus, words) {

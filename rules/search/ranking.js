@@ -1,6 +1,6 @@
 // Finds the documents that match every query word, as buckets `{ keys, cost, synonym }` in rank order.
 // The documents in one bucket matched each word through the same matcher.
-import { intersectSets } from './collections.js'
+import { extractIntersection } from './collections.js'
 import { buildFuzzyMatchers, buildMatchers } from './matchers.js'
 
 // Typos are matched only when a query has fewer results than this.
@@ -39,9 +39,8 @@ function splitBucket(bucket, matchers) {
   const buckets = []
   for (const { keySets, cost, synonym } of matchers) {
     if (remainingKeys.size === 0) break
-    const matchedKeys = [].concat(...keySets.map((keySet) => intersectSets(remainingKeys, keySet)))
-    if (matchedKeys.length === 0) continue
-    const keys = matchedKeys.filter(remainingKeys.delete, remainingKeys)
+    const keys = [].concat(...keySets.map((keySet) => extractIntersection(remainingKeys, keySet)))
+    if (keys.length === 0) continue
     buckets.push({ keys, cost: bucket.cost + cost, synonym: bucket.synonym ?? synonym })
   }
   return buckets

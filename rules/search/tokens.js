@@ -13,6 +13,9 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 // Thai, Lao, Burmese, Korean, Khmer, Japanese and Chinese join words without spaces.
 const UNSEGMENTED_RUNS = /[\u0e01-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u3041-\u9fff]+/g
 const POSSIBLE_PLURAL = /^[a-z]{2,30}s$/
+const MAX_CACHED_STEMS = 10_000
+
+const stemCache = new Map()
 
 // Nouns whose singular and plural get different stems from pluralize's default rules.
 const SINGULAR_RULES = [
@@ -44,7 +47,12 @@ export function tokenizeText(text) {
 export const isUnsegmented = (word) => word.search(UNSEGMENTED_RUNS) >= 0
 
 /** A stem is for comparison only. It is not always a word, so it must not be displayed. */
-export const stemWord = (word) => (POSSIBLE_PLURAL.test(word) ? pluralize.singular(word) : word)
+export function stemWord(word) {
+  if (!POSSIBLE_PLURAL.test(word)) return word
+  if (stemCache.size >= MAX_CACHED_STEMS) stemCache.clear()
+  if (!stemCache.has(word)) stemCache.set(word, pluralize.singular(word))
+  return stemCache.get(word)
+}
 
 /** Returns the text of each searched field, in ranking order. */
 export const getFieldTexts = (item, categoryName = '') => [

@@ -1,21 +1,30 @@
-// The term dictionary. A term represents every spelling that has one stem, and `term.postings` holds,
-// for each field index, the Set of document keys that contain the term in that field.
+// The term dictionary. A term represents every spelling that has one stem. `term.postings[fieldIndex]`
+// is the Set of keys of the documents in which the term first occurs in that field.
 import { isUnsegmented, stemWord, tokenizeText } from './tokens.js'
 import { createWordList } from './wordList.js'
+
+const createTerm = (initialTerm) => ({ postings: [], lastDocumentNumber: 0, initialTerm })
 
 export function createVocabulary() {
   const termsByStem = new Map()
   const termsBySpelling = new Map()
+  const termsByInitial = new Map()
   const termsByChunk = new Map()
   const spellings = createWordList()
   const unsegmentedSpellings = []
 
   const getTerms = (words) => words.map((word) => termsBySpelling.get(word))
 
+  // A one-letter prefix matches hundreds of terms, so their union is indexed as a term of its own.
+  function internInitial(initial) {
+    if (!termsByInitial.has(initial)) termsByInitial.set(initial, createTerm())
+    return termsByInitial.get(initial)
+  }
+
   function internWord(word) {
     if (termsBySpelling.has(word)) return termsBySpelling.get(word)
     const stem = stemWord(word)
-    const term = termsByStem.get(stem) ?? { postings: [] }
+    const term = termsByStem.get(stem) ?? createTerm(internInitial(word[0]))
     termsByStem.set(stem, term)
     termsBySpelling.set(word, term)
     spellings.addWord(word)
@@ -34,10 +43,13 @@ export function createVocabulary() {
     return terms
   }
 
-  /** In an unsegmented script a word can start anywhere in a spelling, so it matches as a substring. */
   function findByPrefix(prefix) {
-    if (!isUnsegmented(prefix)) return getTerms(spellings.findByPrefix(prefix))
-    return getTerms(unsegmentedSpellings.filter((spelling) => spelling.includes(prefix)))
+    // In an unsegmented script a word can start anywhere in a spelling.
+    if (isUnsegmented(prefix)) {
+      return getTerms(unsegmentedSpellings.filter((spelling) => spelling.includes(prefix)))
+    }
+    if (termsByInitial.has(prefix)) return [termsByInitial.get(prefix)]
+    return getTerms(spellings.findByPrefix(prefix))
   }
 
   return {

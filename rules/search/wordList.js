@@ -40,7 +40,7 @@ export function createWordList() {
     return candidates.filter((word) => word.startsWith(prefix))
   }
 
-  /** Returns the words that are one edit or one transposition from `typo`, of length 4 or more. */
+  /** Returns the words that are one edit or one transposition from `typo` (`typo.length >= 4`). */
   function findByTypo(typo) {
     const firstHalf = typo.slice(0, Math.floor(typo.length / 2))
     const secondHalf = typo.slice(firstHalf.length)
