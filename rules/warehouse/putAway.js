@@ -15,9 +15,12 @@ function getDemandsByItemId(events, now) {
 
   const demandsByItemId = new Map()
   for (const event of departingEvents) {
+    const departureTime = plannedStart(event)
     for (const line of event.reservations) {
       if (!demandsByItemId.has(line.itemId)) demandsByItemId.set(line.itemId, [])
-      demandsByItemId.get(line.itemId).push({ event, requiredQty: ownQty(line), allocatedQty: 0 })
+      demandsByItemId
+        .get(line.itemId)
+        .push({ event, departureTime, requiredQty: ownQty(line), allocatedQty: 0 })
     }
   }
   return demandsByItemId
@@ -28,6 +31,7 @@ function allocateUnits(demands, supplyQty) {
   const allocations = []
   let remainingQty = supplyQty
   for (const demand of demands) {
+    if (remainingQty === 0) break
     const qty = Math.min(remainingQty, demand.requiredQty - demand.allocatedQty)
     if (qty <= 0) continue
     demand.allocatedQty += qty
@@ -51,7 +55,7 @@ function allocateEarlierReturns(demandsByItemId, event, events, now) {
     const horizon = Date.parse(checkedInAt) + KEEP_WINDOW_MS
     for (const line of reservations) {
       const demands = demandsByItemId.get(line.itemId) ?? []
-      const visibleDemands = demands.filter((demand) => plannedStart(demand.event) <= horizon)
+      const visibleDemands = demands.filter((demand) => demand.departureTime <= horizon)
       allocateUnits(visibleDemands, ownUnits(line).back)
     }
   }

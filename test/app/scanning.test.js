@@ -40,7 +40,7 @@ test('scanning an item label opens the item', async () => {
 test('scanning a location label opens the location', async () => {
   const { vase } = await openScanner()
   await scanWithCamera(encodeLabelCode('locations', vase.locationId))
-  expect(await screen.findByRole('heading', { name: 'A2' })).toBeOnTheScreen()
+  expect(await screen.findByRole('heading', { name: 'Aisle A2' })).toBeOnTheScreen()
 })
 
 test('scanning a foreign code shows an error', async () => {

@@ -47,6 +47,7 @@ export default function LabelPrintActions({ sheets, template, labelCount }) {
           fill
           icon={Printer}
           title="Print"
+          isPending={action.isPending}
           disabled={!canPrint}
           onPress={() => action.runAction(printLabels)}
         />

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react'
 import { nameKey } from '../../../rules/names.js'
 import { listLocationsInWalkingOrder } from '../../../rules/warehouse/walkingOrder.js'
 import { useTable } from '../../hooks/useReplica.js'
-import { LOCATION_KIND_TITLES } from './labelContent.js'
+import { LOCATION_KIND_TITLES } from '../locations/locationKinds.js'
 import SelectionSheet from './SelectionSheet.js'
 
 const toOption = ({ id, kind, path }) => ({

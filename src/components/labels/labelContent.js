@@ -4,8 +4,7 @@ import {
   listLocationsInWalkingOrder,
   sortInWalkingOrder,
 } from '../../../rules/warehouse/walkingOrder.js'
-
-export const LOCATION_KIND_TITLES = { aisle: 'Aisle', shelf: 'Shelf', bin: 'Bin' }
+import { LOCATION_KIND_TITLES } from '../locations/locationKinds.js'
 
 /** `tables` is `{ items, locations }`, and must contain every id. */
 export function buildLabels({ itemIds, locationIds }, tables) {
