@@ -3,20 +3,25 @@
 /** Matches text that a CSV export prefixes with an apostrophe, so that it is not run as a formula. */
 export const FORMULA_PATTERN = /^'*[=+\-@]/
 
+// Trimmed, printable ASCII is most of any sheet, and is already clean.
+const NEEDS_CLEANING = /[^ -~]|^[ ']| $/
 const FORMULA_ESCAPE = /^'(?='*[=+\-@])/
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|[\v\f\u200b\ufeff]/gu
 const TAG_PATTERN = / ?"((?:[^"]|"")+)" ?(?=[,;]|$)|[^,;]+/g
 const MAX_QUOTED_LENGTH = 40
 
 /** Returns `cell` as trimmed NFC text, without control characters or the formula escape. */
-export const cleanText = (cell = '') =>
-  String(cell)
+export function cleanText(cell = '') {
+  const text = String(cell)
+  if (!NEEDS_CLEANING.test(text)) return text
+  return text
     .replace(/\r\n?/g, '\n')
     .replaceAll('\u00a0', ' ')
     .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFC')
     .trim()
     .replace(FORMULA_ESCAPE, '')
+}
 
 export const cleanLine = (cell) => cleanText(cell).replace(/\s{2,}|[^\S ]/g, ' ')
 

@@ -4,6 +4,8 @@ import { indexLocations, LOCATION_KINDS, parseLocationPath, pathOf, trailOf } fr
 import { getTextKey, quoteCell, truncateText } from './cellText.js'
 
 const BIN_INDEX = LOCATION_KINDS.indexOf('bin')
+// The cost of parseLocationPath grows with the square of the segment count.
+const MAX_PARSED_SEGMENTS = 9
 
 const getChildKey = (parentId, name) => `${parentId}/${getTextKey(name)}`
 
@@ -37,9 +39,11 @@ export function createLocationResolver(locations, generateId) {
   locations.forEach(addLocation)
 
   function splitPath(path) {
+    const segments = path.split(/[-–—/>›]/).map((segment) => segment.trim())
+    if (segments.length > MAX_PARSED_SEGMENTS) return segments.filter(Boolean)
     const { location, missingNodes, problem } = parseLocationPath(locationIndex, path)
     // A form rejects a path that is too deep or too long. An import keeps it, through fitLevels.
-    if (problem) return path.split(/[-/>]/).flatMap((name) => name.trim() || [])
+    if (problem) return segments.filter(Boolean)
     return [...trailOf(locationsById, location?.id), ...missingNodes].map((node) => node.name)
   }
 

@@ -102,9 +102,12 @@ export function matchItems(rowFields, items, getLocationKey) {
     pairByKey(rowCandidates, itemCandidates, ({ fields, sourceId }) => fields.id ?? sourceId),
   )
   const areIdsComparable = matchBySourceId(rowCandidates, itemCandidates)
-  matchByName(rowCandidates, itemCandidates, areIdsComparable)
-
   const itemsByName = new Map(itemCandidates.map(({ name, fields }) => [name, fields]))
+  const namedRows = rowCandidates.filter(({ name }) => itemsByName.has(name))
+  const rowNames = new Set(namedRows.map(({ name }) => name))
+  const namedItems = itemCandidates.filter(({ name }) => rowNames.has(name))
+  matchByName(namedRows, namedItems, areIdsComparable)
+
   const matches = rowCandidates.map(({ name, match, isAmbiguous }) => ({
     item: match?.fields,
     isAmbiguous,

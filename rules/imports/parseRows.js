@@ -71,7 +71,11 @@ function parseRow({ rowNumber, cells }, reader, layout) {
     description: readTexts(cells, 'description', cleanText).join('\n') || undefined,
     category: readText(cells, 'category'),
     locationPath: omitPlaceholder(readText(cells, 'location')),
-    locationLevels: ['aisle', 'shelf', 'bin'].flatMap((field) => readTexts(cells, field)),
+    locationLevels: [
+      ...readTexts(cells, 'aisle'),
+      ...readTexts(cells, 'shelf'),
+      ...readTexts(cells, 'bin'),
+    ],
     tags: readTags(cells, reader, problems),
     qtyOwned: numbers.qtyOwned.value,
     rentalPrice: numbers.rentalPrice.value,
@@ -82,7 +86,8 @@ function parseRow({ rowNumber, cells }, reader, layout) {
   return { rowNumber, name, problems, values, hasAmbiguousNumber }
 }
 
-export function parseRows(layout, decimalMark) {
+/** Returns a function that parses one of `layout.dataRows`. */
+export function createRowParser(layout, decimalMark) {
   const reader = createRowReader(layout, decimalMark)
-  return layout.dataRows.map((row) => parseRow(row, reader, layout))
+  return (row) => parseRow(row, reader, layout)
 }

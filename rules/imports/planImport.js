@@ -9,12 +9,12 @@ import { createNormalizers, planItemUpdate, planNewItem } from './planRow.js'
 const AMBIGUOUS_MATCH_PROBLEM =
   'Several items in the catalog have this name. Add its location to say which one it is.'
 
-/** Returns the row's values as item fields, and appends to `row.problems`. */
+/** Returns the row's values as item fields, with its `problems` so far. */
 function resolveFields({ name, values, problems }, { resolveCategory, resolveLocation }) {
   const category = values.category ? resolveCategory(values.category) : {}
   const location = resolveLocation(values.locationPath, values.locationLevels)
-  problems.push(...[category.problem, location.problem].filter(Boolean))
   return {
+    problems: [...problems, category.problem, location.problem].filter(Boolean),
     id: values.itemId,
     name,
     description: values.description,
@@ -67,7 +67,7 @@ export function planImport(parsedRows, catalog, generateId) {
   const plannedRows = itemRows.map((row, index) => {
     const { rowNumber, name, mergedRowNumbers } = row
     const outcome = planRow(row, rowFields[index], matches[index], context)
-    const problems = [...row.problems, ...outcome.problems]
+    const problems = [...rowFields[index].problems, ...outcome.problems]
     const nameKey = getTextKey(name)
     const earlierRowNumber = firstRowNumbersByName.get(nameKey)
     if (!earlierRowNumber) firstRowNumbersByName.set(nameKey, rowNumber)

@@ -82,7 +82,7 @@ export function findBlockingProblem(layout, plan) {
   return null
 }
 
-export function buildPreview({ rows, layout, parsedRows, plan }) {
+export function buildPreview({ rows, layout, parsedRows, plan, blockingProblem }) {
   const columns = layout.columns.map((column, index) => ({
     ...column,
     header: formatSample(column.header),
@@ -96,7 +96,7 @@ export function buildPreview({ rows, layout, parsedRows, plan }) {
     })),
     columns,
     hasAmbiguousNumbers: parsedRows.some((row) => row.hasAmbiguousNumber),
-    blockingProblem: findBlockingProblem(layout, plan),
+    blockingProblem,
     notices: listNotices(layout, columns, plan),
     counts: countRows(plan.rows),
     newCategoryCount: plan.newCategories.length,

@@ -20,6 +20,7 @@ function resolveNumberFormats({ columns, dataRows }, chosenDecimalMark) {
       ...NUMBER_FIELDS[field],
       field,
       columnIndex,
+      resultsByCell: new Map(),
       label: IMPORT_FIELDS[field].title,
       isInCents: tokenizeHeader(header).includes('cents'),
       decimalMark: detectDecimalMark(dataRows.map(({ cells }) => cells[columnIndex])),
@@ -38,15 +39,22 @@ export function createRowReader(layout, decimalMark) {
   layout.columns.forEach(({ field }, index) => indexesByField.get(field)?.push(index))
 
   /** Returns the non-blank cells of every column that is mapped to `field`. */
-  const readTexts = (cells, field, cleanCell = cleanLine) =>
-    indexesByField
-      .get(field)
-      .map((index) => cleanCell(cells[index]))
-      .filter(Boolean)
+  function readTexts(cells, field, cleanCell = cleanLine) {
+    const texts = []
+    for (const index of indexesByField.get(field)) {
+      const text = cleanCell(cells[index])
+      if (text) texts.push(text)
+    }
+    return texts
+  }
 
   function readNumber(cells, field) {
     const format = formatsByField.get(field)
-    return format ? format.parseCell(cells[format.columnIndex], format) : {}
+    if (!format) return {}
+    const { columnIndex, resultsByCell, parseCell } = format
+    const cell = cells[columnIndex]
+    if (!resultsByCell.has(cell)) resultsByCell.set(cell, parseCell(cell, format))
+    return resultsByCell.get(cell)
   }
 
   return { readTexts, readText: (cells, field) => readTexts(cells, field)[0], readNumber }

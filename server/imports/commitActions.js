@@ -1,11 +1,11 @@
 // Committing an import. The plan is built before the write lock, and written in one transaction.
 import { randomUUID } from 'node:crypto'
 import { planImport } from '../../rules/imports/planImport.js'
-import { findBlockingProblem } from '../../rules/imports/preview.js'
 import { countRows, getRowStatus, isQuantityConfirmed } from '../../rules/imports/rowStatus.js'
 import { invalid, Refusal } from '../../rules/refusal.js'
 import { saveCategory } from '../catalog/categoryQueries.js'
 import { saveLocation } from '../catalog/locationQueries.js'
+import { takeCachedAnalysis } from './analysisCache.js'
 import { mapInBatches } from './batches.js'
 import {
   hasCatalogChangedSince,
@@ -28,12 +28,16 @@ function buildItemWrite(row, plan, confirmedRowNumbers) {
   return { item, previousItem: row.previousItem, values }
 }
 
-export async function prepareCommit(call) {
+function loadAnalysis(call) {
   const record = findUncommittedImport(call)
   const options = mergeOptions(record.options, call.body)
-  const sheet = findSheet(call, record.id, options.sheetIndex)
-  const { layout, parsedRows, plan, catalogRevision } = await analyzeSheet(call, sheet, options)
-  const blockingProblem = findBlockingProblem(layout, plan)
+  const analysis = takeCachedAnalysis(record.id, options)
+  if (analysis && !hasCatalogChangedSince(call, analysis.catalogRevision)) return analysis
+  return analyzeSheet(call, findSheet(call, record.id, options.sheetIndex), options)
+}
+
+export async function prepareCommit(call) {
+  const { parsedRows, plan, blockingProblem, catalogRevision } = await loadAnalysis(call)
   if (blockingProblem) throw invalid('fields', blockingProblem)
 
   const confirmedRowNumbers = new Set(call.body.confirmedRowNumbers)

@@ -3,11 +3,13 @@ import { randomUUID } from 'node:crypto'
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { cleanLine, truncateText } from '../../rules/imports/cellText.js'
 import { resolveLayout } from '../../rules/imports/layout.js'
-import { parseRows } from '../../rules/imports/parseRows.js'
+import { createRowParser } from '../../rules/imports/parseRows.js'
 import { planImport } from '../../rules/imports/planImport.js'
-import { buildPreview } from '../../rules/imports/preview.js'
+import { buildPreview, findBlockingProblem } from '../../rules/imports/preview.js'
 import { LIMITS } from '../../rules/limits.js'
 import { Refusal } from '../../rules/refusal.js'
+import { cacheAnalysis } from './analysisCache.js'
+import { mapInBatches } from './batches.js'
 import { loadCatalog } from './catalogQueries.js'
 import { createSizeError } from './parser/errors.js'
 import { parseUpload } from './parseUpload.js'
@@ -33,18 +35,24 @@ export async function analyzeSheet(call, sheet, options) {
   const rows = JSON.parse(sheet.rowsJson)
   const layout = resolveLayout(rows, options)
   await yieldToEventLoop()
-  const parsedRows = parseRows(layout, options.decimalMark)
+  const parsedRows = await mapInBatches(
+    layout.dataRows,
+    createRowParser(layout, options.decimalMark),
+  )
   await yieldToEventLoop()
   const catalog = call.db.read(() => loadCatalog(call))
   await yieldToEventLoop()
   const plan = planImport(parsedRows, catalog, randomUUID)
   await yieldToEventLoop()
-  return { rows, layout, parsedRows, plan, catalogRevision: catalog.revision }
+  const blockingProblem = findBlockingProblem(layout, plan)
+  return { rows, layout, parsedRows, plan, blockingProblem, catalogRevision: catalog.revision }
 }
 
-async function previewSheet(call, sheet, options) {
-  const analysis = await analyzeSheet(call, sheet, options)
-  return { options, previewRevision: analysis.catalogRevision, preview: buildPreview(analysis) }
+async function previewSheet(call, importId, sheet, options) {
+  const { rows, layout, ...analysis } = await analyzeSheet(call, sheet, options)
+  cacheAnalysis(importId, options, analysis)
+  const preview = buildPreview({ rows, layout, ...analysis })
+  return { options, previewRevision: analysis.catalogRevision, preview }
 }
 
 const buildResponse = (call, { id, fileName }, { options, preview }) => ({
@@ -58,20 +66,21 @@ const buildResponse = (call, { id, fileName }, { options, preview }) => ({
 
 export async function prepareUpload(call) {
   const { sheets, sheetIndex } = await parseUpload(call.file.buffer)
-  return { sheets, ...(await previewSheet(call, sheets[sheetIndex], { sheetIndex })) }
+  const id = randomUUID()
+  return { id, sheets, ...(await previewSheet(call, id, sheets[sheetIndex], { sheetIndex })) }
 }
 
 export function createImport(call) {
   const fileName = truncateText(cleanLine(call.file.originalname), LIMITS.shortText)
-  const record = { id: randomUUID(), fileName }
-  insertImport(call, { ...record, ...call.prepared })
+  const record = { ...call.prepared, fileName }
+  insertImport(call, record)
   return buildResponse(call, record, call.prepared)
 }
 
 export function prepareCorrections(call) {
   const record = findUncommittedImport(call)
   const options = mergeOptions(record.options, call.body)
-  return previewSheet(call, findSheet(call, record.id, options.sheetIndex), options)
+  return previewSheet(call, record.id, findSheet(call, record.id, options.sheetIndex), options)
 }
 
 export function correctImport(call) {

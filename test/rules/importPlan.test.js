@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { resolveLayout } from '../../rules/imports/layout.js'
-import { parseRows } from '../../rules/imports/parseRows.js'
+import { createRowParser } from '../../rules/imports/parseRows.js'
 import { planImport } from '../../rules/imports/planImport.js'
 import { itemChangesSchema, renameSchema } from '../../rules/schemas/catalog.js'
 
@@ -13,7 +13,8 @@ const LONG_NAME = `Arch ${'with roses '.repeat(10)}and ivy`
 /** Each of `lines` is a row, with its cells separated by "|". */
 function planLines(lines, catalog = EMPTY_CATALOG, decimalMark) {
   const rows = lines.map((line, index) => ({ rowNumber: index + 1, cells: line.split('|') }))
-  return planImport(parseRows(resolveLayout(rows, {}), decimalMark), catalog, randomUUID)
+  const layout = resolveLayout(rows, {})
+  return planImport(layout.dataRows.map(createRowParser(layout, decimalMark)), catalog, randomUUID)
 }
 
 function buildCatalog(lines) {

@@ -98,6 +98,15 @@ test('two simultaneous imports of one file add its items once', async (t) => {
   assert.equal((await listItems(owner)).length, 1000)
 })
 
+test('an edit made after the preview survives the commit', async (t) => {
+  const { owner } = await openBusiness(t)
+  const item = await owner.addItem({ qtyOwned: 4 })
+  const { id } = await previewFile(owner, 'Name,Price\nGold arch,175')
+  await owner.patch(`/items/${item.id}`, { qtyOwned: 3 })
+  await owner.post(`/imports/${id}/commit`, {})
+  assert.deepEqual(await listItemValues(owner, ['qtyOwned', 'rentalPrice']), [[3, '175.00']])
+})
+
 test('an existing quantity is kept without a tick', async (t) => {
   const { owner } = await openBusiness(t)
   await owner.addItem({ qtyOwned: 2 })

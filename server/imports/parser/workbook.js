@@ -1,6 +1,6 @@
 // Parses XLSX.
 import { unzipSync, zipSync } from 'fflate'
-import readExcelFile from 'read-excel-file/node'
+import readExcelFile from 'read-excel-file/universal'
 import { LIMITS } from '../../../rules/limits.js'
 import { Refusal } from '../../../rules/refusal.js'
 import { createFileError, createSizeError, formatMegabytes } from './errors.js'
@@ -27,7 +27,7 @@ function unpackWithinLimit(bytes) {
       'This is a Numbers, OpenDocument, Word or ZIP file, not an Excel workbook. Save it as XLSX or CSV.',
     )
   }
-  return Buffer.from(zipSync(parts, { level: 0 }).buffer)
+  return zipSync(parts, { level: 0 }).buffer
 }
 
 async function readSheets(bytes) {
