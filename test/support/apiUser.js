@@ -72,6 +72,14 @@ export async function signUp(server, email = `${randomUUID()}@example.com`) {
   return { ...withShortcuts(apiClient(server, token)), token, user, email }
 }
 
+/** Signs in to an existing account that has a workspace. */
+export async function signInUser(server, email) {
+  const credentials = { email, password: TEST_PASSWORD }
+  const { token, user } = await apiClient(server).post('/auth/sign-in', credentials)
+  const client = withShortcuts(apiClient(server, token))
+  return { ...client, token, user, email, workspace: await client.get('/workspace') }
+}
+
 export async function newOwner(server, { email, ...business } = {}) {
   const owner = await signUp(server, email)
   return {
