@@ -1,4 +1,5 @@
 // Adds a synonym group, or edits or deletes the one with `groupId`.
+import { useState } from 'react'
 import { typedSynonymSchema } from '../../../rules/search/typedTerms.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
@@ -16,6 +17,8 @@ export default function SynonymGroupSheet({ groupId, initialText, onClose }) {
     terms: initialText,
   })
   const deleteAction = useAsyncAction()
+  // The caret starts after `initialText`. The selection is uncontrolled once it changes.
+  const [selection, setSelection] = useState({ start: initialText.length, end: initialText.length })
 
   const handleSave = createSubmitHandler(async (values, sendRequest) => {
     await sendRequest(
@@ -66,6 +69,8 @@ export default function SynonymGroupSheet({ groupId, initialText, onClose }) {
         label="Words that mean the same"
         placeholder="plinth, riser, display block"
         hint="Separate them with commas. Searching for one finds the others."
+        selection={selection}
+        onSelectionChange={() => setSelection(undefined)}
         autoCapitalize="none"
         autoFocus
         multiline
