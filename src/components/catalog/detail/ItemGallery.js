@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../constants/sizes.js'
 import { useLayout } from '../../../hooks/useLayout.js'
 import { usePalette } from '../../../hooks/usePalette.js'
+import { useConnection } from '../../../hooks/useReplica.js'
 import { openSheet } from '../../../store/sheetStore.js'
 import Photo from '../../common/Photo.js'
 import Sheet from '../../common/Sheet.js'
@@ -12,10 +13,16 @@ import Touchable from '../../common/Touchable.js'
 
 const PAGER_HEIGHTS = { phone: 270, tablet: 360 }
 
+// Offline, the thumbnail is shown, because the list has usually cached it already.
+function LargePhoto(props) {
+  const isOnline = useConnection((state) => state.isOnline)
+  return <Photo isFullSize={isOnline} {...props} />
+}
+
 function FullPhotoSheet({ title, url }) {
   return (
     <Sheet title={title} scrollable={false}>
-      <Photo url={url} isFullSize contentFit="contain" label={title} style={styles.fullPhoto} />
+      <LargePhoto url={url} contentFit="contain" label={title} style={styles.fullPhoto} />
     </Sheet>
   )
 }
@@ -51,7 +58,7 @@ export default function ItemGallery({ item }) {
               label={`Enlarge photo ${index + 1} of ${photoUrls.length}`}
               onPress={() => openSheet(FullPhotoSheet, { title: name, url })}
             >
-              <Photo url={url} isFullSize style={{ width: pageWidth, height }} />
+              <LargePhoto url={url} style={{ width: pageWidth, height }} />
             </Touchable>
           ))}
         </ScrollView>

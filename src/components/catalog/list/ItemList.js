@@ -3,9 +3,9 @@ import { useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
+import VirtualList from '../../common/VirtualList.js'
 import SyncRefreshControl from '../../sync/SyncRefreshControl.js'
 import ItemCell from './ItemCell.js'
-import VirtualList from '../../common/VirtualList.js'
 
 const MIN_TILE_WIDTH = 190
 const MIN_GRID_COLUMN_COUNT = 2

@@ -1,6 +1,6 @@
 // A form field that selects or creates a record. `value` is its id and `valueTitle` its display text.
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useId, useRef, useState } from 'react'
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
 import { openSheet } from '../../../store/sheetStore.js'
@@ -26,6 +26,7 @@ export default function DropdownField({
 }) {
   const dropdownRef = useRef(null)
   const triggerRef = useRef(null)
+  const listId = useId()
   const [isOpen, setIsOpen] = useState(false)
   const selectAction = useAsyncAction()
   const errorMessage = error ?? selectAction.error?.message
@@ -64,6 +65,7 @@ export default function DropdownField({
       <View>
         <OptionDropdown
           ref={dropdownRef}
+          listId={listId}
           searchPlaceholder={searchPlaceholder}
           onSelect={selectOption}
           onOpenChange={setIsOpen}
@@ -74,6 +76,7 @@ export default function DropdownField({
           role="combobox"
           label={`${label}: ${valueTitle || placeholder}`}
           aria-expanded={isOpen}
+          aria-controls={isOpen ? listId : undefined}
           aria-haspopup="dialog"
           onPress={openPicker}
           onKeyDown={Platform.OS === 'web' ? handleKeyDown : undefined}

@@ -18,6 +18,7 @@ function scrollOptionIntoView(element) {
 
 export default function OptionDropdown({
   ref,
+  listId,
   searchLabel,
   searchPlaceholder,
   searchOptions,
@@ -94,7 +95,7 @@ export default function OptionDropdown({
       valueField="title"
       placeholder=""
       selectedTextProps={{ 'aria-hidden': true, numberOfLines: 1 }}
-      flatListProps={{ role: 'radiogroup', accessibilityLabel: 'Choices' }}
+      flatListProps={{ id: listId, role: 'radiogroup', accessibilityLabel: 'Choices' }}
       renderInputSearch={renderSearchInput}
       renderItem={renderOption}
       renderRightIcon={() => null}
