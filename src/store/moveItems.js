@@ -1,11 +1,20 @@
 // Moves several items to one location: in one transaction when online, through the outbox otherwise.
+import { LIMITS } from '../../rules/limits.js'
+import { Refusal } from '../../rules/refusal.js'
 import { isOfflineError } from '../services/backendClient.js'
 import { itemEdits, itemRequests } from '../services/requests/itemRequests.js'
 
+// The count is limited because each item is a separate outbox write and a separate render.
+async function enqueueMoves(replica, items, locationId) {
+  if (items.length > LIMITS.offlineMoveItems) {
+    const message = `Connect to move more than ${LIMITS.offlineMoveItems} items at a time.`
+    throw new Refusal('offline', message)
+  }
+  await replica.enqueueEdits(...items.map((item) => itemEdits.patchItem(item, { locationId })))
+}
+
 export async function moveItems(replica, items, locationId) {
-  const enqueueMoves = () =>
-    replica.enqueueEdits(...items.map((item) => itemEdits.patchItem(item, { locationId })))
-  if (!replica.connectionStore.getState().isOnline) return enqueueMoves()
+  if (!replica.connectionStore.getState().isOnline) return enqueueMoves(replica, items, locationId)
 
   try {
     const itemIds = items.map((item) => item.id)
@@ -13,6 +22,6 @@ export async function moveItems(replica, items, locationId) {
     await replica.pullChanges()
   } catch (error) {
     if (!isOfflineError(error)) throw error
-    await enqueueMoves()
+    await enqueueMoves(replica, items, locationId)
   }
 }

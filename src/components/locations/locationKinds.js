@@ -7,8 +7,7 @@ export const LOCATION_KIND_TITLES = { aisle: 'Aisle', shelf: 'Shelf', bin: 'Bin'
 
 export const LOCATION_KIND_ICONS = { aisle: Warehouse, shelf: Rows, bin: Box }
 
-/** Returns "Shelf S2", or only the name when it already contains the kind, as "Top shelf" does. */
+/** Returns "Shelf S2", or only the name when it has several words, as "Top shelf" does. */
 export function formatLocationTitle({ kind, name }) {
-  const containsKind = name.toLowerCase().split(' ').includes(kind)
-  return containsKind ? name : `${LOCATION_KIND_TITLES[kind]} ${name}`
+  return name.includes(' ') ? name : `${LOCATION_KIND_TITLES[kind]} ${name}`
 }
