@@ -1,13 +1,14 @@
 // The actions of a check-in: All back and Save while counting, then the damage bill and put-away.
 import { useNavigation } from '@react-navigation/native'
 import CheckCheck from 'lucide-react-native/icons/check-check'
-import { Keyboard } from 'react-native'
+import { AccessibilityInfo, Keyboard } from 'react-native'
 import { countAllAsReturned } from '../../../rules/warehouse/tally.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js'
 import { useReplica } from '../../hooks/useReplica.js'
 import { useTallyStore } from '../../hooks/useTally.js'
-import { showToast } from '../../store/toastStore.js'
 import { showAffectedEvents } from '../booking/showAffectedEvents.js'
+import Banner from '../common/Banner.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Stack from '../common/Stack.js'
 import LargeButton from './LargeButton.js'
@@ -20,7 +21,11 @@ export default function CheckInFooter({ event, totals, hasTally }) {
   const { updateCounts, submitTally } = useTallyStore()
   const saveAction = useAsyncAction()
   const isCounting = hasTally || totals.remainingQty > 0
-  const hasNextSteps = !hasTally && totals.remainingQty < totals.qty
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const hasNextSteps = !hasTally && !isKeyboardVisible && totals.remainingQty < totals.qty
+  const savedTitle = isCounting
+    ? `Saved, with ${totals.remainingQty} left to count`
+    : 'Event returned'
 
   const countAllBack = () =>
     updateCounts(event.id, (counts) => countAllAsReturned(event.reservations, counts))
@@ -28,7 +33,7 @@ export default function CheckInFooter({ event, totals, hasTally }) {
   async function saveCheckIn() {
     Keyboard.dismiss()
     await submitTally(event.id)
-    showToast('Check-in saved')
+    AccessibilityInfo.announceForAccessibility('Check-in saved')
     const itemIds = event.reservations.map((line) => line.itemId)
     await showAffectedEvents(replica, itemIds)
   }
@@ -37,6 +42,7 @@ export default function CheckInFooter({ event, totals, hasTally }) {
     <>
       {hasTally && !saveAction.isPending && <TallyWarning event={event} />}
       <ErrorBanner source={saveAction} />
+      {hasNextSteps && <Banner color="positive" title={savedTitle} />}
       {hasNextSteps && (
         <Stack row>
           {totals.damagedQty + totals.missingQty > 0 && (

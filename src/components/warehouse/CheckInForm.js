@@ -103,9 +103,7 @@ export default function CheckInForm({ event }) {
         <SearchableList
           rows={lines}
           renderRow={renderRow}
-          header={
-            <CheckInSummary totals={totals} isReturned={event.status === 'returned' && !hasTally} />
-          }
+          header={<CheckInSummary totals={totals} />}
           footer={hasTally ? <DiscardTallyButton eventId={event.id} /> : null}
         />
       )}
