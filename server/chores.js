@@ -7,8 +7,16 @@ import { sweepExpiredRows } from './db/expiredRows.js'
 import { loggable } from './loggable.js'
 import { sweepPhotos } from './photos/sweep.js'
 import { sendDailyDigests } from './reminders/dailyDigest.js'
+import { resumeWorkspacePurges } from './workspaces/purgeActions.js'
 
-const CHORES = [daily(backUpDaily), daily(sweepExpiredRows), daily(sweepPhotos), sendDailyDigests]
+// Purges come first, so that a backup does not copy a deleted workspace.
+const CHORES = [
+  resumeWorkspacePurges,
+  daily(backUpDaily),
+  daily(sweepExpiredRows),
+  daily(sweepPhotos),
+  sendDailyDigests,
+]
 
 /** One round. A chore that fails is logged, and doesn't keep the others from running. */
 export async function runChores(services, chores = CHORES) {

@@ -8,14 +8,13 @@ import {
   markMembersOfDeletedWorkspace,
   setMembershipEndReason,
 } from './memberQueries.js'
+import { startWorkspacePurge } from './purgeActions.js'
+import { markWorkspaceDeleted } from './purgeQueries.js'
 import {
-  deleteWorkspaceRows,
+  findInvitedWorkspaceId,
   findWorkspace,
   insertWorkspace,
-  listPhotoIds,
-  truncateWriteAheadLog,
   updateWorkspace,
-  workspaceIdForInvite,
 } from './queries.js'
 
 function requireNoWorkspace({ workspaceId }) {
@@ -38,7 +37,7 @@ export function createWorkspace(call) {
 
 export function joinWorkspace(call) {
   requireNoWorkspace(call)
-  const workspaceId = workspaceIdForInvite(call.db, call.body.inviteCode)
+  const workspaceId = findInvitedWorkspaceId(call.db, call.body.inviteCode)
   if (!workspaceId) {
     const message = 'No workspace has that code. Ask the Owner for the current one.'
     throw new Refusal('not_found', message, { fields: { inviteCode: message } })
@@ -54,14 +53,8 @@ export function changeWorkspace(call) {
 export const renewInviteCode = (call) => updateWorkspace(call, { inviteCode: generateCode() })
 
 export function deleteWorkspace(call) {
-  const { db, files, workspaceId, afterCommit } = call
-  const photoIds = listPhotoIds(call)
   markMembersOfDeletedWorkspace(call)
-  deleteWorkspaceRows(call)
-  afterCommit(() => truncateWriteAheadLog(db))
-  // If the process exits first, the daily sweep removes the files, which no longer have rows.
-  afterCommit(async () => {
-    for (const photoId of photoIds) await files.remove(photoId)
-  })
-  return { id: workspaceId, deleted: true }
+  markWorkspaceDeleted(call)
+  startWorkspacePurge(call)
+  return { id: call.workspaceId, deleted: true }
 }

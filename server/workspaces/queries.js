@@ -10,8 +10,9 @@ export function findWorkspace({ db, workspaceId }) {
   return { ...row, reuseStock: row.reuseStock === 1 }
 }
 
-export const workspaceIdForInvite = (db, inviteCode) =>
-  db.get('SELECT id FROM workspaces WHERE inviteCode = ?', inviteCode)?.id
+/** A workspace without an owner has been deleted. */
+export const findInvitedWorkspaceId = (db, inviteCode) =>
+  db.get('SELECT id FROM workspaces WHERE inviteCode = ? AND ownerId IS NOT NULL', inviteCode)?.id
 
 export const insertWorkspace = (db, workspace) =>
   db.run(
@@ -31,23 +32,4 @@ export function updateWorkspace(call, changes) {
     { ...workspace, reuseStock: Number(workspace.reuseStock) },
   )
   return workspace
-}
-
-export const listPhotoIds = ({ db, workspaceId }) =>
-  db.all('SELECT id FROM photos WHERE workspaceId = ?', workspaceId).map((row) => row.id)
-
-/** Foreign keys cascade the deletion to every record of the workspace. */
-export const deleteWorkspaceRows = ({ db, workspaceId }) =>
-  db.run('DELETE FROM workspaces WHERE id = ?', workspaceId)
-
-/** `secure_delete` zeroes deleted rows, but the WAL keeps their old pages until it is truncated. */
-export function truncateWriteAheadLog({ sqlite }) {
-  const busyTimeoutMs = sqlite.pragma('busy_timeout', { simple: true })
-  // Waiting for a backup's read transaction would block the event loop, so that case is skipped.
-  sqlite.pragma('busy_timeout = 0')
-  try {
-    sqlite.pragma('wal_checkpoint(TRUNCATE)')
-  } finally {
-    sqlite.pragma(`busy_timeout = ${busyTimeoutMs}`)
-  }
 }

@@ -1,0 +1,46 @@
+// Erases a deleted workspace in batches. One transaction for a large one would block for seconds.
+import { setTimeout as delay } from 'node:timers/promises'
+import {
+  deleteRecordBatch,
+  deleteWorkspaceRows,
+  listDeletedWorkspaceIds,
+  listPhotoIds,
+  truncateWriteAheadLog,
+} from './purgeQueries.js'
+
+const BATCH_INTERVAL_MS = 10
+
+/** Call it in a write transaction. Returns `{ isComplete, photoIds? }`. */
+function purgeBatch({ db, workspaceId }) {
+  // Another purge may have completed since the previous batch.
+  if (!listDeletedWorkspaceIds(db).includes(workspaceId)) return { isComplete: true, photoIds: [] }
+  if (deleteRecordBatch(db, workspaceId).hasMore) return { isComplete: false }
+  const photoIds = listPhotoIds(db, workspaceId)
+  deleteWorkspaceRows(db, workspaceId)
+  return { isComplete: true, photoIds }
+}
+
+async function completePurge({ db, files, workspaceId }, firstResult = { isComplete: false }) {
+  let result = firstResult
+  while (!result.isComplete) {
+    await delay(BATCH_INTERVAL_MS)
+    // The server has stopped. resumeWorkspacePurges continues at its next start.
+    if (!db.sqlite.open) return
+    result = db.write(() => purgeBatch({ db, workspaceId }))
+  }
+  truncateWriteAheadLog(db)
+  // If the process exits first, the daily sweep removes the files, which no longer have rows.
+  for (const photoId of result.photoIds) await files.remove(photoId)
+}
+
+/** The first batch runs in the caller's transaction, and is enough for a small workspace. */
+export function startWorkspacePurge(call) {
+  const firstResult = purgeBatch(call)
+  call.afterCommit(() => completePurge(call, firstResult))
+}
+
+export async function resumeWorkspacePurges(services) {
+  for (const workspaceId of listDeletedWorkspaceIds(services.db)) {
+    await completePurge({ ...services, workspaceId })
+  }
+}
