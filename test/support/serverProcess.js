@@ -8,7 +8,7 @@ import { promisify } from 'node:util'
 const SERVER_ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url))
 const BACKUP_ENTRY = fileURLToPath(new URL('../../server/backups/command.js', import.meta.url))
 
-/** Resolves to `{ url, outputLines, stopProcess }` once the server is listening. */
+/** Resolves to `{ url, pid, outputLines, stopProcess }` once the server is listening. */
 export async function spawnServer(environment) {
   const child = spawn(process.execPath, [SERVER_ENTRY], { env: environment })
   const closeEvent = once(child, 'close')
@@ -34,7 +34,7 @@ export async function spawnServer(environment) {
     return exitCode
   }
 
-  return { url: `http://127.0.0.1:${port}`, outputLines, stopProcess }
+  return { url: `http://127.0.0.1:${port}`, pid: child.pid, outputLines, stopProcess }
 }
 
 /** Resolves to `{ stdout, stderr }`, and rejects on a non-zero exit code. */

@@ -25,19 +25,11 @@ async function readResponse(response) {
   return { status: response.status, text, error }
 }
 
-export async function startRouteHarness() {
-  const logLines = []
-  const server = await startTestServer({
-    mailer: { sendMail: async () => {} },
-  })
-  const log = pino({ level: 'trace' }, { write: (line) => logLines.push(line) })
-  const services = { ...server.services, log }
-  const { sqlite } = services.db
-  const [tenant, otherTenant] = await Promise.all([
-    createTenant(server, 'marigold'),
-    createTenant(server, 'wisteria'),
-  ])
+const fetchAndRead = async (url, init) => readResponse(await fetch(url, init))
 
+/** `fetchResult(url, init)` performs each request, and the senders resolve to its result. */
+export async function startRouteRunner(services, tenant, fetchResult = fetchAndRead) {
+  const { sqlite } = services.db
   // Rate limits count per app, so replacing `app` resets them.
   let app = createApp(services)
   const listener = createServer({ keepAliveTimeout: 0 }, (request, response) =>
@@ -59,12 +51,11 @@ export async function startRouteHarness() {
   async function sendRequest(route, request, user) {
     if (route.limits) app = createApp(services)
     const defaultBody = route.upload ? UPLOADS_BY_PATH[route.path] : JSON.stringify(request.body)
-    const response = await fetch(baseUrl + buildUrlPath(route, request), {
+    return fetchResult(baseUrl + buildUrlPath(route, request), {
       method: route.method.toUpperCase(),
       headers: { ...(user && { Authorization: `Bearer ${user.token}` }), ...request.headers },
       body: request.rawBody ?? defaultBody,
     })
-    return readResponse(response)
   }
 
   /**
@@ -84,9 +75,29 @@ export async function startRouteHarness() {
       })
     })
 
-  async function stopHarness() {
+  function stopRunner() {
     listener.close()
     listener.closeAllConnections()
+  }
+
+  return { runWithRoute, stopRunner }
+}
+
+export async function startRouteHarness() {
+  const logLines = []
+  const server = await startTestServer({
+    mailer: { sendMail: async () => {} },
+  })
+  const log = pino({ level: 'trace' }, { write: (line) => logLines.push(line) })
+  const services = { ...server.services, log }
+  const [tenant, otherTenant] = await Promise.all([
+    createTenant(server, 'marigold'),
+    createTenant(server, 'wisteria'),
+  ])
+  const { runWithRoute, stopRunner } = await startRouteRunner(services, tenant)
+
+  async function stopHarness() {
+    stopRunner()
     await server.stop()
   }
 

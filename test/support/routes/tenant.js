@@ -38,8 +38,7 @@ async function createRecords(owner, name) {
 }
 
 /** `name` appears in every record, so that a response can be searched for it. */
-export async function createTenant(server, name) {
-  const owner = await newOwner(server, { name, email: `owner@${name}.example` })
+export async function populateTenant(server, owner, name) {
   const member = await newMember(server, owner, `member@${name}.example`)
   const removedMember = await newMember(server, owner)
   await owner.delete(`/members/${await findMemberId(owner, removedMember)}`)
@@ -99,4 +98,9 @@ export async function createTenant(server, name) {
       timeZone: 'Africa/Lagos',
     },
   }
+}
+
+export async function createTenant(server, name) {
+  const owner = await newOwner(server, { name, email: `owner@${name}.example` })
+  return populateTenant(server, owner, name)
 }
