@@ -20,7 +20,7 @@ export async function buildServiceWorker(outputDirectory) {
   const { warnings } = await generateSW({
     swDest: join(outputDirectory, 'service-worker.js'),
     globDirectory: outputDirectory,
-    globPatterns: ['**/*.{html,js,css,png,ico,webmanifest}', 'fonts/*-latin.woff2'],
+    globPatterns: ['**/*.{html,js,css,png,webp,ico,webmanifest}', 'fonts/*-latin.woff2'],
     globIgnores: ['icons/*', '**/node_modules/**'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,

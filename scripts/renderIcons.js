@@ -15,8 +15,9 @@ const ICONS = [
     viewBox: '-256 -256 1536 1536',
     css: '.background { display: none }',
   },
-  // The sign-in screen loads this file, so it uses a palette to stay small.
   { fileName: 'splash-icon.png', size: 448, cornerRadius: 224, palette: true },
+  // WebP, because the sign-in screen makes this file part of the web app's first load.
+  { fileName: 'logo.webp', size: 336, cornerRadius: 168 },
   { fileName: 'favicon.png', size: 64, viewBox: '92 92 840 840', cornerRadius: 14 },
   { fileName: '../public/icons/icon-192.png', size: 192, isOpaque: true, palette: true },
   { fileName: '../public/icons/icon-512.png', size: 512, isOpaque: true, palette: true },
@@ -45,7 +46,9 @@ function renderIcon(sourceSvg, icon) {
     .resize(size)
     .composite([{ input: createMask(size, cornerRadius), blend: 'dest-in' }])
   if (icon.isOpaque) image.removeAlpha()
-  return image.png({ compressionLevel: 9, palette: icon.palette }).toFile(getAssetPath(fileName))
+  if (fileName.endsWith('.webp')) image.webp({ quality: 85 })
+  else image.png({ compressionLevel: 9, palette: icon.palette })
+  return image.toFile(getAssetPath(fileName))
 }
 
 const sourceSvg = await readFile(getAssetPath('icon.svg'), 'utf8')

@@ -4,11 +4,16 @@ import { useDevice, useSession } from '../hooks/useDevice.js'
 import { ReplicaContext } from '../hooks/useReplica.js'
 import { closeAllSheets } from '../store/sheetStore.js'
 import AuthNavigator from './AuthNavigator.js'
-import LazyWorkspaceNavigator from './LazyWorkspaceNavigator.js'
+import { loadLazyScreens } from './lazyScreenStore.js'
+import WorkspaceNavigator from './WorkspaceNavigator.js'
 
 export default function SessionNavigator() {
   const { sessionStore } = useDevice()
   const replica = useSession((session) => session.replica)
+
+  useEffect(() => {
+    loadLazyScreens()
+  }, [replica])
 
   // Open sheets read ReplicaContext, so they must close before the render that replaces it.
   useEffect(
@@ -22,7 +27,7 @@ export default function SessionNavigator() {
   if (!replica) return <AuthNavigator />
   return (
     <ReplicaContext key={replica.scope} value={replica}>
-      <LazyWorkspaceNavigator />
+      <WorkspaceNavigator />
     </ReplicaContext>
   )
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 import { useRecords } from '../hooks/useReplica.js'
 import { useSyncLoop } from '../hooks/useSyncLoop.js'
 import InitialSyncScreen from '../screens/main/InitialSyncScreen.js'
+import LazyScreen from './LazyScreen.js'
 import NavigationRoot from './NavigationRoot.js'
 import { STACK_SCREENS } from './stackScreens.js'
 import TabNavigator from './TabNavigator.js'
@@ -44,8 +45,8 @@ export default function WorkspaceNavigator() {
         {...(Platform.OS === 'web' && WEB_NAVIGATOR_PROPS)}
       >
         <NativeStack.Screen name="Tabs" component={TabNavigator} />
-        {STACK_SCREENS.map(({ name, title, component }) => (
-          <NativeStack.Screen key={name} name={name} component={component} options={{ title }} />
+        {STACK_SCREENS.map(({ name, title }) => (
+          <NativeStack.Screen key={name} name={name} component={LazyScreen} options={{ title }} />
         ))}
       </NativeStack.Navigator>
     </NavigationRoot>

@@ -1,24 +1,34 @@
-// Every screen that is pushed over the tabs. Each entry is `{ name, path, title, component }`.
-import { backdropScreens } from '../screens/main/backdrops/screens.js'
-import { billingScreens } from '../screens/main/billing/screens.js'
-import { catalogScreens } from '../screens/main/catalog/screens.js'
-import { eventScreens } from '../screens/main/events/screens.js'
-import { importExportScreens } from '../screens/main/importExport/screens.js'
-import { labelScreens } from '../screens/main/labels/screens.js'
-import { searchScreens } from '../screens/main/search/screens.js'
-import { settingsScreens } from '../screens/main/settings/screens.js'
-import { syncScreens } from '../screens/main/sync/screens.js'
-import { warehouseScreens } from '../screens/main/warehouse/screens.js'
-
+// The routes that are pushed over the tabs. screens/main/lazyScreens.js exports a component per `name`.
 export const STACK_SCREENS = [
-  ...catalogScreens,
-  ...searchScreens,
-  ...backdropScreens,
-  ...eventScreens,
-  ...warehouseScreens,
-  ...labelScreens,
-  ...billingScreens,
-  ...importExportScreens,
-  ...settingsScreens,
-  ...syncScreens,
+  { name: 'Item', path: 'items/:itemId', title: 'Item' },
+  { name: 'ItemEditor', path: 'item-editor', title: 'Item editor' },
+  { name: 'Locations', path: 'locations', title: 'Locations' },
+  { name: 'Location', path: 'locations/:locationId', title: 'Location' },
+  { name: 'Categories', path: 'categories', title: 'Categories' },
+  { name: 'RelatedWords', path: 'related-words', title: 'Related words' },
+  { name: 'Backdrop', path: 'backdrops/:backdropId', title: 'Backdrop' },
+  { name: 'BackdropEditor', path: 'backdrop-editor', title: 'Backdrop editor' },
+  { name: 'Event', path: 'events/:eventId', title: 'Event' },
+  { name: 'EventEditor', path: 'event-editor', title: 'Event editor' },
+  { name: 'EventHistory', path: 'events/:eventId/history', title: 'History' },
+  { name: 'PullList', path: 'events/:eventId/pull-list', title: 'Pull list' },
+  { name: 'CheckIn', path: 'events/:eventId/check-in', title: 'Check in' },
+  { name: 'PutAway', path: 'events/:eventId/put-away', title: 'Put away' },
+  { name: 'Repairs', path: 'repairs', title: 'Missing and in repair' },
+  { name: 'Labels', path: 'labels', title: 'Labels' },
+  { name: 'Scanner', path: 'scan', title: 'Scan a label' },
+  { name: 'ReceiptPreview', path: 'events/:eventId/receipt', title: 'Receipt preview' },
+  { name: 'Quote', path: 'events/:eventId/quote', title: 'Quote' },
+  { name: 'DamageReceipt', path: 'events/:eventId/damage-receipt', title: 'Damage receipt' },
+  { name: 'Receipts', path: 'receipts', title: 'Receipts' },
+  { name: 'Receipt', path: 'receipts/:receiptId', title: 'Receipt' },
+  { name: 'Insights', path: 'insights', title: 'Insights' },
+  { name: 'Import', path: 'import', title: 'Import a spreadsheet' },
+  { name: 'BulkPhotos', path: 'bulk-photos', title: 'Add photos in bulk' },
+  { name: 'Export', path: 'export', title: 'Export' },
+  { name: 'CalendarFeed', path: 'calendar-feed', title: 'Calendar feed' },
+  { name: 'Settings', path: 'settings', title: 'Settings' },
+  { name: 'Team', path: 'team', title: 'Team' },
+  { name: 'DeleteAccount', path: 'delete-account', title: 'Delete your account' },
+  { name: 'PendingEdits', path: 'unsent-edits', title: 'Unsent edits' },
 ]

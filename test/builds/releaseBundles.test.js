@@ -14,6 +14,7 @@ const FORBIDDEN_STRINGS = [
 ]
 
 const MAX_FIRST_LOAD_BYTES = 700_000
+const MAX_BACKGROUND_BYTES = 270_000
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'festoon-bundles-'))
 
@@ -30,6 +31,12 @@ const listSourcePaths = (platform) =>
 
 const hasCrashlytics = (platform) =>
   listSourcePaths(platform).some((path) => path.includes('@react-native-firebase/crashlytics'))
+
+const listOutputPaths = (pattern) =>
+  readdirSync(outputDirectory, { recursive: true }).filter((path) => pattern.test(path))
+
+const sumGzippedBytes = (paths) =>
+  paths.reduce((sum, path) => sum + gzipSync(readFileSync(join(outputDirectory, path))).length, 0)
 
 before(() => runExpo(['export', '--source-maps', '--no-bytecode', '--output-dir', outputDirectory]))
 after(() => rmSync(outputDirectory, { recursive: true }))
@@ -52,16 +59,20 @@ for (const platform of ['web', 'ios', 'android']) {
   })
 }
 
-test('the sign-in page loads at most 700 KB gzipped, including fonts', (t) => {
+test('signing in and opening Home needs at most 700 KB gzipped, with fonts and images', (t) => {
   const html = readFileSync(join(outputDirectory, 'index.html'), 'utf8')
-  const linkedPaths = [...html.matchAll(/(?:href|src)="([^"]+)"/g)].map(([, url]) =>
-    join(outputDirectory, url),
-  )
-  const byteCount = [...linkedPaths, 'assets/splash-icon.png']
-    .map((path) => gzipSync(readFileSync(path)).length)
-    .reduce((sum, length) => sum + length, gzipSync(html).length)
+  const linkedPaths = [...html.matchAll(/(?:href|src)="([^"]+)"/g)].map(([, url]) => url)
+  const [logoPath] = listOutputPaths(/logo.*\.webp$/)
+  const byteCount = sumGzippedBytes(['index.html', ...linkedPaths, logoPath])
   t.diagnostic(`firstLoadBytes=${byteCount}`)
   assert.ok(byteCount <= MAX_FIRST_LOAD_BYTES, `firstLoadBytes=${byteCount}`)
+})
+
+test('the chunks that download in the background add at most 270 KB gzipped', (t) => {
+  const chunkPaths = listOutputPaths(/web[\\/](?!index-).*\.js$/)
+  const byteCount = sumGzippedBytes(chunkPaths)
+  t.diagnostic(`backgroundBytes=${byteCount}`)
+  assert.ok(byteCount > 0 && byteCount <= MAX_BACKGROUND_BYTES, `backgroundBytes=${byteCount}`)
 })
 
 test('only the native bundles have Crashlytics', () => {

@@ -1,7 +1,7 @@
 // The layout of screens outside a workspace: the logo, a title and one narrow column.
 import { Image, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import logo from '../../../assets/splash-icon.png'
+import logo from '../../../assets/logo.webp'
 import { FORM_PADDING, GUTTER } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import AppText from './AppText.js'

@@ -1,0 +1,21 @@
+// The exports of lazyScreens.js. A phone bundles them; a browser downloads them after its first render.
+import { Platform } from 'react-native'
+import { create } from 'zustand'
+
+export const useLazyScreenStore = create(() => ({
+  componentsByName: Platform.OS === 'web' ? null : require('../screens/main/lazyScreens.js'),
+  hasFailed: false,
+}))
+
+export async function loadLazyScreens() {
+  if (useLazyScreenStore.getState().componentsByName) return
+  useLazyScreenStore.setState({ hasFailed: false })
+  try {
+    useLazyScreenStore.setState({
+      componentsByName: await import('../screens/main/lazyScreens.js'),
+    })
+  } catch (error) {
+    console.error(error)
+    useLazyScreenStore.setState({ hasFailed: true })
+  }
+}
