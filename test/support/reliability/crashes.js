@@ -13,7 +13,7 @@ import { prepareImportWrite, repeatBookings } from './crashWorkload.js'
 import { createBackdropWithItems, createRange } from './requests.js'
 
 const BOOKING_CLIENT_COUNT = 7
-const MAX_KILL_DELAY_MS = 250
+const IMPORT_TIMEOUT_MS = 120_000
 
 const postWrite = (client, { path, body, idempotencyKey }) =>
   client.post(path, body, { 'Idempotency-Key': idempotencyKey })
@@ -21,8 +21,33 @@ const postWrite = (client, { path, body, idempotencyKey }) =>
 const countRows = (sqlite, { countQuery: [sql, parameter] }) =>
   sqlite.prepare(sql).pluck().get(parameter)
 
-/** Starts the load, kills `server` after `killDelayMs`, and returns every write that was sent. */
-async function runUntilKilled(server, { token, backdrop }, killDelayMs) {
+/**
+ * Returns a function that resolves at the next crash point. Calls alternate between the moment that
+ * the first imported row is visible and a random percentage of the time that this took.
+ */
+function createCrashScheduler(databaseFile, { killCount, seed }) {
+  const percentages = fc.sample(fc.nat(100), { seed, numRuns: killCount, unbiased: true })
+  let importDurationMs = null
+
+  return async function waitForCrashPoint(importWrite) {
+    if (importDurationMs !== null) {
+      await sleep((importDurationMs * percentages.pop()) / 100)
+      importDurationMs = null
+      return
+    }
+    const startTime = performance.now()
+    await withDatabase(databaseFile, async (sqlite) => {
+      while (countRows(sqlite, importWrite) === 0) {
+        assert.ok(performance.now() - startTime < IMPORT_TIMEOUT_MS, 'The import wrote no rows')
+        await sleep(1)
+      }
+    })
+    importDurationMs = performance.now() - startTime
+  }
+}
+
+/** Starts the load, kills `server` at the crash point, and returns every write that was sent. */
+async function runUntilKilled(server, { token, backdrop }, waitForCrashPoint) {
   const client = apiClient(server, token)
   const writes = []
   let isKilled = false
@@ -35,9 +60,8 @@ async function runUntilKilled(server, { token, backdrop }, killDelayMs) {
     return responseBody
   }
 
-  async function killAfterDelay() {
-    // The delay only selects the crash point. The assertions hold for any value.
-    await sleep(killDelayMs)
+  async function killAtCrashPoint(importWrite) {
+    await waitForCrashPoint(importWrite)
     isKilled = true
     await server.stopProcess('SIGKILL')
   }
@@ -48,7 +72,10 @@ async function runUntilKilled(server, { token, backdrop }, killDelayMs) {
 
   async function importAndKill() {
     const importWrite = await prepareImportWrite(client)
-    await Promise.all([sendWrite(importWrite).catch(ignoreErrorFromKill), killAfterDelay()])
+    await Promise.all([
+      sendWrite(importWrite).catch(ignoreErrorFromKill),
+      killAtCrashPoint(importWrite),
+    ])
   }
 
   const bookingTasks = createRange(BOOKING_CLIENT_COUNT).map(() =>
@@ -99,19 +126,15 @@ async function verifyRecovery(client, sqlite, writes) {
 export async function assertCrashRecovery({ killCount, seed }) {
   const environment = scratchEnvironment()
   const { databaseFile } = readSettings(environment)
-  const killDelays = fc.sample(fc.nat(MAX_KILL_DELAY_MS), {
-    seed,
-    numRuns: killCount,
-    unbiased: true,
-  })
+  const waitForCrashPoint = createCrashScheduler(databaseFile, { killCount, seed })
   const results = []
   let server = await spawnServer(environment)
   try {
     const owner = await newOwner(server)
     const { token } = owner
     const backdrop = await createBackdropWithItems(owner, { lineCount: 10, qtyOwned: 1_000_000 })
-    for (const killDelayMs of killDelays) {
-      const writes = await runUntilKilled(server, { token, backdrop }, killDelayMs)
+    for (let killIndex = 0; killIndex < killCount; killIndex += 1) {
+      const writes = await runUntilKilled(server, { token, backdrop }, waitForCrashPoint)
       server = await spawnServer(environment)
       const client = apiClient(server, token)
       results.push(
