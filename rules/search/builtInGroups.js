@@ -2,11 +2,13 @@
 
 const GROUPS_BY_SUBJECT = {
   'Arches, walls and staging': `
-    arch, arbor, arbour, archway, moon gate
+    arch, arbor, arbour, archway, moon gate, moongate
     backdrop, background, back drop, photo wall
     flower wall, floral wall, rose wall
     hedge wall, greenery wall, boxwood wall, living wall, grass wall
     shimmer wall, sequin wall
+    chiara, sailboard, sail board, arched panel
+    champagne wall, prosecco wall
     step and repeat, media wall, press wall
     chuppah, huppah, wedding canopy
     mandap, mandapam, wedding canopy
@@ -53,7 +55,7 @@ const GROUPS_BY_SUBJECT = {
   'Lights and candles': `
     fairy lights, string lights, twinkle lights, pea lights
     festoon, string lights, bistro lights, cafe lights, market lights
-    uplight, uplighter, uplighting, par can, wash light
+    uplight, up light, uplighter, up lighter, uplighting, par can, wash light
     spotlight, spot light, pin spot, pinspot
     chandelier, pendant, hanging light
     lantern, hurricane lamp, storm lamp
@@ -66,7 +68,7 @@ const GROUPS_BY_SUBJECT = {
     starcloth, star cloth, starlit backdrop
     candelabra, candelabrum, candle tree
     candlestick, candle holder, candleholder, taper holder
-    tealight, tea light, votive
+    tealight, tea light, t light, votive
     taper, dinner candle
     pillar candle, church candle
     flameless, LED candle, battery candle
@@ -101,7 +103,7 @@ const GROUPS_BY_SUBJECT = {
     sofa, couch, settee, loveseat, love seat
     chair, seat, seating
     chiavari, tiffany chair, camelot chair
-    crossback, cross back, vineyard chair
+    crossback, cross back, x back, vineyard chair
     ghost chair, acrylic chair, clear chair
     throne, king chair, queen chair
     armchair, arm chair, accent chair, lounge chair
@@ -126,6 +128,7 @@ const GROUPS_BY_SUBJECT = {
     bouquet, posy, nosegay
     wreath, floral hoop, flower ring
     faux, artificial, fake, imitation
+    silk flower, faux flower, artificial flower, fake flower
     dried, preserved
     pampas, plume
     baby’s breath, gypsophila, gyp
@@ -155,6 +158,7 @@ const GROUPS_BY_SUBJECT = {
     trunk, chest, suitcase
     basket, hamper
     candy, sweets
+    donut, doughnut
     favor, favour, bonbonniere
     trash can, rubbish bin, garbage can, dustbin
     zip tie, cable tie`,
@@ -179,14 +183,20 @@ const GROUPS_BY_SUBJECT = {
     ceramic, porcelain, stoneware
     round, circular, circle
     rectangle, rectangular, oblong
-    hexagon, hexagonal
+    hexagon, hexagonal, hex
+    mirror, mirrored
+    bead, beaded
+    stripe, striped
     boho, bohemian
     vintage, antique, retro
     rustic, farmhouse
     christmas, xmas, festive
     fall, autumn
     kids, children, child
-    ft, foot, feet`,
+    ft, foot, feet
+    in, inch
+    m, metre, meter
+    cm, centimetre, centimeter`,
 }
 
 export const BUILT_IN_SUBJECTS = Object.entries(GROUPS_BY_SUBJECT).map(([name, lines]) => ({

@@ -70,10 +70,11 @@ export function createInvertedIndex() {
     return { postings }
   }
 
-  /** Returns a term for the documents that contain `stems` consecutively. Cached by array identity. */
+  /** Returns a term for the documents that contain `stems` consecutively. */
   function findPhrase(stems) {
-    if (!phraseTermCache.has(stems)) phraseTermCache.set(stems, buildPhraseTerm(stems))
-    return phraseTermCache.get(stems)
+    const phrase = stems.join(' ')
+    if (!phraseTermCache.has(phrase)) phraseTermCache.set(phrase, buildPhraseTerm(stems))
+    return phraseTermCache.get(phrase)
   }
 
   return { vocabulary, addDocument, removeDocument, findPhrase }

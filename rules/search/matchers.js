@@ -1,5 +1,6 @@
 // Expands each query word into matchers. A matcher is `{ keySets, cost, synonym }`: the documents that
 // match the word in one way and in one field. A lower cost ranks higher.
+import { findCompoundTerms } from './compounds.js'
 import { isUnsegmented, stemWord } from './tokens.js'
 
 // The field index is added to these. The gaps exceed any sum of lower costs in one query.
@@ -29,10 +30,11 @@ function createSynonymMatchers(index, synonyms, baseCost) {
   return matchers
 }
 
-/** Returns the exact, prefix and synonym matchers of each word. */
+/** Returns the exact, prefix and synonym matchers of each word. A compound ranks as a prefix. */
 export function buildMatchers(index, thesaurus, words) {
   const stems = words.map(stemWord)
   const synonymsByWord = thesaurus.findSynonyms(stems.map((stem) => [stem]))
+  const compoundTermsByWord = findCompoundTerms(index, words)
   return words.map((word, wordIndex) => {
     const exactTerm = index.vocabulary.findByStem(stems[wordIndex])
     const isPrefix = wordIndex === words.length - 1 || isUnsegmented(word)
@@ -41,6 +43,7 @@ export function buildMatchers(index, thesaurus, words) {
     return [
       ...createMatchers(exactTerm ? [exactTerm] : [], COSTS.exact),
       ...createMatchers(prefixTerms, COSTS.prefix),
+      ...createMatchers(compoundTermsByWord[wordIndex], COSTS.prefix),
       ...createSynonymMatchers(index, synonymsByWord[wordIndex], COSTS.synonym),
     ]
   })

@@ -5,6 +5,7 @@ import { buildFuzzyMatchers, buildMatchers } from './matchers.js'
 
 // Typos are matched only when a query has fewer results than this.
 const MIN_RESULT_COUNT = 3
+const STOP_WORDS = new Set(['and', 'by', 'for', 'of', 'the', 'with'])
 
 const sortByCost = (list) => [...list].sort((a, b) => a.cost - b.cost)
 
@@ -58,8 +59,7 @@ function matchAllWords(matchersByWord) {
   return sortByCost(buckets)
 }
 
-/** `words` is a non-empty list of normalized query words. */
-export function rankDocuments(index, thesaurus, words) {
+function matchQuery(index, thesaurus, words) {
   const matchersByWord = buildMatchers(index, thesaurus, words)
   const buckets = matchAllWords(matchersByWord)
   const resultCount = buckets.reduce((count, { keys }) => count + keys.length, 0)
@@ -70,4 +70,17 @@ export function rankDocuments(index, thesaurus, words) {
   return matchAllWords(
     matchersByWord.map((matchers, wordIndex) => matchers.concat(fuzzyMatchersByWord[wordIndex])),
   )
+}
+
+/**
+ * `words` is a non-empty list of normalized query words. Stop words are optional, so "mr and mrs"
+ * finds "Mr & Mrs". The whole query is matched too, because a synonym phrase may contain one.
+ */
+export function rankDocuments(index, thesaurus, words) {
+  const buckets = matchQuery(index, thesaurus, words)
+  const contentWords = words.filter((word) => !STOP_WORDS.has(word))
+  if (contentWords.length === 0 || contentWords.length === words.length) return buckets
+
+  const allBuckets = sortByCost([...buckets, ...matchQuery(index, thesaurus, contentWords)])
+  return createBuckets(allBuckets.map((bucket) => ({ ...bucket, keySets: [bucket.keys] })))
 }

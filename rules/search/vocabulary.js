@@ -3,6 +3,13 @@
 import { isUnsegmented, stemWord, tokenizeText } from './tokens.js'
 import { createWordList } from './wordList.js'
 
+const INCH_MARK = /(\d)(?:["”″]|['’]{2})/g
+const FOOT_MARK = /(\d)['’′](?!s)/g
+
+/** Spells out the symbols of a size, which tokenization would drop: 8' × 30" is "8 ft x 30 inch". */
+const expandSizeSymbols = (text) =>
+  text.replace(INCH_MARK, '$1 inch ').replace(FOOT_MARK, '$1 ft ').replace(/×/g, ' x ')
+
 const createTerm = (initialTerm) => ({ postings: [], lastDocumentNumber: 0, initialTerm })
 
 export function createVocabulary() {
@@ -37,7 +44,9 @@ export function createVocabulary() {
   function internText(text) {
     const terms = []
     text.split(' ').forEach((chunk) => {
-      if (!termsByChunk.has(chunk)) termsByChunk.set(chunk, tokenizeText(chunk).map(internWord))
+      if (!termsByChunk.has(chunk)) {
+        termsByChunk.set(chunk, tokenizeText(expandSizeSymbols(chunk)).map(internWord))
+      }
       terms.push(...termsByChunk.get(chunk))
     })
     return terms

@@ -73,6 +73,19 @@ test('one word of a phrase does not find the phrase’s synonyms', () => {
   assert.deepEqual(searchNames(['Red drape'], 'fabric'), [])
 })
 
+test('a match without the stop word ranks before a synonym of the whole phrase', () => {
+  const names = ['Backdrop stand', 'Pipe & drape']
+  assert.deepEqual(searchNames(names, 'pipe and drape'), ['Pipe & drape', 'Backdrop stand'])
+})
+
+test('an item that contains the stop word is listed once', () => {
+  assert.deepEqual(searchNames(['Mr and Mrs'], 'mr and mrs'), ['Mr and Mrs'])
+})
+
+test('a stop word alone is searched as a prefix', () => {
+  assert.deepEqual(searchNames(['Fork', 'Urn'], 'for'), ['Fork'])
+})
+
 test('a workspace group finds its synonyms', () => {
   assert.deepEqual(searchNames(['Riser'], 'block', { synonymGroups: [['Blocks', 'riser']] }), [
     'Riser',

@@ -73,6 +73,13 @@ const NAMES_BY_QUERY = {
   coeur: 'Cœur',
   'cafe\u0301': 'Café',
   '6 ft': '6ft',
+  '8 ft': 'Farm table 8’',
+  '120 inch': '120" round',
+  '90 x 132': '90” × 132”',
+  cakestands: 'Cake stand',
+  'candle sticks': 'Candlestick',
+  'mr and mrs': 'Mr & Mrs',
+  'the stand for cake': 'Cake stand',
   "bride's": 'Bride’s',
   ВАЗА: 'Ваза',
   ΦΑΝΟΣ: 'φανός',
@@ -89,6 +96,18 @@ const NAMES_BY_QUERY = {
 for (const [query, name] of Object.entries(NAMES_BY_QUERY)) {
   test(`"${query}" finds "${name}"`, () => assertExactMatch(query, name))
 }
+
+test('an unfinished second word finds its compound', () => {
+  assert.deepEqual(searchNames(['Cupcake stand', 'Cup'], 'cup ca'), ['Cupcake stand'])
+})
+
+test('a compound does not match its parts when they are apart', () => {
+  assert.deepEqual(searchNames(['Cake knife and stand'], 'cakestand'), [])
+})
+
+test('two numbers are not joined into one', () => {
+  assert.deepEqual(searchNames(['Ref 1020'], '10 20'), [])
+})
 
 test('Devanagari vowel signs distinguish words', () => {
   assert.deepEqual(searchNames(['फूल', 'फल'], 'फूल'), ['फूल'])
