@@ -53,6 +53,8 @@ export function countItemsByLocation(locations, items) {
 const ANY_SEPARATOR = /([-–—/>›])/
 const EXPLICIT_SEPARATOR = /([>›]|\s[-–—/]\s)/
 const TRAILING_SEPARATOR = /[-–—/>›]$/
+// Matches the gaps in "Aisle 3 Shelf B Bin 4" and "Garage, shelf 2", but not in "Top shelf left".
+const GAP_BEFORE_KIND = /(?:(\d| [a-z]) |, ?)(?=(?:shelf|bin) )/gi
 const MAX_PATH_LENGTH = LOCATION_KINDS.length * (LIMITS.name + ' > '.length)
 
 const PATH_SHAPE_PROBLEM = 'Write a location as aisle, shelf and bin, such as A1-S2-B3.'
@@ -98,7 +100,10 @@ export function parseLocationPath(locationIndex, text) {
   }
 
   const separator = EXPLICIT_SEPARATOR.test(path) ? EXPLICIT_SEPARATOR : ANY_SEPARATOR
-  const tokens = path.replace(TRAILING_SEPARATOR, '').split(separator)
+  const tokens = path
+    .replace(TRAILING_SEPARATOR, '')
+    .replace(GAP_BEFORE_KIND, '$1>')
+    .split(separator)
   const { location, remainingTokens } = matchExistingPrefix(locationIndex, tokens)
   const names = remainingTokens.filter((_, index) => index % 2 === 0).map((name) => name.trim())
   const kinds = LOCATION_KINDS.slice(LOCATION_KINDS.indexOf(location?.kind) + 1)

@@ -11,7 +11,15 @@ const MAX_NUMBER_LENGTH = 60
 const SPREADSHEET_PRECISION = 15
 const EXPONENT_NOTATION = /^\d+([.,]\d+)?e[+-]?\d{1,2}$/i
 const LONG_FRACTION = /^\d+[.,]\d{3,}$/
-const PER_UNIT_SUFFIX = / ?(each|ea\.?|(\/|per ) ?(day|event|item|unit|piece|pc)|[.,]-)$/i
+const PER_UNIT_SUFFIX =
+  / ?(each|ea\.?|(\/|per ) ?(day|weekend|event|hire|item|unit|piece|pc|ea|each)|[.,]-)$/i
+// The quantity may count single pieces, so the price of a group is flagged.
+const PER_GROUP_PRICE = /^(.*\d) ?(?:\/|per |a |the ) ?(?:set|pair)$/i
+const MINOR_UNITS = /^(\d{1,2}) ?[pc¢]$/i
+// A spreadsheet's accounting format writes 0 as "$ -".
+const ZERO_AMOUNT = /^(free|[$£€] ?-|- ?€)$/i
+// Both patterns capture a prefix, the digits and a suffix. The first matches "10 (2 broken)".
+const COUNT_WITH_REMARK = /^([a-z~ ]*)(\d+)( ?\([^()]*\))$/i
 const SINGLE_NUMBER = /^([^\d.,]*(?:[a-z]\. ?)?)(\d(?:[\d.,'’ ]*\d)?)(\D*)$/i
 // Matches the start of "-3", "(3)" and "#DIV/0!".
 const NEGATIVE_OR_ERROR = /[-−–(#]/
@@ -48,7 +56,16 @@ function roundAmount(number, label) {
 }
 
 function parseAmountText(text, label, decimalMark) {
-  const { amount, problem, ambiguous } = parseAmount(text.replace(PER_UNIT_SUFFIX, ''), decimalMark)
+  if (ZERO_AMOUNT.test(text)) return { value: toAmount(0) }
+  const groupPrice = PER_GROUP_PRICE.exec(text)?.[1]
+  const amountText = groupPrice ?? text.replace(PER_UNIT_SUFFIX, '')
+  const minorUnits = MINOR_UNITS.exec(amountText)?.[1]
+  if (minorUnits) return { value: toAmount(new Big(minorUnits).div(100)) }
+
+  const { amount, problem, ambiguous } = parseAmount(amountText, decimalMark)
+  if (amount && groupPrice) {
+    return { value: amount, problem: `${label} ${quoteCell(text)} is read as ${amount} each.` }
+  }
   if (amount) return { value: amount }
   if (ambiguous) return { problem: `${label} ${problem}`, isAmbiguous: true }
   if (LONG_FRACTION.test(text)) return roundAmount(Number(text.replace(',', '.')), label)
@@ -76,7 +93,8 @@ export function parseCountCell(cell, { label, decimalMark, max }) {
   }
 
   if (typeof content === 'number' || /^\d+$/.test(content)) return validateCount(Number(content))
-  const [, prefix, digits, suffix] = SINGLE_NUMBER.exec(content) ?? []
+  const [, prefix, digits, suffix] =
+    COUNT_WITH_REMARK.exec(content) ?? SINGLE_NUMBER.exec(content) ?? []
   if (!digits || NEGATIVE_OR_ERROR.test(prefix)) return validateCount(NaN)
   const number = decimalMark ? digits : removeThousandsMark(digits)
   const { amount, ambiguous } = parseAmount(number, decimalMark)

@@ -8,6 +8,7 @@ const NEEDS_CLEANING = /[^ -~]|^[ ']| $/
 const FORMULA_ESCAPE = /^'(?='*[=+\-@])/
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|[\v\f\u200b\ufeff]/gu
 const TAG_PATTERN = / ?"((?:[^"]|"")+)" ?(?=[,;]|$)|[^,;]+/g
+const PLACEHOLDER = /^([-–—?]+|n\/?a|#n\/a|none|null|tb[acd]|uncategori[sz]ed)$/i
 const MAX_QUOTED_LENGTH = 40
 
 /** Returns `cell` as trimmed NFC text, without control characters or the formula escape. */
@@ -24,6 +25,9 @@ export function cleanText(cell = '') {
 }
 
 export const cleanLine = (cell) => cleanText(cell).replace(/\s{2,}|[^\S ]/g, ' ')
+
+/** True for text that people write in place of a blank cell. */
+export const isPlaceholder = (text) => PLACEHOLDER.test(text)
 
 /** Returns a key that is equal for texts that differ only in case or spacing. */
 export const getTextKey = (text) => cleanLine(text ?? '').toLowerCase()

@@ -11,25 +11,36 @@ const LEVEL_FIELDS = ['aisle', 'shelf', 'bin']
 
 const parseList = (list = '') => list.replace(/\s/g, '').split(',').filter(Boolean)
 
-const HEADER_PATTERNS = HEADER_NAMES.map(({ field, names, keywords, vagueNames, stopWords }) => ({
-  field,
-  names: parseList(names),
-  keywords: parseList(keywords),
-  vagueNames: parseList(vagueNames),
-  stopWords: [...parseList(stopWords), ...parseList(GLOBAL_STOP_WORDS)],
-}))
+const HEADER_PATTERNS = HEADER_NAMES.map(
+  ({ field, names, keywords, vagueNames, stopWords, onlyWith }) => ({
+    field,
+    names: parseList(names),
+    keywords: parseList(keywords),
+    vagueNames: parseList(vagueNames),
+    stopWords: [...parseList(stopWords), ...parseList(GLOBAL_STOP_WORDS)],
+    onlyWith: parseList(onlyWith),
+  }),
+)
 
 export function tokenizeHeader(header) {
   if (typeof header !== 'string' || header.length > MAX_HEADER_LENGTH) return []
   return tokenizeText(header.replaceAll('#', ' number '))
 }
 
+/** Returns the patterns that apply to a sheet with `headers`. */
+function selectPatterns(headers) {
+  const keys = headers.map((header) => tokenizeHeader(header).join(''))
+  return HEADER_PATTERNS.filter(
+    ({ onlyWith }) => onlyWith.length === 0 || onlyWith.some((key) => keys.includes(key)),
+  )
+}
+
 /** Returns every `{ field, rank, key }` that `header` may denote. */
-function matchHeader(header) {
+function matchHeader(header, patterns) {
   const words = tokenizeHeader(header)
   const key = words.join('')
   const matches = []
-  for (const { field, names, vagueNames } of HEADER_PATTERNS) {
+  for (const { field, names, vagueNames } of patterns) {
     if (names.includes(key)) matches.push({ field, key, rank: names.indexOf(key) })
     if (vagueNames.includes(key)) {
       matches.push({ field, key, rank: VAGUE_NAME_RANK + vagueNames.indexOf(key) })
@@ -38,7 +49,7 @@ function matchHeader(header) {
   if (matches.length > 0) return matches
 
   const containsAny = (list) => list.some((word) => words.includes(word))
-  const pattern = HEADER_PATTERNS.find(
+  const pattern = patterns.find(
     ({ keywords, stopWords }) => containsAny(keywords) && !containsAny(stopWords),
   )
   return pattern ? [{ field: pattern.field, key, rank: KEYWORD_RANK + words.length }] : []
@@ -57,8 +68,9 @@ function promoteField(fields, sourceField, targetField) {
 /** Returns a key of IMPORT_FIELDS, or null, for each of `headers`. */
 export function proposeFields(headers) {
   const fields = headers.map(() => null)
+  const patterns = selectPatterns(headers)
   const matches = headers.flatMap((header, columnIndex) =>
-    matchHeader(header).map((match) => ({ ...match, columnIndex })),
+    matchHeader(header, patterns).map((match) => ({ ...match, columnIndex })),
   )
   for (const { field, rank, columnIndex } of matches.sort(compareMatches)) {
     const canRepeat = IMPORT_FIELDS[field].isRepeatable && rank < KEYWORD_RANK
@@ -69,16 +81,18 @@ export function proposeFields(headers) {
   const descriptionMatch = matches.find(({ key }) => /^(item)?description$/.test(key))
   if (descriptionMatch && !fields.includes('name')) fields[descriptionMatch.columnIndex] = 'name'
   promoteField(fields, 'fallbackPrice', 'rentalPrice')
-  // A single "Bin" or "Shelf" column holds whole paths.
+  // A single "Bin" or "Shelf" column holds whole paths, except in a file that Festoon exported.
   const levelFields = fields.filter((field) => LEVEL_FIELDS.includes(field))
-  if (levelFields.length === 1) promoteField(fields, levelFields[0], 'location')
+  if (levelFields.length === 1 && !fields.includes('itemId')) {
+    promoteField(fields, levelFields[0], 'location')
+  }
   const hasEveryLevel = LEVEL_FIELDS.every((field) => fields.includes(field))
   return fields.map((field) => (hasEveryLevel && field === 'location' ? null : field))
 }
 
 /** Returns how strongly `cells` resemble a header row. 0 means that they are not one. */
 export function scoreHeader(cells) {
-  const ranks = cells.flatMap((cell) => matchHeader(cell)[0]?.rank ?? [])
+  const ranks = cells.flatMap((cell) => matchHeader(cell, HEADER_PATTERNS)[0]?.rank ?? [])
   const exactCount = ranks.filter((rank) => rank < KEYWORD_RANK).length
   const numberCount = cells.filter((cell) => /^\W{0,3}\d[\d\W]{0,20}$/.test(cell)).length
   const hasName = proposeFields(cells).includes('name')

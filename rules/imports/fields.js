@@ -7,6 +7,16 @@ export const IMPORT_FIELDS = {
   category: { title: 'Category' },
   location: { title: 'Location', hint: 'A whole path, such as A1-S2-B3' },
   description: { title: 'Description', isRepeatable: true },
+  detail: {
+    title: 'Detail',
+    hint: 'Added to the description, such as “Colour: Sage”',
+    isRepeatable: true,
+  },
+  nameSuffix: {
+    title: 'End of the name',
+    hint: 'Tells rows with one name apart, such as “Napkin, Sage”',
+    isRepeatable: true,
+  },
   tags: { title: 'Tags', hint: 'Separated by commas', isRepeatable: true },
   replacementCost: { title: 'Replacement cost' },
   aisle: { title: 'Aisle' },

@@ -5,13 +5,15 @@
 // keywords      single words that identify an unknown header; the first entry that matches wins
 // vagueNames    whole headers that are used only when no other column matches the field
 // stopWords     words that cancel a keyword match for this entry
+// onlyWith      whole headers, one of which the sheet must also have for this entry to apply
 
 export const HEADER_NAMES = [
   { field: 'itemId', names: 'festoon id' },
   {
     field: 'sourceId',
     names: `id, product id, item id, asset id, sid, sortly id sid, sortly id, hb import ref,
-      hb asset id, sku, item code, product code, stock code, item number, item no, artikelnummer`,
+      hb asset id, sku, item code, product code, stock code, item number, item no, stock number,
+      stock no, inventory number, product number, artikelnummer`,
     keywords: 'sku',
     vagueNames: 'code, ref, reference',
   },
@@ -20,29 +22,37 @@ export const HEADER_NAMES = [
     names: `replacement cost, replacement value, replacement price, list price, valuation,
       purchase price, hb purchase price, cost price, unit cost`,
     keywords: 'replacement, replace, purchase, paid, neuwert, einkaufspreis',
-    vagueNames: 'cost',
+    vagueNames: 'retail price, retail value, rrp, msrp, unit value, value each, cost each, cost',
     stopWords: 'total, from, time, order, year, quantity, qty',
   },
+  // Elsewhere "Value" is the price multiplied by the quantity.
+  { field: 'replacementCost', vagueNames: 'value', onlyWith: 'total value, custody' },
   { field: 'fallbackPrice', names: 'flat fee price' },
   {
     field: 'rentalPrice',
     names: `rental price, hire price, rental sales price, one day price, base price in cents,
-      base price, day rate, daily rate, rental rate, rental cost, hire cost, price, unit price`,
+      base price, day rate, daily rate, rental rate, rental cost, hire cost, hire fee,
+      rental fee, hire charge, rental, rent, hire, client price, customer price, price, unit price`,
     keywords: 'price, prices, rate, fee, charge, preis, mietpreis, prix, tarif, precio, prijs',
-    vagueNames: 'rental, rent, hire, per day',
-    stopWords: 'total, type, period, structure, tax, delivery, late',
+    vagueNames: 'per day, rent per day, rental per day, hire per day, rents for',
+    stopWords: `total, type, period, structure, tax, delivery, late, sale, sell, selling, resale,
+      retail, wholesale, buy, bought, cleaning, laundry, damage, deposit, setup, install`,
   },
   { field: 'turnaroundHours', names: 'turnaround hours' },
-  { field: 'aisle', names: 'aisle, primary folder', keywords: 'aisle' },
-  { field: 'shelf', names: 'shelf, subfolder level 1', vagueNames: 'rack' },
-  { field: 'bin', names: 'bin, subfolder level 2, subfolder level 3, subfolder level 4' },
+  { field: 'aisle', names: 'aisle, aisle number, aisle no, primary folder', keywords: 'aisle' },
+  { field: 'shelf', names: 'shelf, shelf number, shelf no, subfolder level 1', vagueNames: 'rack' },
+  {
+    field: 'bin',
+    names: 'bin, bin number, bin no, subfolder level 2, subfolder level 3, subfolder level 4',
+    vagueNames: 'box, box number, box no, tote, tote number, tub, tub number',
+  },
   {
     field: 'location',
     names: 'location, storage location, location in warehouse, attr location, hb location, where',
     keywords: `location, where, storage, stored, kept, warehouse, shelf, bin, lagerort, standort,
       emplacement, ubicacion, locatie`,
-    vagueNames: 'place, room, box',
-    stopWords: 'quantity, qty',
+    vagueNames: 'place, room',
+    stopWords: 'quantity, qty, count, bought, purchased',
   },
   {
     field: 'category',
@@ -52,7 +62,8 @@ export const HEADER_NAMES = [
   },
   {
     field: 'tags',
-    names: 'tags, tag list, keywords, labels, hb tags, hb labels, sub category',
+    names: `tags, tag list, keywords, labels, hb tags, hb labels, sub category, style, theme,
+      style theme`,
     keywords: 'tags, keywords',
     vagueNames: 'tag',
   },
@@ -64,14 +75,22 @@ export const HEADER_NAMES = [
       descripcion, omschrijving`,
   },
   {
+    field: 'detail',
+    names: `color, colour, colors, colours, size, dimensions, measurements, height, width, length,
+      diameter, shape, material, fabric, finish, condition`,
+  },
+  // Elsewhere "Total" is an amount of money.
+  { field: 'qtyOwned', vagueNames: 'total', onlyWith: 'out, on hire, rented, booked, reserved' },
+  {
     field: 'qtyOwned',
     names: `quantity owned, qty owned, total quantity, total qty, quantity, qty, qty posted,
       current quantity, hb quantity, stock count, owned, in stock, stock, on hand, how many,
       number of items, no of items`,
     keywords: `quantity, qty, owned, stock, count, pcs, pieces, menge, anzahl, bestand, quantite,
       cantidad, aantal`,
-    vagueNames: 'available, units, amount',
-    stopWords: 'booked, reserved, out, damaged, missing, value, type, item, list',
+    vagueNames: 'units, sets, available, amount',
+    stopWords: `booked, reserved, rented, out, damaged, broken, missing, needed, order, ordered, per, box,
+      value, type, item, list`,
   },
   { field: 'archived', names: 'archived, hb archived, in archive' },
   {
@@ -82,7 +101,7 @@ export const HEADER_NAMES = [
   {
     field: 'name',
     names: `name, item name, product name, name in database, entry name, hb name, title, item,
-      product, asset, equipment, artikel, article, bezeichnung, nom, nombre, naam`,
+      product, asset, equipment, artikel, article, bezeichnung, nom, nombre, articulo, naam`,
     keywords: 'name, title, item, items, product, products, decor, prop, props',
     stopWords: 'number, no, code, type, size, weight, color, colour, value, cost',
   },

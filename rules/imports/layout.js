@@ -2,6 +2,7 @@
 // empty rows are omitted. A cell is a string, or a number from a workbook.
 import { cleanLine } from './cellText.js'
 import { proposeFields, scoreHeader } from './columns.js'
+import { resolveGrouping } from './sections.js'
 
 export const HEADER_SEARCH_ROW_COUNT = 50
 
@@ -33,12 +34,14 @@ function proposeSheetFields(headers, dataRows) {
 }
 
 /**
- * Returns `{ headerRowNumber, headerWidth, titleRows, dataRows, columns }`, where a column is
- * `{ header, letter, field }`. `options.headerRowNumber` and `options.fields` override detection.
+ * Returns `{ headerRowNumber, headerWidth, titleRows, dataRows, columns, grouping }`, where a column
+ * is `{ header, letter, field }`. `options.headerRowNumber`, `options.fields` and
+ * `options.shouldApplyGrouping` override detection. `sheetName` is given for one of several sheets.
  */
-export function resolveLayout(rows, options) {
+export function resolveLayout(rows, options, sheetName) {
   const headerRowNumber = options.headerRowNumber ?? findHeader(rows).rowNumber
   const headerCells = rows.find((row) => row.rowNumber === headerRowNumber)?.cells ?? []
+  const titleRows = rows.filter((row) => row.rowNumber < headerRowNumber)
   const dataRows = rows.filter((row) => row.rowNumber > headerRowNumber)
   const columnCount = dataRows.reduce(
     (count, { cells }) => Math.max(count, cells.length),
@@ -46,15 +49,18 @@ export function resolveLayout(rows, options) {
   )
   const headers = Array.from({ length: columnCount }, (_, index) => cleanLine(headerCells[index]))
   const fields = options.fields ?? proposeSheetFields(headers, dataRows)
+  const columns = headers.map((header, index) => ({
+    header,
+    letter: getColumnLetter(index),
+    field: fields[index] ?? null,
+  }))
+  const shouldApply = options.shouldApplyGrouping
   return {
     headerRowNumber,
     headerWidth: headerCells.length || columnCount,
-    titleRows: rows.filter((row) => row.rowNumber < headerRowNumber),
+    titleRows,
     dataRows,
-    columns: headers.map((header, index) => ({
-      header,
-      letter: getColumnLetter(index),
-      field: fields[index] ?? null,
-    })),
+    columns,
+    grouping: resolveGrouping({ columns, titleRows, dataRows }, { sheetName, shouldApply }),
   }
 }

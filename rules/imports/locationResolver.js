@@ -48,7 +48,7 @@ export function createLocationResolver(locations, generateId) {
   }
 
   function findOrPlanLocation(path, levels) {
-    const { names, problem } = fitLevels([...splitPath(path), ...levels])
+    const { names, problem } = fitLevels([...splitPath(path), ...levels.filter(Boolean)])
     let id
     for (const [index, name] of names.entries()) {
       const node = { parentId: id ?? null, kind: LOCATION_KINDS[index], name, isNew: true }
@@ -79,5 +79,13 @@ export function createLocationResolver(locations, generateId) {
   // "Walk-in" may be one aisle or an aisle and a shelf, depending on the locations that exist.
   const getLocationKey = (id) => getTextKey(getLocationPath(id)).replace(/[ \-–—/>›]+/g, ' ')
 
-  return { resolveLocation, getLocationPath, getLocationKey, listNewLocations }
+  /** True when each non-blank name in `levels` is the name that the location `id` has at that level. */
+  function matchesLevels(id, levels) {
+    const trail = trailOf(locationsById, id)
+    return levels.every(
+      (name, index) => !name || getTextKey(name) === getTextKey(trail[index]?.name),
+    )
+  }
+
+  return { resolveLocation, matchesLevels, getLocationPath, getLocationKey, listNewLocations }
 }

@@ -39,22 +39,39 @@ function linkPairs(pairs) {
   }
 }
 
+function hasUnrelatedNames([row, item]) {
+  if (row.name === item.name) return false
+  const itemWords = tokenizeText(item.name)
+  return !tokenizeText(row.name).some((word) => itemWords.includes(word))
+}
+
 /** True when most pairs have unrelated names, as when two lists are both numbered from 1. */
-function areIdsUnrelated(pairs) {
-  const unrelatedPairs = pairs.filter(([row, item]) => {
-    if (row.name === item.name) return false
-    const itemWords = tokenizeText(item.name)
-    return !tokenizeText(row.name).some((word) => itemWords.includes(word))
-  })
-  return unrelatedPairs.length > Math.max(1, pairs.length / 2)
+const areIdsUnrelated = (pairs) =>
+  pairs.filter(hasUnrelatedNames).length > Math.max(1, pairs.length / 2)
+
+/** True when names have moved between ids, as when a list is renumbered after an inserted row. */
+function areIdsShifted(renamedPairs, rows, items) {
+  const collectNames = (candidates) =>
+    new Set(candidates.filter(({ match, sourceId }) => !match && sourceId).map(({ name }) => name))
+  const rowNames = collectNames(rows)
+  const itemNames = collectNames(items)
+  const shiftedPairs = renamedPairs.filter(
+    ([row, item]) => itemNames.has(row.name) || rowNames.has(item.name),
+  )
+  return shiftedPairs.length > 1 || shiftedPairs.some(hasUnrelatedNames)
 }
 
 /** Returns false when the file's source ids are not those that the catalog stores. */
 function matchBySourceId(rows, items) {
-  const sameNamePairs = pairByKey(rows, items, (c) => c.sourceId && `${c.sourceId}\n${c.name}`)
+  const sameNamePairs = pairByKey(
+    rows,
+    items,
+    ({ sourceId, name }) => sourceId && `${sourceId}\n${name}`,
+  )
   linkPairs(sameNamePairs)
   const renamedPairs = pairByKey(rows, items, ({ sourceId }) => sourceId)
   if (areIdsUnrelated([...sameNamePairs, ...renamedPairs])) return false
+  if (areIdsShifted(renamedPairs, rows, items)) return false
   linkPairs(renamedPairs)
   return true
 }

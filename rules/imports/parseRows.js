@@ -3,16 +3,24 @@
 // A parsed row is `{ rowNumber, name, problems, values }`. `values` is absent when the row is left
 // out, and a value is undefined when its cell is blank or unreadable.
 import { LIMITS } from '../limits.js'
-import { cleanLine, cleanText, parseTags, quoteCell, truncateText } from './cellText.js'
+import {
+  cleanLine,
+  cleanText,
+  isPlaceholder,
+  parseTags,
+  quoteCell,
+  truncateText,
+} from './cellText.js'
 import { createRowReader } from './rowReader.js'
+import { indexSectionsByRow } from './sections.js'
 
 const TOTAL_LABEL = /^((grand|sub)[ -]?)?(totals?|sum|summe|gesamt)( (items|units|stock))?:?$/i
 const AFFIRMATIVE = /^(1|1[.,]0+|x|y|yes|true|ja|oui|s[ií]|wahr|archived)$/i
 const NON_ITEM_TYPE =
   /^(services?|labou?r|discount|folder|archived|inactive|deleted)$|^\/location\//i
-const BLANK_PLACEHOLDER = /^([-–—?]+|n\/?a|#n\/a|none|null|tb[cd])$/i
+const HEADING_REASON = 'It is a heading, so it becomes the category of the rows under it.'
 
-const omitPlaceholder = (text) => (BLANK_PLACEHOLDER.test(text) ? undefined : text)
+const omitPlaceholder = (text) => (isPlaceholder(text) ? undefined : text)
 
 function findExclusionReason(cells, name, { readText, readTexts }, layout) {
   if (AFFIRMATIVE.test(readText(cells, 'archived'))) return 'It is archived.'
@@ -51,11 +59,25 @@ function readTags(cells, { readTexts }, problems) {
   return tags.slice(0, LIMITS.tagsPerItem).map((tag) => truncateText(tag, LIMITS.tag))
 }
 
-function parseRow({ rowNumber, cells }, reader, layout) {
-  const { readText, readTexts } = reader
-  const fullName = readText(cells, 'name')
+function readFullName(cells, { readText, readTexts }) {
+  const name = readText(cells, 'name')
+  return name && [name, ...readTexts(cells, 'nameSuffix').filter(omitPlaceholder)].join(', ')
+}
+
+/** Returns `[aisle, shelf, ...bins]`, with undefined for a blank level, or [] when all are blank. */
+function readLocationLevels(cells, { readText, readTexts }, parseName) {
+  const texts = [readText(cells, 'aisle'), readText(cells, 'shelf'), ...readTexts(cells, 'bin')]
+  const levels = texts.map(parseName)
+  return levels.some(Boolean) ? levels : []
+}
+
+function parseRow({ rowNumber, cells }, section, reader, layout) {
+  const { readText, readTexts, readDetails } = reader
+  const fullName = readFullName(cells, reader)
   const name = truncateText(fullName ?? cleanLine(cells.find(Boolean)), LIMITS.name)
-  const exclusionReason = findExclusionReason(cells, fullName, reader, layout)
+  const exclusionReason = section?.isHeading
+    ? HEADING_REASON
+    : findExclusionReason(cells, fullName, reader, layout)
   if (exclusionReason) return { rowNumber, name, problems: [exclusionReason] }
 
   const numbers = readNumbers(cells, reader)
@@ -64,18 +86,18 @@ function parseRow({ rowNumber, cells }, reader, layout) {
   if (cells.length > layout.headerWidth && !layout.columns[cells.length - 1].field) {
     problems.push(`${quoteCell(cells.at(-1))} is past the last named column. Check the row.`)
   }
+  const itemId = readText(cells, 'itemId')?.toLowerCase()
+  // In a row that Festoon exported, "None" or "-" is the real name of a category or a location.
+  const parseName = (text) => (itemId ? text : omitPlaceholder(text))
+  const descriptionLines = [...readTexts(cells, 'description', cleanText), ...readDetails(cells)]
   const values = {
     fullName,
-    itemId: readText(cells, 'itemId')?.toLowerCase(),
+    itemId,
     sourceId: omitPlaceholder(readText(cells, 'sourceId')),
-    description: readTexts(cells, 'description', cleanText).join('\n') || undefined,
-    category: readText(cells, 'category'),
+    description: descriptionLines.join('\n') || undefined,
+    category: parseName(readText(cells, 'category') ?? section?.title),
     locationPath: omitPlaceholder(readText(cells, 'location')),
-    locationLevels: [
-      ...readTexts(cells, 'aisle'),
-      ...readTexts(cells, 'shelf'),
-      ...readTexts(cells, 'bin'),
-    ],
+    locationLevels: readLocationLevels(cells, reader, parseName),
     tags: readTags(cells, reader, problems),
     qtyOwned: numbers.qtyOwned.value,
     rentalPrice: numbers.rentalPrice.value,
@@ -89,5 +111,6 @@ function parseRow({ rowNumber, cells }, reader, layout) {
 /** Returns a function that parses one of `layout.dataRows`. */
 export function createRowParser(layout, decimalMark) {
   const reader = createRowReader(layout, decimalMark)
-  return (row) => parseRow(row, reader, layout)
+  const sectionsByRowNumber = indexSectionsByRow(layout)
+  return (row) => parseRow(row, sectionsByRowNumber.get(row.rowNumber), reader, layout)
 }

@@ -57,6 +57,7 @@ export function planImport(parsedRows, catalog, generateId) {
   const context = {
     generateId,
     getLocationPath,
+    matchesLevels: resolvers.matchesLevels,
     normalizers: createNormalizers(resolvers),
     hasPrices: itemRows.some(({ values }) => values.rentalPrice !== undefined),
   }

@@ -66,14 +66,19 @@ export const createNormalizers = ({ getCategoryName, getLocationKey }) => ({
  * Returns `{ status, item, previousItem, changedFields, newQuantity?, problems }`. `item` keeps its
  * quantity, because `newQuantity` applies only when the user confirms it.
  */
-export function planItemUpdate(row, fields, previousItem, { normalizers }) {
+export function planItemUpdate(row, fields, previousItem, { normalizers, matchesLevels }) {
   const problems = []
   const isRenamed = getTextKey(fields.name) !== getTextKey(previousItem.name)
-  if (isRenamed)
+  if (isRenamed) {
     problems.push(`Its ID belongs to ${quoteCell(previousItem.name)}, which it renames.`)
+  }
   const description = fields.description ?? (isRenamed ? previousItem.description : undefined)
+  // A blank or missing aisle, shelf or bin cell must not move the item.
+  const { locationPath, locationLevels } = row.values
+  const isSameLocation = !locationPath && matchesLevels(previousItem.locationId, locationLevels)
   const nextFields = {
     ...fields,
+    locationId: isSameLocation ? undefined : fields.locationId,
     // Only a row with a Festoon id changes the letter case of a name.
     name: isRenamed || fields.id ? fields.name : undefined,
     description:

@@ -1,12 +1,13 @@
 // Describes a planned import for the user: its columns, its rows and whatever is not imported.
 import { LIMITS } from '../limits.js'
-import { cleanLine, formatTags, quoteCell, truncateText } from './cellText.js'
+import { cleanLine, formatTags, getTextKey, quoteCell, truncateText } from './cellText.js'
+import { IMPORT_FIELDS } from './fields.js'
 import { countRows } from './rowStatus.js'
 
 const SAMPLE_COUNT = 3
 const TOP_ROW_COUNT = 10
 const MAX_SAMPLE_LENGTH = 60
-const MAX_LISTED_COLUMNS = 6
+const MAX_LISTED_NAMES = 6
 
 const formatSample = (cell) => truncateText(cleanLine(cell), MAX_SAMPLE_LENGTH)
 
@@ -49,25 +50,49 @@ function describeRow(row, plan) {
   }
 }
 
+function formatNames(names) {
+  const unlistedCount = names.length - MAX_LISTED_NAMES
+  const list = names.slice(0, MAX_LISTED_NAMES).join(', ')
+  return unlistedCount > 0 ? `${list} and ${unlistedCount} more` : list
+}
+
+const formatColumn = ({ header, letter }) => (header ? quoteCell(header) : `column ${letter}`)
+
 function describeIgnoredColumns(columns) {
   const names = columns
     .filter(({ field, samples }) => !field && samples.length > 0)
-    .map(({ header, letter }) => (header ? quoteCell(header) : `column ${letter}`))
-  const unlistedCount = names.length - MAX_LISTED_COLUMNS
-  const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : ''
-  const list = names.slice(0, MAX_LISTED_COLUMNS).join(', ')
-  return names.length > 0 && `Columns not imported: ${list}${suffix}.`
+    .map(formatColumn)
+  return names.length > 0 && `Columns not imported: ${formatNames(names)}.`
 }
 
-const listNotices = (layout, columns, plan) =>
+function describeRepeatedNames(columns, plan) {
+  const detailColumn = columns.find(({ field }) => field === 'detail')
+  if (!detailColumn) return false
+  const names = plan.rows.filter((row) => row.status === 'new').map((row) => getTextKey(row.name))
+  return (
+    new Set(names).size < names.length &&
+    `Some names repeat. To tell them apart, tap Previous and change a column such as ${formatColumn(detailColumn)} to “${IMPORT_FIELDS.nameSuffix.title}”.`
+  )
+}
+
+const describeGrouping = ({ source, sections, isApplied }) => ({
+  source,
+  isApplied,
+  samples: sections.slice(0, SAMPLE_COUNT).map(({ title }) => formatSample(title)),
+})
+
+const listNotices = ({ layout, columns, plan, otherSheetNames }) =>
   [
+    otherSheetNames.length > 0 &&
+      `Sheets not imported: ${formatNames(otherSheetNames.map(quoteCell))}. Import the file again for each one that has items.`,
     layout.titleRows.length > 0 &&
       `Row ${layout.headerRowNumber} has the column names, so nothing above it is imported.`,
     describeIgnoredColumns(columns),
+    describeRepeatedNames(columns, plan),
     !columns.some(({ field }) => field === 'rentalPrice' || field === 'fallbackPrice') &&
       'No column is the rental price, so new items start at 0.',
     !plan.areIdsComparable &&
-      'Items with quite different names already have this file’s IDs, so rows are matched by name and location instead.',
+      'Items with other names already have this file’s IDs, so rows are matched by name and location instead.',
   ].filter(Boolean)
 
 /** Returns the reason why the import cannot be committed, or null. */
@@ -82,7 +107,7 @@ export function findBlockingProblem(layout, plan) {
   return null
 }
 
-export function buildPreview({ rows, layout, parsedRows, plan, blockingProblem }) {
+export function buildPreview({ rows, layout, parsedRows, plan, blockingProblem, otherSheetNames }) {
   const columns = layout.columns.map((column, index) => ({
     ...column,
     header: formatSample(column.header),
@@ -97,7 +122,8 @@ export function buildPreview({ rows, layout, parsedRows, plan, blockingProblem }
     columns,
     hasAmbiguousNumbers: parsedRows.some((row) => row.hasAmbiguousNumber),
     blockingProblem,
-    notices: listNotices(layout, columns, plan),
+    grouping: layout.grouping && describeGrouping(layout.grouping),
+    notices: listNotices({ layout, columns, plan, otherSheetNames }),
     counts: countRows(plan.rows),
     newCategoryCount: plan.newCategories.length,
     newLocationCount: plan.newLocations.length,

@@ -1,7 +1,7 @@
 // Reads a row's cells by field name, using the column mapping and the sheet's number format.
 import { LIMITS } from '../limits.js'
 import { detectDecimalMark, parseAmountCell, parseCountCell } from './cellNumbers.js'
-import { cleanLine } from './cellText.js'
+import { cleanLine, isPlaceholder } from './cellText.js'
 import { tokenizeHeader } from './columns.js'
 import { IMPORT_FIELDS } from './fields.js'
 
@@ -48,6 +48,15 @@ export function createRowReader(layout, decimalMark) {
     return texts
   }
 
+  /** Returns "header: cell" for each detail column that has a value. */
+  const readDetails = (cells) =>
+    indexesByField.get('detail').flatMap((index) => {
+      const text = cleanLine(cells[index])
+      const label = layout.columns[index].header.replace(/ ?:$/, '')
+      if (!text || isPlaceholder(text)) return []
+      return label ? `${label}: ${text}` : text
+    })
+
   function readNumber(cells, field) {
     const format = formatsByField.get(field)
     if (!format) return {}
@@ -57,5 +66,10 @@ export function createRowReader(layout, decimalMark) {
     return resultsByCell.get(cell)
   }
 
-  return { readTexts, readText: (cells, field) => readTexts(cells, field)[0], readNumber }
+  return {
+    readTexts,
+    readText: (cells, field) => readTexts(cells, field)[0],
+    readDetails,
+    readNumber,
+  }
 }

@@ -21,6 +21,7 @@ export const importOptionsSchema = z
       'Choose one column for each field.',
     ),
     decimalMark: z.enum(['.', ','], 'Choose a point or a comma.'),
+    shouldApplyGrouping: z.boolean('Choose yes or no.'),
   })
   .partial()
 

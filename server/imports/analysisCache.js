@@ -6,8 +6,11 @@ const TTL_MS = 10 * MINUTE
 
 let entry = null
 
-const getCacheKey = (importId, { sheetIndex, headerRowNumber, fields, decimalMark }) =>
-  JSON.stringify([importId, sheetIndex, headerRowNumber, fields, decimalMark])
+const getCacheKey = (
+  importId,
+  { sheetIndex, headerRowNumber, fields, decimalMark, shouldApplyGrouping },
+) =>
+  JSON.stringify([importId, sheetIndex, headerRowNumber, fields, decimalMark, shouldApplyGrouping])
 
 function clearCache() {
   clearTimeout(entry?.timerId)

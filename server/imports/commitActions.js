@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import { planImport } from '../../rules/imports/planImport.js'
 import { countRows, getRowStatus, isQuantityConfirmed } from '../../rules/imports/rowStatus.js'
+import { reducesAvailability } from '../../rules/items.js'
 import { invalid, Refusal } from '../../rules/refusal.js'
 import { saveCategory } from '../catalog/categoryQueries.js'
 import { saveLocation } from '../catalog/locationQueries.js'
@@ -16,7 +17,7 @@ import {
   writeInBulk,
 } from './catalogQueries.js'
 import { analyzeSheet, findUncommittedImport, mergeOptions } from './previewActions.js'
-import { findSheet, getImportSummary, markCommitted } from './queries.js'
+import { getImportSummary, loadSheets, markCommitted } from './queries.js'
 
 const listWrittenRows = (plan, confirmedRowNumbers) =>
   plan.rows.filter((row) => ['new', 'updated'].includes(getRowStatus(row, confirmedRowNumbers)))
@@ -33,7 +34,7 @@ function loadAnalysis(call) {
   const options = mergeOptions(record.options, call.body)
   const analysis = takeCachedAnalysis(record.id, options)
   if (analysis && !hasCatalogChangedSince(call, analysis.catalogRevision)) return analysis
-  return analyzeSheet(call, findSheet(call, record.id, options.sheetIndex), options)
+  return analyzeSheet(call, loadSheets(call, record.id, options.sheetIndex), options)
 }
 
 export async function prepareCommit(call) {
@@ -94,7 +95,7 @@ export function commitImport(call) {
     }),
   })
   const loweredItemIds = updates
-    .filter(({ item, previousItem }) => item.qtyOwned < previousItem.qtyOwned)
+    .filter(({ item, previousItem }) => reducesAvailability(previousItem, item))
     .map(({ item }) => item.id)
   return { ...getImportSummary(call, id), loweredItemIds }
 }

@@ -13,7 +13,7 @@ import { mapInBatches } from './batches.js'
 import { loadCatalog } from './catalogQueries.js'
 import { createSizeError } from './parser/errors.js'
 import { parseUpload } from './parseUpload.js'
-import { findImport, findSheet, insertImport, listSheets, saveOptions } from './queries.js'
+import { findImport, insertImport, listSheets, loadSheets, saveOptions } from './queries.js'
 
 export function findUncommittedImport(call) {
   const record = findImport(call, call.params.id)
@@ -29,11 +29,12 @@ export function mergeOptions(options, corrections) {
   return { ...options, ...corrections }
 }
 
-/** Plans the import of `sheet` outside the write lock, yielding between the stages. */
-export async function analyzeSheet(call, sheet, options) {
+/** Plans the import of `sheets[options.sheetIndex]` outside the write lock, yielding between stages. */
+export async function analyzeSheet(call, sheets, options) {
+  const sheet = sheets[options.sheetIndex]
   if (sheet.problem) throw createSizeError(sheet.problem)
   const rows = JSON.parse(sheet.rowsJson)
-  const layout = resolveLayout(rows, options)
+  const layout = resolveLayout(rows, options, sheets.length > 1 ? sheet.name : undefined)
   await yieldToEventLoop()
   const parsedRows = await mapInBatches(
     layout.dataRows,
@@ -48,10 +49,11 @@ export async function analyzeSheet(call, sheet, options) {
   return { rows, layout, parsedRows, plan, blockingProblem, catalogRevision: catalog.revision }
 }
 
-async function previewSheet(call, importId, sheet, options) {
-  const { rows, layout, ...analysis } = await analyzeSheet(call, sheet, options)
+async function previewSheet(call, importId, sheets, options) {
+  const { rows, layout, ...analysis } = await analyzeSheet(call, sheets, options)
   cacheAnalysis(importId, options, analysis)
-  const preview = buildPreview({ rows, layout, ...analysis })
+  const otherSheetNames = sheets.toSpliced(options.sheetIndex, 1).map((sheet) => sheet.name)
+  const preview = buildPreview({ rows, layout, otherSheetNames, ...analysis })
   return { options, previewRevision: analysis.catalogRevision, preview }
 }
 
@@ -67,7 +69,7 @@ const buildResponse = (call, { id, fileName }, { options, preview }) => ({
 export async function prepareUpload(call) {
   const { sheets, sheetIndex } = await parseUpload(call.file.buffer)
   const id = randomUUID()
-  return { id, sheets, ...(await previewSheet(call, id, sheets[sheetIndex], { sheetIndex })) }
+  return { id, sheets, ...(await previewSheet(call, id, sheets, { sheetIndex })) }
 }
 
 export function createImport(call) {
@@ -80,7 +82,7 @@ export function createImport(call) {
 export function prepareCorrections(call) {
   const record = findUncommittedImport(call)
   const options = mergeOptions(record.options, call.body)
-  return previewSheet(call, record.id, findSheet(call, record.id, options.sheetIndex), options)
+  return previewSheet(call, record.id, loadSheets(call, record.id, options.sheetIndex), options)
 }
 
 export function correctImport(call) {

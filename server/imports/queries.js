@@ -36,11 +36,16 @@ export function listImports({ db, workspaceId }) {
 export const listSheets = ({ db }, importId) =>
   db.all('SELECT name, rowCount FROM importSheets WHERE importId = ? ORDER BY sheetIndex', importId)
 
-export function findSheet({ db }, importId, sheetIndex) {
-  const sql = 'SELECT problem, rowsJson FROM importSheets WHERE importId = ? AND sheetIndex = ?'
-  const sheet = db.get(sql, importId, sheetIndex)
-  if (!sheet) throw notFound('sheet')
-  return sheet
+/** Returns every sheet of the import. Only the one at `sheetIndex` has its `rowsJson`. */
+export function loadSheets({ db }, importId, sheetIndex) {
+  const sheets = db.all(
+    `SELECT name, problem, iif(sheetIndex = ?, rowsJson, NULL) AS rowsJson FROM importSheets
+     WHERE importId = ? ORDER BY sheetIndex`,
+    sheetIndex,
+    importId,
+  )
+  if (!sheets[sheetIndex]) throw notFound('sheet')
+  return sheets
 }
 
 /** Keeps the workspace's newest `count` previews, or its newest `count` finished imports. */

@@ -1,30 +1,16 @@
 import assert from 'node:assert/strict'
-import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { resolveLayout } from '../../rules/imports/layout.js'
-import { createRowParser } from '../../rules/imports/parseRows.js'
-import { planImport } from '../../rules/imports/planImport.js'
 import { itemChangesSchema, renameSchema } from '../../rules/schemas/catalog.js'
+import {
+  buildCatalog,
+  EMPTY_CATALOG,
+  listStatuses,
+  listValues,
+  planLines,
+} from '../support/importPlans.js'
 
-const EMPTY_CATALOG = { items: [], categories: [], locations: [] }
 const LONG_NAME = `Arch ${'with roses '.repeat(10)}and ivy`
-
-/** Each of `lines` is a row, with its cells separated by "|". */
-function planLines(lines, catalog = EMPTY_CATALOG, decimalMark) {
-  const rows = lines.map((line, index) => ({ rowNumber: index + 1, cells: line.split('|') }))
-  const layout = resolveLayout(rows, {})
-  return planImport(layout.dataRows.map(createRowParser(layout, decimalMark)), catalog, randomUUID)
-}
-
-function buildCatalog(lines) {
-  const { rows, newCategories, newLocations } = planLines(lines)
-  const items = rows.flatMap((row) => row.item ?? [])
-  return { items, categories: newCategories, locations: newLocations }
-}
-
-const listStatuses = (plan) => plan.rows.map((row) => row.status)
-const listValues = (plan, field) => plan.rows.map((row) => row.item?.[field])
 
 test('a long name is shortened, flagged and kept whole in the description', () => {
   const [{ item, problems }] = planLines(['Name|Qty|Notes', `${LONG_NAME}|1|Heavy`]).rows
@@ -51,7 +37,7 @@ test('the rest of its column settles an ambiguous price', () => {
 })
 
 test('the chosen decimal mark settles an ambiguous price', () => {
-  const plan = planLines(['Name|Price', 'Arch|1,200'], EMPTY_CATALOG, ',')
+  const plan = planLines(['Name|Price', 'Arch|1,200'], EMPTY_CATALOG, { decimalMark: ',' })
   assert.deepEqual(listValues(plan, 'rentalPrice'), ['1.20'])
 })
 
@@ -137,6 +123,64 @@ test('sorting a sheet does not swap the prices of items with one name', () => {
   const catalog = buildCatalog(['Name|Price', 'Urn|5', 'Urn|7'])
   const plan = planLines(['Name|Price', 'Urn|7', 'Urn|5'], catalog)
   assert.deepEqual(listStatuses(plan), ['unchanged', 'unchanged'])
+})
+
+test('a list renumbered after an inserted row renames nothing', () => {
+  const lines = ['ID|Name', '1|Urn', '2|Easel', '3|Arch', '4|Rug']
+  const catalog = buildCatalog([...lines, '5|Napkin sage', '6|Napkin teal'])
+  const plan = planLines([...lines, '5|Napkin ivory', '6|Napkin sage', '7|Napkin teal'], catalog)
+  assert.deepEqual(
+    plan.rows.slice(4).map((row) => row.previousItem?.name),
+    [undefined, 'Napkin sage', 'Napkin teal'],
+  )
+})
+
+test('a list renumbered after a deleted row renames nothing', () => {
+  const catalog = buildCatalog(['ID|Name', '1|Urn', '2|Easel', '3|Arch'])
+  const plan = planLines(['ID|Name', '1|Urn', '2|Arch'], catalog)
+  assert.equal(plan.rows[1].previousItem.name, 'Arch')
+})
+
+test('colour and size are kept in the description', () => {
+  const plan = planLines(['Name|Colour|Size|Notes', 'Napkin|Sage|n/a|Iron first'])
+  assert.deepEqual(listValues(plan, 'description'), ['Iron first\nColour: Sage'])
+})
+
+test('a name suffix column tells repeated names apart', () => {
+  const lines = ['Name|Colour', 'Napkin|Sage', 'Napkin|Ivory', 'Runner|-']
+  const plan = planLines(lines, EMPTY_CATALOG, { fields: ['name', 'nameSuffix'] })
+  assert.deepEqual(listValues(plan, 'name'), ['Napkin, Sage', 'Napkin, Ivory', 'Runner'])
+})
+
+test('placeholders create no category, shelf or bin', () => {
+  const plan = planLines(['Name|Category|Aisle|Shelf|Bin', 'Urn|Uncategorized|A1|-|N/A'])
+  const names = [...plan.newCategories, ...plan.newLocations].map(({ name }) => name)
+  assert.deepEqual(names, ['A1'])
+})
+
+/** Returns the path of an item in A1-S2-B3 after importing its exported row with these levels. */
+function planExportedLevels(levelHeaders, levelCells) {
+  const catalog = buildCatalog(['Name|Location', 'Urn|A1-S2-B3'])
+  const lines = [`Festoon ID|Name|${levelHeaders}`, `${catalog.items[0].id}|Urn|${levelCells}`]
+  const plan = planLines(lines, catalog)
+  return plan.getLocationPath(plan.rows[0].item.locationId)
+}
+
+const PARTIAL_LEVELS = {
+  'Aisle|Shelf|Bin': 'A1||B3',
+  'Aisle|Shelf': 'A1|S2',
+  'Shelf|Bin': 'S2|B3',
+  Bin: 'B3',
+}
+
+for (const [levelHeaders, levelCells] of Object.entries(PARTIAL_LEVELS)) {
+  test(`the cells ${levelCells} under ${levelHeaders} do not move an item in A1-S2-B3`, () => {
+    assert.equal(planExportedLevels(levelHeaders, levelCells), 'A1-S2-B3')
+  })
+}
+
+test('a changed bin cell moves the item', () => {
+  assert.equal(planExportedLevels('Aisle|Shelf|Bin', 'A1|S2|B4'), 'A1-S2-B4')
 })
 
 const HEADER = 'Name|Qty|Price|Category|Location|Bin|Tags|Notes|SKU'

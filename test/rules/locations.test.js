@@ -146,3 +146,15 @@ test('the item count of a location includes its descendants', () => {
   const items = ['A1', 'A1-S1-B1', 'A2', ''].map((path) => ({ locationId: addPath(path) }))
   assert.equal(countItemsByLocation(locations, items).get(addPath('A1')), 2)
 })
+
+const NAMES_BY_SPELLED_PATH = {
+  'Aisle 3 Shelf B Bin 4': ['Aisle 3', 'Shelf B', 'Bin 4'],
+  'Garage, shelf 2': ['Garage', 'shelf 2'],
+  'Top shelf left': ['Top shelf left'],
+}
+
+for (const [path, expectedNames] of Object.entries(NAMES_BY_SPELLED_PATH)) {
+  test(`"${path}" is split into ${JSON.stringify(expectedNames)}`, () => {
+    assert.deepEqual(getMissingNames(createTree().parsePath(path)), expectedNames)
+  })
+}

@@ -101,3 +101,23 @@ test('the user can choose another sheet', async (t) => {
   await importFile(owner, workbook, { sheetIndex: 1 })
   assert.deepEqual(await listItemValues(owner, ['name']), [['Napkin']])
 })
+
+test('the preview names the sheets that are not imported', async (t) => {
+  const { owner } = await openBusiness(t)
+  const workbook = await buildWorkbook({ Vases: STOCK_ROWS, Linen: [['Item'], ['Napkin']] })
+  const { notices } = await previewFile(owner, workbook)
+  assert.match(notices[0], /^Sheets not imported: “Linen”/)
+})
+
+test('the sheet’s name becomes the category when the user applies the grouping', async (t) => {
+  const { owner } = await openBusiness(t)
+  const workbook = await buildWorkbook({ Vases: STOCK_ROWS, Linen: [['Item'], ['Napkin']] })
+  await importFile(owner, workbook, { shouldApplyGrouping: true })
+  assert.deepEqual(await listItemValues(owner, ['name', 'category']), [['Urn', 'Vases']])
+})
+
+test('the preview says how a detail column can tell repeated names apart', async (t) => {
+  const { owner } = await openBusiness(t)
+  const { notices } = await previewFile(owner, 'Name,Colour\nNapkin,Sage\nNapkin,Ivory')
+  assert.match(notices[0], /“Colour” to “End of the name”/)
+})

@@ -1,5 +1,4 @@
 // Chooses the item for one photo. Closes with the item's id.
-import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -14,6 +13,7 @@ import Photo from '../common/Photo.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 
 export default function PhotoTargetSheet({ photo, onClose }) {
   const locations = useTable('locations')
@@ -41,12 +41,11 @@ export default function PhotoTargetSheet({ photo, onClose }) {
           <SearchField label="Search items" onSearch={setQuery} />
         </Stack>
       </Stack>
-      <FlashList
+      <VirtualList
         key={query}
         data={results}
         renderItem={renderResult}
         keyExtractor={({ item }) => item.id}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}

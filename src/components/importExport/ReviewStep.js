@@ -1,5 +1,4 @@
 // Step 3 of the import: every row with its outcome, before anything is written.
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { countRows, getRowStatus } from '../../../rules/imports/rowStatus.js'
@@ -11,6 +10,7 @@ import ChipRow from '../common/ChipRow.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Screen from '../common/Screen.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 import { countWrites, IMPORT_TITLE } from './importText.js'
 import PreviewRowCard from './PreviewRowCard.js'
 import ReviewSummary from './ReviewSummary.js'
@@ -82,11 +82,10 @@ export default function ReviewStep({ flow }) {
       scrollable={false}
       footer={footer}
     >
-      <FlashList
+      <VirtualList
         data={rowsByFilter[filterIndex]}
         renderItem={renderRow}
         keyExtractor={(row) => String(row.rowNumber)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         contentContainerStyle={styles.list}
       />

@@ -1,7 +1,7 @@
 // The totals of a preview, its notices, and the choices that apply to the whole file.
 import FolderPlus from 'lucide-react-native/icons/folder-plus'
 import Info from 'lucide-react-native/icons/info'
-import { formatCount } from '../../utils/text.js'
+import { formatCount, joinDetails } from '../../utils/text.js'
 import Banner from '../common/Banner.js'
 import Card from '../common/Card.js'
 import RowGroup from '../common/RowGroup.js'
@@ -12,6 +12,12 @@ import { showDecimalMarkMenu } from './columnMenus.js'
 import { toCountStats } from './importText.js'
 import NoteLine from './NoteLine.js'
 import { hasQuantityChange } from './rowFilters.js'
+
+const GROUPING_TITLES = {
+  heading: 'Use headings as categories',
+  firstRow: 'Fill in blank categories from above',
+  sheetName: 'Use the sheet’s name as the category',
+}
 
 function describeNewGroups({ newCategoryCount, newLocationCount }) {
   const groups = [
@@ -28,6 +34,7 @@ function describeDecimalMark(decimalMark) {
 
 export default function ReviewSummary({ flow, counts }) {
   const { preview, confirmedRowNumbers, setConfirmedRowNumbers } = flow
+  const { grouping } = preview
   const newGroupsText = describeNewGroups(preview)
   const quantityRowNumbers = preview.rows.filter(hasQuantityChange).map((row) => row.rowNumber)
   const areAllConfirmed = confirmedRowNumbers.size === quantityRowNumbers.length
@@ -55,6 +62,16 @@ export default function ReviewSummary({ flow, counts }) {
             onPress: chooseDecimalMark,
           }}
         />
+      )}
+      {grouping && (
+        <RowGroup>
+          <CheckboxRow
+            title={GROUPING_TITLES[grouping.source]}
+            subtitle={joinDetails(...grouping.samples)}
+            isChecked={grouping.isApplied}
+            onPress={() => flow.applyCorrections({ shouldApplyGrouping: !grouping.isApplied })}
+          />
+        </RowGroup>
       )}
       {quantityRowNumbers.length > 1 && (
         <RowGroup>

@@ -1,5 +1,4 @@
 // Adds many photos at once. Those named like an item attach to it; the user assigns the rest.
-import { FlashList } from '@shopify/flash-list'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
 import Images from 'lucide-react-native/icons/images'
 import { StyleSheet } from 'react-native'
@@ -12,6 +11,7 @@ import ProgressBar from '../../../components/common/ProgressBar.js'
 import Screen from '../../../components/common/Screen.js'
 import Stack from '../../../components/common/Stack.js'
 import { useUnsavedChangesGuard } from '../../../components/common/useUnsavedChangesGuard.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import BatchPhotoCard from '../../../components/importExport/BatchPhotoCard.js'
 import PhotoBatchBanners from '../../../components/importExport/PhotoBatchBanners.js'
 import { choosePhotoAssets, showPhotoMenu } from '../../../components/importExport/photoMenus.js'
@@ -81,16 +81,13 @@ export default function BulkPhotosScreen({ navigation }) {
       scrollable={false}
       footer={renderFooter()}
     >
-      <FlashList
-        // FlashList throws when a layout event arrives for a removed row, so it remounts instead.
-        key={rows.length}
+      <VirtualList
         data={rows}
         numColumns={isTablet ? 4 : 2}
         keyExtractor={(row) => row.photoName}
         renderItem={({ item: row }) => (
           <BatchPhotoCard row={row} onPress={() => showPhotoMenu(row, batch, generateId)} />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Stack style={styles.banners}>
