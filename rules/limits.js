@@ -23,7 +23,6 @@ export const LIMITS = {
   amountDigits: 12,
   turnaroundHours: 720,
   lines: 1000,
-  offlineMoveItems: 100,
   pulledItems: 2000,
   labelsPerPrint: 1000,
   serviceLines: 100,

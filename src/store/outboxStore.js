@@ -50,9 +50,11 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
     }
   }
 
+  const writeEntry = (entry) =>
+    writeWithEviction(() => storage.setValue(keyPrefix + entry.id, entry), recordCache.clearCache)
+
   async function saveEntry(entry) {
-    const writeEntry = () => storage.setValue(keyPrefix + entry.id, entry)
-    await writeWithEviction(writeEntry, recordCache.clearCache)
+    await writeEntry(entry)
     setEntries([...getEntries().filter(({ id }) => id !== entry.id), entry])
   }
 
@@ -80,13 +82,29 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
     await saveEntry({ ...amendedEntry, errorMessage: undefined, idempotencyKey: generateId() })
   }
 
-  /** Resolves once `edit` is persisted. A rejected entry for the same record is amended and retried. */
-  async function addEdit(edit) {
-    // Based on Date.now(), so that edits from two browser tabs keep their order.
-    const sequence = Math.max((getEntries().at(-1)?.sequence ?? 0) + 1, Date.now())
-    await saveEntry({ ...edit, id: generateId(), idempotencyKey: generateId(), sequence })
-    const rejectedEntry = getRelatedEntries(edit).find(isRejected)
-    if (rejectedEntry) await retryEntry(rejectedEntry)
+  /** Updates the state once for all `edits`. After a failed write, the earlier edits stay queued. */
+  async function appendEntries(edits) {
+    const entries = [...getEntries()]
+    try {
+      for (const edit of edits) {
+        // Based on Date.now(), so that edits from two browser tabs keep their order.
+        const sequence = Math.max((entries.at(-1)?.sequence ?? 0) + 1, Date.now())
+        const entry = { ...edit, id: generateId(), idempotencyKey: generateId(), sequence }
+        await writeEntry(entry)
+        entries.push(entry)
+      }
+    } finally {
+      setEntries(entries)
+    }
+  }
+
+  /** Resolves once `edits` are persisted. A rejected entry for the same record is amended and retried. */
+  async function addEdits(edits) {
+    await appendEntries(edits)
+    const orderingKeys = new Set(edits.map((edit) => edit.orderingKey))
+    for (const entry of getEntries().filter(isRejected)) {
+      if (orderingKeys.has(entry.orderingKey)) await retryEntry(entry)
+    }
   }
 
   /** Returns the first entry whose `orderingKey` has no rejected entry. */
@@ -109,7 +127,7 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
     ...store,
     getNextEntry,
     loadEntries: serializeOperation(loadEntries),
-    addEdit: serializeOperation(addEdit),
+    addEdits: serializeOperation(addEdits),
     markRejected: serializeOperation(markRejected),
     retryEntry: serializeOperation(retryEntry),
     discardEntry: serializeOperation(discardEntry),

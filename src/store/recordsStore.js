@@ -33,6 +33,17 @@ function applyOptimisticFields(record, fields) {
   return updatedRecord
 }
 
+const resultsByUpdate = new WeakMap()
+
+/** Memoized, so that a pending record keeps its identity and is not reindexed on every publish. */
+function getOptimisticRecord(baseRecord, update) {
+  const cached = resultsByUpdate.get(update)
+  if (cached && cached.baseRecord === baseRecord) return cached.record
+  const record = applyOptimisticFields(baseRecord ?? { id: update.id }, update.fields)
+  resultsByUpdate.set(update, { baseRecord, record })
+  return record
+}
+
 export function createRecordsStore(recordCache) {
   const store = createStore(() => ({ ...createEmptyTables(), isReady: false, isPersisted: true }))
   let serverTables = createEmptyTables()
@@ -44,11 +55,10 @@ export function createRecordsStore(recordCache) {
 
   function buildTable(kind) {
     const table = new Map(serverTables[kind])
-    for (const { id, fields, isNew } of optimisticUpdates.filter(
-      (update) => update.kind === kind,
-    )) {
-      if (isNew || table.has(id))
-        table.set(id, applyOptimisticFields(table.get(id) ?? { id }, fields))
+    for (const update of optimisticUpdates) {
+      if (update.kind !== kind) continue
+      const record = table.get(update.id)
+      if (record || update.isNew) table.set(update.id, getOptimisticRecord(record, update))
     }
     return table
   }

@@ -100,7 +100,7 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
 
   /** Persists `edits` in the outbox, applies them optimistically and starts a sync. */
   async function enqueueEdits(...edits) {
-    for (const edit of edits) await outboxStore.addEdit(edit)
+    await outboxStore.addEdits(edits)
     syncChanges()
   }
 

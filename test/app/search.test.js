@@ -30,7 +30,7 @@ describe('useItemSearch', () => {
   test('finds an item by an edit that has not been sent', async () => {
     const { item, replica } = await createReplicaWithItem()
     const results = renderItemSearch(replica, 'velvet')
-    await act(() => replica.outboxStore.addEdit(itemEdits.patchItem(item, { tags: ['velvet'] })))
+    await act(() => replica.outboxStore.addEdits([itemEdits.patchItem(item, { tags: ['velvet'] })]))
     expect(results.current).toMatchObject([{ item: { id: item.id, isPending: true } }])
   })
 

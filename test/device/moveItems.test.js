@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { LIMITS } from '../../rules/limits.js'
 import { moveItems } from '../../src/store/moveItems.js'
 import { openBusiness } from '../support/business.js'
 import { createLocationPath } from '../support/locations.js'
@@ -22,9 +21,22 @@ test('an offline move is sent with the next sync', async (t) => {
   assert.equal((await owner.get(`/items/${item.id}`)).locationId, aisle.id)
 })
 
-test('an offline move over the limit queues nothing', async (t) => {
+test('an offline move of many items publishes the records once', async (t) => {
   const { replica, aisle, item } = await createOfflineReplica(t)
-  const items = Array(LIMITS.offlineMoveItems + 1).fill(item)
-  await assert.rejects(moveItems(replica, items, aisle.id), /Connect to move more than 100/)
-  assert.deepEqual(replica.outboxStore.getState().entries, [])
+  const listener = t.mock.fn()
+  replica.recordsStore.subscribe(listener)
+  await moveItems(replica, Array(200).fill(item), aisle.id)
+  await replica.closeReplica()
+  assert.equal(replica.outboxStore.getState().entries.length, 200)
+  assert.equal(listener.mock.callCount(), 1)
+})
+
+test('a pending item keeps its identity when another item is moved', async (t) => {
+  const { owner, replica, aisle, item } = await createOfflineReplica(t)
+  const otherItem = await owner.addItem({ name: 'Ivory drape' })
+  await replica.closeReplica()
+  await moveItems(replica, [item], aisle.id)
+  const pendingItem = replica.recordsStore.getState().items.get(item.id)
+  await moveItems(replica, [otherItem], aisle.id)
+  assert.equal(replica.recordsStore.getState().items.get(item.id), pendingItem)
 })

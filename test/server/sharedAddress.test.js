@@ -48,7 +48,7 @@ test('the default rate limits admit 30 staff behind one IP address', async (t) =
     const [{ replica }] = devices
     for (const index of createRange(QUEUED_EDIT_COUNT)) {
       const edit = itemEdits.createItem(randomUUID(), { name: `Urn ${index}`, qtyOwned: 1 })
-      await replica.outboxStore.addEdit(edit)
+      await replica.outboxStore.addEdits([edit])
     }
     await replica.syncChanges()
     assert.equal(server.services.db.all('SELECT id FROM items').length, QUEUED_EDIT_COUNT)
