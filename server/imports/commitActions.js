@@ -6,8 +6,8 @@ import { reducesAvailability } from '../../rules/items.js'
 import { invalid, Refusal } from '../../rules/refusal.js'
 import { saveCategory } from '../catalog/categoryQueries.js'
 import { saveLocation } from '../catalog/locationQueries.js'
+import { mapInSlices } from '../timeSlicing.js'
 import { takeCachedAnalysis } from './analysisCache.js'
-import { mapInBatches } from './batches.js'
 import {
   hasCatalogChangedSince,
   insertItem,
@@ -42,7 +42,7 @@ export async function prepareCommit(call) {
   if (blockingProblem) throw invalid('fields', blockingProblem)
 
   const confirmedRowNumbers = new Set(call.body.confirmedRowNumbers)
-  const writes = await mapInBatches(listWrittenRows(plan, confirmedRowNumbers), (row) =>
+  const writes = await mapInSlices(listWrittenRows(plan, confirmedRowNumbers), (row) =>
     buildItemWrite(row, plan, confirmedRowNumbers),
   )
   return { parsedRows, plan, catalogRevision, confirmedRowNumbers, writes }

@@ -8,8 +8,8 @@ import { planImport } from '../../rules/imports/planImport.js'
 import { buildPreview, findBlockingProblem } from '../../rules/imports/preview.js'
 import { LIMITS } from '../../rules/limits.js'
 import { Refusal } from '../../rules/refusal.js'
+import { mapInSlices } from '../timeSlicing.js'
 import { cacheAnalysis } from './analysisCache.js'
-import { mapInBatches } from './batches.js'
 import { loadCatalog } from './catalogQueries.js'
 import { createSizeError } from './parser/errors.js'
 import { parseUpload } from './parseUpload.js'
@@ -36,7 +36,7 @@ export async function analyzeSheet(call, sheets, options) {
   const rows = JSON.parse(sheet.rowsJson)
   const layout = resolveLayout(rows, options, sheets.length > 1 ? sheet.name : undefined)
   await yieldToEventLoop()
-  const parsedRows = await mapInBatches(
+  const parsedRows = await mapInSlices(
     layout.dataRows,
     createRowParser(layout, options.decimalMark),
   )

@@ -3,7 +3,7 @@ import { Refusal } from '../../rules/refusal.js'
 import { markItemDeleted } from '../catalog/itemQueries.js'
 import { isLocationInUse } from '../catalog/locationQueries.js'
 import { deleteRecord, leaveTombstone } from '../sync/queries.js'
-import { mapInBatches } from './batches.js'
+import { mapInSlices } from '../timeSlicing.js'
 import {
   findChangedItem,
   findUsedItem,
@@ -49,7 +49,7 @@ function buildRestore(previousItem, references, preparedRestore) {
 export async function prepareUndo(call) {
   const undoLog = getUndoLog(call, findCommittedImport(call).id)
   const references = loadReferences(call)
-  const restores = await mapInBatches(undoLog.previousItems, (item) =>
+  const restores = await mapInSlices(undoLog.previousItems, (item) =>
     buildRestore(item, references),
   )
   return { ...undoLog, restores }

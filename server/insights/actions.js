@@ -4,6 +4,7 @@ import { addLineToUsage, createItemUsage } from '../../rules/insights/itemUsage.
 import { createStockReport } from '../../rules/insights/stockReport.js'
 import { REPORT_MONTH_COUNT } from '../../rules/schemas/insights.js'
 import { DAY, toIso } from '../../rules/time.js'
+import { forEachInSlices } from '../timeSlicing.js'
 import { findWorkspace } from '../workspaces/queries.js'
 import {
   findReceiptFigures,
@@ -12,7 +13,6 @@ import {
   listIssuedReceiptRowIds,
   listLineCounts,
 } from './queries.js'
-import { forEachInSlices } from './timeSlicing.js'
 
 const STOCK_PERIOD_MS = 365 * DAY
 

@@ -1,4 +1,4 @@
-// Runs a long loop in short slices, so that bookings are served while a report is computed.
+// Runs a long loop in short slices, so that other requests are served in between.
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 
 const SLICE_DURATION_MS = 3
@@ -12,4 +12,10 @@ export async function forEachInSlices(iterable, callback) {
     }
     callback(element)
   }
+}
+
+export async function mapInSlices(iterable, mapElement) {
+  const results = []
+  await forEachInSlices(iterable, (element) => results.push(mapElement(element)))
+  return results
 }
