@@ -18,8 +18,14 @@ beforeEach(() => {
   useCameraPermissions.mockReturnValue([{ granted: true }])
 })
 
-const scanWithCamera = async (data) =>
-  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { type: 'qr', data })
+const PREVIEW_LAYOUT = { width: 358, height: 186 }
+
+/** `point` is the position of the code in the preview. */
+async function scanWithCamera(data, point = { x: 179, y: 93 }) {
+  const camera = await screen.findByTestId('camera')
+  fireEvent(camera, 'layout', { nativeEvent: { layout: PREVIEW_LAYOUT } })
+  fireEvent(camera, 'barcodeScanned', { type: 'qr', data, cornerPoints: [point] })
+}
 
 async function openScreen(getPath) {
   const owner = await newOwner(server)
@@ -61,6 +67,13 @@ test('a camera scan on a pull list ticks the line', async () => {
   await pressButton('Scan labels')
   await scanWithCamera(encodeLabelCode('items', vase.id))
   expect(await screen.findByRole('checkbox', { name: /^Vase/, checked: true })).toBeOnTheScreen()
+})
+
+test('a label outside the preview is not ticked', async () => {
+  const { vase } = await openPullList()
+  await pressButton('Scan labels')
+  await scanWithCamera(encodeLabelCode('items', vase.id), { x: 179, y: -80 })
+  expect(screen.queryByText(/^Ticked Vase/)).toBeNull()
 })
 
 test('a handheld scan on a pull list ticks the line', async () => {

@@ -2,8 +2,9 @@
 import { CameraView, useCameraPermissions } from 'expo-camera'
 import Flashlight from 'lucide-react-native/icons/flashlight'
 import { useEffect, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
+import { isOutsidePreview } from '../../utils/cameraPreview.js'
 import IconButton from '../common/IconButton.js'
 import { LARGE_TOUCH_SIZE } from '../warehouse/sizes.js'
 
@@ -13,18 +14,28 @@ const SCANNER_SETTINGS = { barcodeTypes: ['qr'] }
 export default function NativeCamera({ onCode, onFailure }) {
   const [permission] = useCameraPermissions({ get: false, request: true })
   const [isTorchOn, setIsTorchOn] = useState(false)
+  const [previewSize, setPreviewSize] = useState(null)
 
   useEffect(() => {
     if (permission && !permission.granted) onFailure('denied')
   }, [permission, onFailure])
 
+  // Both platforms report `cornerPoints` in the coordinates of the preview.
+  function handleBarcode({ data, cornerPoints = [] }) {
+    if (previewSize && isOutsidePreview(cornerPoints, previewSize)) return
+    onCode(data)
+  }
+
   if (!permission?.granted) return null
   return (
-    <>
+    <View
+      onLayout={({ nativeEvent }) => setPreviewSize(nativeEvent.layout)}
+      style={StyleSheet.absoluteFill}
+    >
       <CameraView
         enableTorch={isTorchOn}
         barcodeScannerSettings={SCANNER_SETTINGS}
-        onBarcodeScanned={({ data }) => onCode(data)}
+        onBarcodeScanned={handleBarcode}
         onMountError={() => onFailure('unavailable')}
         style={StyleSheet.absoluteFill}
       />
@@ -36,7 +47,7 @@ export default function NativeCamera({ onCode, onFailure }) {
         onPress={() => setIsTorchOn(!isTorchOn)}
         style={styles.torchButton}
       />
-    </>
+    </View>
   )
 }
 
