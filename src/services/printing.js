@@ -5,6 +5,8 @@ import * as Sharing from 'expo-sharing'
 import { Platform } from 'react-native'
 
 const IFRAME_ID = 'print-frame'
+// Unless this is set, Android's WebView scales the page's text by the system font size.
+const TEXT_ZOOM_PERCENT = 100
 
 // On web expo-print ignores `html`. The print dialog can also save a PDF, named after <title>.
 function printInIframe({ html }) {
@@ -27,7 +29,7 @@ function printInIframe({ html }) {
 export async function printDocument(printOptions) {
   if (Platform.OS === 'web') return printInIframe(printOptions)
   try {
-    await Print.printAsync(printOptions)
+    await Print.printAsync({ ...printOptions, textZoom: TEXT_ZOOM_PERCENT })
   } catch (error) {
     // iOS rejects with this code when the user cancels the dialog.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error
@@ -36,7 +38,7 @@ export async function printDocument(printOptions) {
 
 export async function sharePdf(printOptions, fileName) {
   if (Platform.OS === 'web') return printInIframe(printOptions)
-  const { uri } = await Print.printToFileAsync(printOptions)
+  const { uri } = await Print.printToFileAsync({ ...printOptions, textZoom: TEXT_ZOOM_PERCENT })
   const namedFile = new File(Paths.cache, fileName)
   await new File(uri).move(namedFile, { overwrite: true })
   await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })

@@ -48,6 +48,7 @@ test('Print passes the receipt and the page layout to the system dialog', async 
     width,
     height,
     margins: { top: 44, right: 44, bottom: 52, left: 44 },
+    textZoom: 100,
   })
 })
 
@@ -87,6 +88,12 @@ test('Share PDF shares a file named after the receipt and the client', async () 
       expect.objectContaining({ mimeType: 'application/pdf' }),
     ),
   )
+})
+
+test('a PDF ignores the system font size', async () => {
+  await openSavedReceipt()
+  await pressButton('Share PDF')
+  expect(Print.printToFileAsync.mock.lastCall[0].textZoom).toBe(100)
 })
 
 test('sharing a quote takes no receipt number', async () => {

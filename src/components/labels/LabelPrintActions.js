@@ -31,7 +31,7 @@ export default function LabelPrintActions({ sheets, template, labelCount }) {
         <AppText variant="small" color="muted" align="center">
           {joinDetails(
             `${formatCount(labelCount, 'label')} on ${formatCount(sheets.length, 'sheet')}`,
-            'print at 100% size',
+            'print one-sided, at 100% size',
           )}
         </AppText>
       )}
