@@ -1,4 +1,4 @@
-// The device's time zone, read on every call because it changes when the user travels.
+// The device's time zone. On a phone the offset follows a change of zone only after a restart.
 import { MINUTE } from '../../rules/time.js'
 
 export const getDeviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone

@@ -1,9 +1,11 @@
 // The status line under every screen. It is absent while the device is online and up to date.
 import { useNavigation, useNavigationState } from '@react-navigation/native'
+import { reloadAppAsync } from 'expo'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { useHasTimeZoneChanged } from '../../hooks/useHasTimeZoneChanged.js'
 import { useConnection, useOutbox, useRecords } from '../../hooks/useReplica.js'
 import { useAppUpdateStore } from '../../store/appUpdateStore.js'
 import { isRejected } from '../../store/outboxStore.js'
@@ -19,6 +21,7 @@ export default function ConnectionStatusBar() {
   const rejectedCount = useOutbox((state) => state.entries.filter(isRejected).length)
   const isPersisted = useRecords((state) => state.isPersisted)
   const isUpdateReady = useAppUpdateStore((state) => state.isUpdateReady)
+  const hasTimeZoneChanged = useHasTimeZoneChanged()
   // An edit that is sent at the first attempt is not counted, so that saving does not flash the bar.
   const waitingCount = isOutboxDelayed || !isOnline ? entryCount - rejectedCount : 0
 
@@ -44,6 +47,16 @@ export default function ConnectionStatusBar() {
         icon={CircleAlert}
         color="caution"
         text="Free up space on this device to work offline"
+      />
+    )
+  }
+  if (hasTimeZoneChanged) {
+    return (
+      <StatusLine
+        icon={RefreshCw}
+        color="caution"
+        text="Your time zone changed · Restart"
+        onPress={() => reloadAppAsync()}
       />
     )
   }
