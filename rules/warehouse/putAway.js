@@ -43,6 +43,14 @@ function allocateUnits(demands, supplyQty) {
 
 const getCheckInSortKey = (event) => `${event.checkedInAt} ${event.id}`
 
+// Finding a missing unit renews `checkedInAt`, but the line's older intakes are already shelved.
+function getRecentQty(line, cutoffIso) {
+  const shelvedQty = line.intakes
+    .filter((intake) => intake.at < cutoffIso)
+    .reduce((sum, intake) => sum + intake.qty, 0)
+  return Math.max(0, ownUnits(line).back - shelvedQty)
+}
+
 // Without this, two returns of one item would each keep the full quantity for the same event.
 function allocateEarlierReturns(demandsByItemId, event, events, now) {
   const cutoffIso = toIso(now - KEEP_WINDOW_MS)
@@ -56,7 +64,7 @@ function allocateEarlierReturns(demandsByItemId, event, events, now) {
     for (const line of reservations) {
       const demands = demandsByItemId.get(line.itemId) ?? []
       const visibleDemands = demands.filter((demand) => demand.departureTime <= horizon)
-      allocateUnits(visibleDemands, ownUnits(line).back)
+      allocateUnits(visibleDemands, getRecentQty(line, cutoffIso))
     }
   }
 }

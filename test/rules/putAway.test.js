@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { newLine } from '../../rules/events/lines.js'
-import { HOUR, toIso } from '../../rules/time.js'
+import { DAY, HOUR, toIso } from '../../rules/time.js'
 import { listPutAwayRows } from '../../rules/warehouse/putAway.js'
 import { formatPutAwayInstruction } from '../../src/components/warehouse/warehouseText.js'
 
@@ -67,6 +67,16 @@ test('units that an earlier return keeps are not kept again', () => {
     { id: 'brunch', checkedInAt: toIso(NOW - HOUR) },
   )
   assert.match(getInstruction(createReturn(), earlierReturn, createWedding(24)), /^Keep 20 for/)
+})
+
+test('finding one unit of an old return does not count its shelved units as kept', () => {
+  const foundAt = toIso(NOW - HOUR)
+  const intakes = [
+    { at: toIso(NOW - 30 * DAY), qty: 119 },
+    { at: foundAt, qty: 1 },
+  ]
+  const oldReturn = createReturn({ intakes }, { id: 'brunch', checkedInAt: foundAt })
+  assert.match(getInstruction(createReturn(), oldReturn, createWedding(24)), /^Keep 79 for/)
 })
 
 test('the soonest event is served first', () => {
