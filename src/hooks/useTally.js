@@ -1,4 +1,5 @@
 // Access to the tally store of the current replica.
+import { Platform } from 'react-native'
 import { useStore } from 'zustand'
 import { createTallyStore } from '../store/tallyStore.js'
 import { useDevice } from './useDevice.js'
@@ -7,7 +8,25 @@ import { useReplica } from './useReplica.js'
 const NO_COUNTS = {}
 const storesByReplica = new WeakMap()
 
-function openTallyStore(services, replica) {
+// Browser windows share the stored tallies. A stale copy would overwrite or resubmit another window's.
+function reloadOnWindowFocus({ services, sessionStore }, replica, tallyStore) {
+  function handleFocus() {
+    // After a failed write, the only copy of the latest counts is in memory.
+    if (!tallyStore.getState().isPersisted) return
+    tallyStore.loadTallies().catch(services.crashReporter.reportError)
+    replica.syncChanges()
+  }
+
+  window.addEventListener('focus', handleFocus)
+  const unsubscribe = sessionStore.subscribe((session) => {
+    if (session.replica === replica) return
+    window.removeEventListener('focus', handleFocus)
+    unsubscribe()
+  })
+}
+
+function openTallyStore(device, replica) {
+  const { services } = device
   const tallyStore = createTallyStore(services, replica)
   tallyStore
     .loadTallies()
@@ -16,15 +35,15 @@ function openTallyStore(services, replica) {
   replica.connectionStore.subscribe((state, previousState) => {
     if (state.syncedAt !== previousState.syncedAt) tallyStore.reconcileTallies()
   })
+  if (Platform.OS === 'web') reloadOnWindowFocus(device, replica, tallyStore)
   storesByReplica.set(replica, tallyStore)
   return tallyStore
 }
 
-export function useTallyStore() {
-  const { services } = useDevice()
-  const replica = useReplica()
-  return storesByReplica.get(replica) ?? openTallyStore(services, replica)
-}
+export const getTallyStore = (device, replica) =>
+  storesByReplica.get(replica) ?? openTallyStore(device, replica)
+
+export const useTallyStore = () => getTallyStore(useDevice(), useReplica())
 
 export const useTallyState = (selector) => useStore(useTallyStore(), selector)
 

@@ -114,6 +114,26 @@ test('a tally whose response was lost is cleared after a reload', async ({
   await expect(getField(page, 'Returned, Chair')).toHaveValue('0')
 })
 
+test('a tally that another tab saved is cleared when this tab regains the focus', async ({
+  page,
+  context,
+  owner,
+  signIn,
+}) => {
+  const { event } = await markGalaOut(owner)
+  await signIn(page, owner, getCheckInPath(event))
+  await getField(page, 'Returned, Chair').fill('30')
+  const otherTab = await context.newPage()
+  await otherTab.goto(getCheckInPath(event))
+  await saveCheckIn(otherTab)
+
+  // Playwright keeps every page focused, so bringToFront() emits no event.
+  await page.evaluate(() => window.dispatchEvent(new Event('focus')))
+
+  await expect(getText(page, 'Saved: 30 returned')).toBeVisible()
+  await expect(getField(page, 'Returned, Chair')).toHaveValue('0')
+})
+
 test('the counts of two devices are summed', async ({
   page,
   secondPage,
