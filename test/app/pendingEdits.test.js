@@ -5,6 +5,7 @@ import { itemEdits } from '../../src/services/requests/itemRequests.js'
 import { newOwner } from '../support/apiUser.js'
 import { createSignedInDevice, createTestServices } from '../support/testDevice.js'
 import { createTestNetwork } from '../support/testNetwork.js'
+import { bookGala } from '../support/warehouse.js'
 import { pressButton, renderApp, server } from './support/renderApp.js'
 
 /** Starts the app offline at `path`, with one queued patch of an item per element of `patches`. */
@@ -47,6 +48,17 @@ test('the status line opens the list of waiting edits', async () => {
   await renderWithUnsentEdits('', [{ description: 'Tall', qtyOwned: 5 }])
   await pressButton('Offline · 1 edit waiting')
   expect(await screen.findByText(/^Description, Quantity owned/)).toBeOnTheScreen()
+})
+
+test('a waiting tick shows its quantity', async () => {
+  const owner = await newOwner(server)
+  const { event } = await bookGala(owner)
+  const network = createTestNetwork(server)
+  await renderApp(owner, `events/${event.id}/pull-list`, { backendClient: network })
+  network.disconnect()
+  await pressButton(/^Vase/, 'checkbox')
+  await pressButton('Offline · 1 edit waiting')
+  expect(await screen.findByText('12 pulled')).toBeOnTheScreen()
 })
 
 test('a rejected edit can be discarded', async () => {

@@ -1,6 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { printAsync } from 'expo-print'
+import { DeviceEventEmitter } from 'react-native'
 import { newMember, newOwner } from '../support/apiUser.js'
+import { createTestNetwork } from '../support/testNetwork.js'
 import { bookGala, getEventTimes, markGalaOut, recordPull } from '../support/warehouse.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
@@ -60,6 +62,48 @@ test('the put-away list is one tap away and says what to keep out', async () => 
   ).toBeOnTheScreen()
 })
 
+test('the next steps stay visible while the scanner input shows an empty keyboard', async () => {
+  const { owner, checkInPath } = await checkInGala({ returnedQty: 120 })
+  await renderApp(owner, checkInPath)
+  await screen.findByText('Event returned')
+  const endCoordinates = { screenX: 0, screenY: 844, width: 390, height: 0 }
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }))
+  expect(screen.getByRole('button', { name: 'Put away' })).toBeOnTheScreen()
+})
+
+test('sign-out warns about an unsubmitted tally', async () => {
+  const { owner, checkInPath } = await checkInGala({})
+  await renderApp(owner, checkInPath)
+  await pressButton('All back')
+  await pressButton('Back')
+  await pressButton('Settings')
+  await pressButton('Sign out')
+  expect(await screen.findByText('1 check-in not submitted')).toBeOnTheScreen()
+})
+
+test('retrying Mark out asks about a line that was unticked since the failure', async () => {
+  const owner = await newOwner(server)
+  const item = await owner.addItem()
+  const event = await owner.book(item, 1)
+  await recordPull(owner, event, item, 1)
+  const network = createTestNetwork(server)
+  await renderApp(owner, `events/${event.id}/pull-list`, { backendClient: network })
+  network.disconnect()
+  await pressButton('Mark out')
+  await pressButton(/^Gold arch/, 'checkbox')
+  await screen.findByText('0 of 1 ticked')
+  await pressButton('Retry')
+  expect(await screen.findByText('1 item not ticked')).toBeOnTheScreen()
+})
+
+test('an empty pull list leads to its event', async () => {
+  const owner = await newOwner(server)
+  const event = await owner.addEvent({ name: 'Gala' })
+  await renderApp(owner, `events/${event.id}/pull-list`)
+  await pressButton('Open the event')
+  expect(await screen.findByRole('heading', { name: 'Gala' })).toBeOnTheScreen()
+})
+
 test('a pull list shows the difference after the order changes', async () => {
   const owner = await newOwner(server)
   const { event, chair, vase } = await bookGala(owner)
@@ -103,4 +147,10 @@ test('an A4 label sheet is printed at A4 size', async () => {
   await pressButton('Print')
   await waitFor(() => expect(printAsync).toHaveBeenCalled())
   expect(printAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 })
+})
+
+test('Labels in an empty workspace leads to the item editor', async () => {
+  await renderApp(await newOwner(server), 'labels')
+  await pressButton('Add first item')
+  expect(await screen.findByRole('heading', { name: 'New item' })).toBeOnTheScreen()
 })

@@ -3,8 +3,8 @@ import Bell from 'lucide-react-native/icons/bell'
 import Mail from 'lucide-react-native/icons/mail'
 import { useState } from 'react'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useCanSendMail } from '../../hooks/useCanSendMail.js'
 import { useCurrentMember } from '../../hooks/useReminders.js'
-import { useServerQuery } from '../../hooks/useServerQuery.js'
 import { reminderRequests } from '../../services/requests/reminderRequests.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import ListRow from '../common/ListRow.js'
@@ -24,7 +24,7 @@ export default function ReminderSettings() {
   const guidance = usePermissionGuidance()
   const saveAction = useAsyncAction()
   const [submittedChanges, setSubmittedChanges] = useState({})
-  const canSendMail = useServerQuery('/auth/capabilities').data?.canSendMail ?? true
+  const canSendMail = useCanSendMail()
   const settings = saveAction.isPending ? { ...member, ...submittedChanges } : member
 
   const saveSettings = (changes) =>

@@ -1,12 +1,45 @@
-// Signs out, after a confirmation when the outbox contains unsent edits.
+// Signs out, after a confirmation when the device holds unsent edits or unsubmitted tallies.
+import { buildCheckInLines } from '../../../rules/warehouse/tally.js'
+import { getTallyStore } from '../../hooks/useTally.js'
 import { formatCount } from '../../utils/text.js'
 import { confirmAction } from '../common/dialogs.js'
 
-const confirmUnsentEdits = (unsentCount) =>
+async function countUnsubmittedTallies(device, replica) {
+  const tallyStore = getTallyStore(device, replica)
+  if (!tallyStore.getState().isLoaded) await tallyStore.loadTallies()
+  const { events } = replica.recordsStore.getState()
+  const hasChanges = ([eventId, { counts }]) =>
+    buildCheckInLines(events.get(eventId)?.reservations ?? [], counts).length > 0
+  return [...tallyStore.getState().tallies].filter(hasChanges).length
+}
+
+/** Returns `[{ title, nextStep }]`, one for each kind of work that the server has not received. */
+async function listWarnings(device, replica) {
+  const editCount = replica.outboxStore.getState().entries.length
+  const tallyCount = await countUnsubmittedTallies(device, replica)
+  const warnings = []
+  if (editCount > 0) {
+    warnings.push({
+      title: `${formatCount(editCount, 'edit')} not sent yet`,
+      nextStep: 'Edits go out when you next sign in here.',
+    })
+  }
+  if (tallyCount > 0) {
+    warnings.push({
+      title: `${formatCount(tallyCount, 'check-in')} not submitted`,
+      nextStep: 'A check-in waits until you come back and save it.',
+    })
+  }
+  return warnings
+}
+
+const confirmWarnings = (warnings) =>
   confirmAction({
-    title: `${formatCount(unsentCount, 'edit')} not sent yet`,
-    message:
-      'Your team can’t see unsent edits. They stay on this device, hidden from anyone else, and go out when you next sign in here.',
+    title: warnings.map(({ title }) => title).join(', '),
+    message: [
+      'Your team can’t see this work. It stays on this device, hidden from anyone else.',
+      ...warnings.map(({ nextStep }) => nextStep),
+    ].join(' '),
     confirmTitle: 'Sign out anyway',
     cancelTitle: 'Stay signed in',
     isDestructive: true,
@@ -14,6 +47,6 @@ const confirmUnsentEdits = (unsentCount) =>
 
 export async function confirmSignOut(device) {
   const { replica } = device.sessionStore.getState()
-  const unsentCount = replica?.outboxStore.getState().entries.length ?? 0
-  if (unsentCount === 0 || (await confirmUnsentEdits(unsentCount))) await device.signOut()
+  const warnings = replica ? await listWarnings(device, replica) : []
+  if (warnings.length === 0 || (await confirmWarnings(warnings))) await device.signOut()
 }

@@ -21,13 +21,16 @@ const FIELD_LABELS = {
   categoryId: 'Category',
   locationId: 'Location',
   photoUrls: 'Photos',
-  pulled: 'Pull list',
 }
 
-/** Returns "New item", or the changed fields, such as "Description, Photos". */
+/** Returns "New item", "12 pulled", or the changed fields, such as "Description, Photos". */
 export function summarizeEdit({ optimisticUpdate }) {
   const { kind, isNew, fields = {} } = optimisticUpdate ?? {}
   if (isNew) return NEW_RECORD_LABELS[kind]
+  if (fields.pulled) {
+    const [pulledQty] = Object.values(fields.pulled)
+    return pulledQty > 0 ? `${pulledQty} pulled` : 'Unticked'
+  }
   return Object.keys(fields)
     .flatMap((fieldName) => FIELD_LABELS[fieldName] ?? [])
     .join(', ')

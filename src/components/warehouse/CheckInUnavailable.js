@@ -1,5 +1,4 @@
 // Explains why an event has nothing to count, and offers the next step.
-import { useNavigation } from '@react-navigation/native'
 import PackageCheck from 'lucide-react-native/icons/package-check'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useHasUnsubmittedTally } from '../../hooks/useHasUnsubmittedTally.js'
@@ -10,6 +9,7 @@ import ErrorBanner from '../common/ErrorBanner.js'
 import Screen from '../common/Screen.js'
 import DiscardTallyButton from './DiscardTallyButton.js'
 import LargeButton from './LargeButton.js'
+import OpenEventButton from './OpenEventButton.js'
 
 const NOT_OUT = { title: 'Nothing has gone out yet', message: 'Mark the event out first.' }
 const NO_LINES = { title: 'Nothing to count', message: 'This event went out with no items.' }
@@ -23,7 +23,6 @@ const TEXT_BY_STATUS = {
 }
 
 export default function CheckInUnavailable({ event }) {
-  const navigation = useNavigation()
   const hasTally = useHasUnsubmittedTally(event.id)
   const action = useAsyncAction()
   const markReturned = (sendRequest) => sendRequest(eventRequests.setStatus(event.id, 'returned'))
@@ -46,10 +45,7 @@ export default function CheckInUnavailable({ event }) {
             onPress={() => action.runAction(markReturned)}
           />
         ) : (
-          <LargeButton
-            title="Open the event"
-            onPress={() => navigation.popTo('Event', { eventId: event.id })}
-          />
+          <OpenEventButton eventId={event.id} />
         )}
         {hasTally && <DiscardTallyButton eventId={event.id} />}
       </EmptyState>

@@ -18,9 +18,11 @@ import EmptyState from '../common/EmptyState.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import IconButton from '../common/IconButton.js'
 import Screen from '../common/Screen.js'
+import Tag from '../common/Tag.js'
 import CameraToggle from '../scanning/CameraToggle.js'
 import ScanPanel from '../scanning/ScanPanel.js'
 import GroupedList from './GroupedList.js'
+import OpenEventButton from './OpenEventButton.js'
 import ProgressSummary from './ProgressSummary.js'
 import { buildPullListDocument } from './pullListDocument.js'
 import PullListFooter from './PullListFooter.js'
@@ -56,7 +58,9 @@ export default function PullList({ event }) {
       event.status === 'cancelled' ? 'This event was cancelled.' : 'Add items to the event first.'
     return (
       <Screen title="Pull list" subtitle={event.name}>
-        <EmptyState icon={ClipboardList} title="Nothing to pull" message={message} />
+        <EmptyState icon={ClipboardList} title="Nothing to pull" message={message}>
+          <OpenEventButton eventId={event.id} />
+        </EmptyState>
       </Screen>
     )
   }
@@ -75,7 +79,8 @@ export default function PullList({ event }) {
   const footer = (
     <>
       <ErrorBanner source={printAction} />
-      <PullListFooter event={event} unpulledCount={rows.length - pulledCount} />
+      {/* The key clears the error of a request whose response was lost, once its result syncs. */}
+      <PullListFooter key={event.status} event={event} unpulledCount={rows.length - pulledCount} />
     </>
   )
 
@@ -89,9 +94,13 @@ export default function PullList({ event }) {
     >
       <ScanPanel isCameraOpen={isCameraOpen} onScan={pullScannedRow} />
       <ProgressSummary completedCount={pulledCount} totalCount={rows.length} suffix="ticked">
-        <AppText variant="small" color="muted">
-          Needed {formatDateTime(event.leavesAt ?? event.startAt)}
-        </AppText>
+        {event.status === 'out' ? (
+          <Tag title="This event is out" color="positive" />
+        ) : (
+          <AppText variant="small" color="muted">
+            Needed {formatDateTime(event.leavesAt ?? event.startAt)}
+          </AppText>
+        )}
       </ProgressSummary>
       <GroupedList
         rows={rows}

@@ -13,7 +13,6 @@ import LargeButton from './LargeButton.js'
 
 const BANNERS_BY_STATUS = {
   draft: { color: 'tentative', message: 'This event is tentative. Confirm it before it goes out.' },
-  out: { color: 'positive', title: 'This event is out' },
   cancelled: { color: 'caution', message: 'This event was cancelled. Put back what was pulled.' },
 }
 
@@ -45,7 +44,8 @@ export default function PullListFooter({ event, unpulledCount }) {
 
   return (
     <>
-      <ErrorBanner source={action} />
+      {/* The action's own `onRetry` would use the `unpulledCount` of the failed attempt. */}
+      <ErrorBanner source={action} onRetry={buttonProps.onPress} />
       {event.status in BANNERS_BY_STATUS && <Banner {...BANNERS_BY_STATUS[event.status]} />}
       <LargeButton isPending={action.isPending} {...buttonProps} />
     </>

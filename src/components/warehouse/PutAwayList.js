@@ -14,6 +14,7 @@ import Tag from '../common/Tag.js'
 import ChecklistCard from './ChecklistCard.js'
 import GroupedList from './GroupedList.js'
 import LargeButton from './LargeButton.js'
+import OpenEventButton from './OpenEventButton.js'
 import ProgressSummary from './ProgressSummary.js'
 import { formatPutAwayInstruction } from './warehouseText.js'
 
@@ -58,14 +59,16 @@ export default function PutAwayList({ event }) {
       title="Put away"
       subtitle={event.name}
       scrollable={rows.length === 0}
-      footer={<LargeButton title="Done" onPress={navigation.popToTop} />}
+      footer={rows.length > 0 && <LargeButton title="Done" onPress={navigation.popToTop} />}
     >
       {rows.length === 0 ? (
         <EmptyState
           icon={Warehouse}
           title="Nothing to put away"
           message="Items show here once they are checked in."
-        />
+        >
+          <OpenEventButton eventId={event.id} />
+        </EmptyState>
       ) : (
         <>
           <ProgressSummary

@@ -1,11 +1,14 @@
 // Chooses items, locations and a label sheet, and prints QR labels.
 import Flower from 'lucide-react-native/icons/flower-2'
 import MapPin from 'lucide-react-native/icons/map-pin'
+import QrCode from 'lucide-react-native/icons/qr-code'
 import { useState } from 'react'
 import { LIMITS } from '../../../../rules/limits.js'
 import { LABEL_TEMPLATES, paginateLabels } from '../../../../rules/warehouse/labelSheets.js'
+import ActionButton from '../../../components/common/ActionButton.js'
 import AppText from '../../../components/common/AppText.js'
 import { showMenu } from '../../../components/common/dialogs.js'
+import EmptyState from '../../../components/common/EmptyState.js'
 import ListRow from '../../../components/common/ListRow.js'
 import RowGroup from '../../../components/common/RowGroup.js'
 import Screen from '../../../components/common/Screen.js'
@@ -38,7 +41,7 @@ function useSelection(table, commaSeparatedIds = '', SelectionContent) {
   return [ids, { value, onPress: editSelection }]
 }
 
-export default function LabelsScreen({ route: { params } }) {
+export default function LabelsScreen({ navigation, route: { params } }) {
   const items = useTable('items')
   const locations = useTable('locations')
   const [itemIds, itemRowProps] = useSelection(items, params?.itemIds, ItemSelectionSheet)
@@ -70,6 +73,20 @@ export default function LabelsScreen({ route: { params } }) {
       },
     }))
     return showMenu('Label sheet', options)
+  }
+
+  if (items.size === 0 && locations.size === 0) {
+    return (
+      <Screen title="Labels">
+        <EmptyState
+          icon={QrCode}
+          title="Nothing to label yet"
+          message="Add items or locations, then print QR labels for them here."
+        >
+          <ActionButton title="Add first item" onPress={() => navigation.navigate('ItemEditor')} />
+        </EmptyState>
+      </Screen>
+    )
   }
 
   return (
