@@ -1,10 +1,8 @@
 // Reads QR codes from a browser's camera. expo-camera's web scanner would load code from a CDN.
-import { isOutsidePreview, toPreviewPoint } from '../utils/cameraPreview.js'
 
 const FRAME_INTERVAL_MS = 120
 const MAX_FRAME_WIDTH = 960
 const CONSTRAINTS = { video: { facingMode: 'environment', width: { ideal: 1280 } } }
-const DECODE_OPTIONS = { inversionAttempts: 'dontInvert' }
 const FAILURES_BY_ERROR_NAME = { NotAllowedError: 'denied', NotFoundError: 'notFound' }
 
 function captureFrame(video, context) {
@@ -15,22 +13,14 @@ function captureFrame(video, context) {
   return context.getImageData(0, 0, width, height)
 }
 
-function isCodeVisible({ topLeftCorner, bottomRightCorner }, frame, video) {
-  const previewSize = { width: video.clientWidth, height: video.clientHeight }
-  const cornerPoints = [topLeftCorner, bottomRightCorner].map((point) =>
-    toPreviewPoint(point, frame, previewSize),
-  )
-  return !isOutsidePreview(cornerPoints, previewSize)
-}
-
 async function scanFrames(video, onCode, signal) {
   const { default: decodeQrCode } = await import('jsqr')
   const context = document.createElement('canvas').getContext('2d', { willReadFrequently: true })
   while (!signal.aborted) {
     if (video.videoWidth > 0) {
-      const frame = captureFrame(video, context)
-      const result = decodeQrCode(frame.data, frame.width, frame.height, DECODE_OPTIONS)
-      if (result?.data && isCodeVisible(result.location, frame, video)) onCode(result.data)
+      const { data, width, height } = captureFrame(video, context)
+      const result = decodeQrCode(data, width, height, { inversionAttempts: 'dontInvert' })
+      if (result?.data) onCode(result.data)
     }
     await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS))
   }

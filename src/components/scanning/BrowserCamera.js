@@ -2,7 +2,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { runBrowserQrScanner } from '../../services/browserQrScanner.js'
 
-const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }
+// The whole frame is decoded, so the preview must not crop it.
+const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }
 
 /** `onFailure` must be referentially stable, as a state setter is. */
 export default function BrowserCamera({ onCode, onFailure }) {

@@ -4,11 +4,20 @@ import Flashlight from 'lucide-react-native/icons/flashlight'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
-import { isOutsidePreview } from '../../utils/cameraPreview.js'
 import IconButton from '../common/IconButton.js'
 import { LARGE_TOUCH_SIZE } from '../warehouse/sizes.js'
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] }
+
+const getMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length
+
+/** `cornerPoints` are in the preview's coordinates. A code without any counts as inside it. */
+function isOutsidePreview(cornerPoints, { width, height }) {
+  if (cornerPoints.length === 0) return false
+  const centerX = getMean(cornerPoints.map(({ x }) => x))
+  const centerY = getMean(cornerPoints.map(({ y }) => y))
+  return centerX < 0 || centerX > width || centerY < 0 || centerY > height
+}
 
 /** `onFailure` must be referentially stable, as a state setter is. */
 export default function NativeCamera({ onCode, onFailure }) {
@@ -20,7 +29,7 @@ export default function NativeCamera({ onCode, onFailure }) {
     if (permission && !permission.granted) onFailure('denied')
   }, [permission, onFailure])
 
-  // Both platforms report `cornerPoints` in the coordinates of the preview.
+  // The scanner decodes the whole frame, including neighboring labels that the preview crops out.
   function handleBarcode({ data, cornerPoints = [] }) {
     if (previewSize && isOutsidePreview(cornerPoints, previewSize)) return
     onCode(data)
