@@ -1,6 +1,6 @@
 // An incident is a line's owned units in one state: 'repair', 'missing' or 'damaged' (still in use).
 import { repairableQty } from '../events/returns.js'
-import { ownUnits } from '../holds.js'
+import { ownQty, ownUnits } from '../holds.js'
 
 function listLineIncidents(event, line) {
   const { repair, missing } = ownUnits(line)
@@ -25,3 +25,11 @@ export const listOpenIncidents = (events) =>
 
 export const sumIncidentQty = (incidents, kind) =>
   incidents.reduce((sum, incident) => sum + (incident.kind === kind ? incident.qty : 0), 0)
+
+/** Returns the ids of the items that have units still out, missing, in repair or in turnaround. */
+export const listWithheldItemIds = (event, items) =>
+  event.reservations
+    .filter(
+      (line) => ownUnits(line).back < ownQty(line) || items.get(line.itemId)?.turnaroundHours > 0,
+    )
+    .map((line) => line.itemId)

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import { AccessibilityInfo, Keyboard } from 'react-native'
+import { listWithheldItemIds } from '../../../rules/warehouse/incidents.js'
 import { countAllAsReturned } from '../../../rules/warehouse/tally.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js'
@@ -34,8 +35,8 @@ export default function CheckInFooter({ event, totals, hasTally }) {
     Keyboard.dismiss()
     await submitTally(event.id)
     AccessibilityInfo.announceForAccessibility('Check-in saved')
-    const itemIds = event.reservations.map((line) => line.itemId)
-    await showAffectedEvents(replica, itemIds)
+    const { events, items } = replica.recordsStore.getState()
+    await showAffectedEvents(replica, listWithheldItemIds(events.get(event.id), items))
   }
 
   return (
