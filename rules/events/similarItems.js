@@ -2,6 +2,7 @@
 import { stemWord, tokenizeText } from '../search/tokens.js'
 
 const MAX_CANDIDATES = 200
+const MAX_PRICE_RATIO = 2.5
 const HEAD_NOUN_SCORE = 4
 const CATEGORY_SCORE = 4
 const QUALIFIER_SEPARATOR = /[,(]|\s[-–]\s|\s(?:with|for|in|on)\s/i
@@ -16,16 +17,26 @@ export function getHeadNoun(itemName) {
   return nouns.at(-1) ?? itemName
 }
 
+// A large price difference marks an accessory or an unrelated item, such as a sash for a chair.
+function hasComparablePrice(item, candidate) {
+  const prices = [Number(item.rentalPrice), Number(candidate.rentalPrice)]
+  return Math.max(...prices) <= Math.min(...prices) * MAX_PRICE_RATIO
+}
+
 /**
- * Returns items with at least `minQty` owned, most similar first. `nounMatches` are the search
- * results for `getHeadNoun(item.name)`. The rest of the category is used only when none qualifies.
+ * Returns `{ similarItems, categoryItems }`: items with at least `minQty` owned, most similar first.
+ * `nounMatchIds` are the search results for the item's head noun, and `items` is a Map by id.
  */
-export function rankSimilarItems({ item, minQty, nounMatches, items }) {
+export function rankSimilarItems({ itemId, minQty, nounMatchIds, items }) {
+  const item = items.get(itemId)
+  if (!item) return { similarItems: [], categoryItems: [] }
   const headNoun = getHeadNoun(item.name)
   const nameStems = new Set(getStems(item.name))
   const isEligible = (candidate) => candidate.id !== item.id && candidate.qtyOwned >= minQty
   const hasSameCategory = (candidate) => candidate.categoryId === item.categoryId
   const hasSameHeadNoun = (candidate) => getHeadNoun(candidate.name) === headNoun
+  const isComparable = (candidate) =>
+    hasSameCategory(candidate) && hasComparablePrice(item, candidate)
 
   function getScore(candidate) {
     const sharedStemCount = getStems(candidate.name).filter((stem) => nameStems.has(stem)).length
@@ -34,18 +45,19 @@ export function rankSimilarItems({ item, minQty, nounMatches, items }) {
     return sharedStemCount + headNounScore + categoryScore
   }
 
-  let candidates = nounMatches
-    .filter(isEligible)
-    .slice(0, MAX_CANDIDATES)
-    .filter((candidate) => hasSameCategory(candidate) || hasSameHeadNoun(candidate))
-  if (candidates.length === 0 && item.categoryId) {
-    candidates = [...items.values()]
-      .filter(hasSameCategory)
+  const rankCandidates = (candidates) =>
+    candidates
       .filter(isEligible)
       .slice(0, MAX_CANDIDATES)
+      .map((candidate) => ({ candidate, score: getScore(candidate) }))
+      .sort((a, b) => b.score - a.score)
+      .map(({ candidate }) => candidate)
+
+  const nounMatches = nounMatchIds.filter((id) => items.has(id)).map((id) => items.get(id))
+  return {
+    similarItems: rankCandidates(nounMatches).filter(
+      (candidate) => hasSameHeadNoun(candidate) || isComparable(candidate),
+    ),
+    categoryItems: item.categoryId ? rankCandidates([...items.values()].filter(isComparable)) : [],
   }
-  return candidates
-    .map((candidate) => ({ candidate, score: getScore(candidate) }))
-    .sort((a, b) => b.score - a.score)
-    .map(({ candidate }) => candidate)
 }

@@ -14,7 +14,7 @@ const FIELD_DISPLAY = {
   returnDueAt: { title: 'Return due', valueType: 'time' },
   discount: { title: 'Discount', valueType: 'amount' },
   deposit: { title: 'Deposit', valueType: 'amount' },
-  taxPct: { title: 'Tax %' },
+  taxPct: { title: 'Tax', valueType: 'taxRate' },
   services: { title: 'Services', valueType: 'services' },
   status: { title: 'Status', valueType: 'status' },
   qty: { title: 'quantity' },
@@ -30,6 +30,7 @@ const FIELD_DISPLAY = {
 }
 
 function formatValue(value, valueType, formatAmount) {
+  if (valueType === 'taxRate') return value === null ? 'the rate in Settings' : `${value}%`
   if (value === null || value.length === 0) return 'none'
   switch (valueType) {
     case 'time':
@@ -48,7 +49,7 @@ function formatValue(value, valueType, formatAmount) {
 }
 
 function describeReceiptChange({ number, kind, to }) {
-  const receiptName = `${kind === 'damage' ? 'damage receipt' : 'receipt'} ${number}`
+  const receiptName = `${kind === 'damage' ? 'damage receipt' : 'receipt'} #${number}`
   return to === 'issued' ? `Saved ${receiptName}` : `Marked ${receiptName} ${to}`
 }
 

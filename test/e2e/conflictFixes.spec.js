@@ -48,6 +48,21 @@ test('an early return moves the competing event’s due time to this event’s s
   expect((await owner.get(`/events/${gala.id}`)).returnDueAt).toBe(june(12, 14))
 })
 
+test('an event that is due back after the next one starts can return earlier', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  await createEventWith80FreeChairs(owner)
+  const event = await owner.addEvent({ startAt: june(10, 14), endAt: june(10, 23) })
+  await signIn(page, owner, `/events/${event.id}`)
+  await reserveItem(page, 'Gold chair', 100)
+  await pressButton(page, /^Bring it back by/)
+
+  await expect(getLineRow(page, 'Gold chair', 100)).toBeVisible()
+  expect((await owner.get(`/events/${event.id}`)).returnDueAt).toBe(june(11, 18))
+})
+
 test('the Owner enables stock reuse from the Conflict sheet', async ({ page, owner, signIn }) => {
   const vases = await owner.addItem({ name: 'Vase', qtyOwned: 10 })
   await owner.book(vases, 7, { startAt: june(1), endAt: june(2) })

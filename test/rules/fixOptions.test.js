@@ -1,93 +1,110 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { createStock } from '../../rules/availability.js'
 import {
   findAvailableTimes,
-  findEarlyReturnFixes,
+  findFixOptions,
   findQuantityFixes,
-  findSubstituteFixes,
+  getShortQuantity,
 } from '../../rules/events/fixOptions.js'
-import { withAdded } from '../../rules/events/lines.js'
-import { newEvent } from '../../rules/events/newEvent.js'
-import { shortagesOf } from '../../rules/promises.js'
-import { june, TEST_NOW } from '../support/dates.js'
+import { withAdded, withSubHire } from '../../rules/events/lines.js'
+import { createConflict, createEvent, createItem } from '../support/conflicts.js'
+import { june } from '../support/dates.js'
 
-const createItem = (id, qtyOwned, turnaroundHours = 0) => ({
-  id,
-  name: id,
-  qtyOwned,
-  turnaroundHours,
-  rentalPrice: '1.00',
-})
+const CHAIR = createItem('chair', 200)
+const FRIDAY = createEvent('friday', 11, CHAIR, 120)
+const SATURDAY = createEvent('saturday', 12, CHAIR, 100)
 
-const createEvent = (id, day, item, qty) =>
-  withAdded(newEvent({ id, startAt: june(day, 14), endAt: june(day, 22) }), [{ item, qty }])
-
-/** "friday" holds 120 of 200 chairs until Saturday 22:00, and "saturday" requests 100 from 14:00. */
-function createConflict({ turnaroundHours, otherItems = [], otherEvents = [] } = {}) {
-  const chair = createItem('chair', 200, turnaroundHours)
-  const event = createEvent('saturday', 12, chair, 100)
-  const stock = createStock({
-    items: new Map([chair, ...otherItems].map((item) => [item.id, item])),
-    events: [createEvent('friday', 11, chair, 120), ...otherEvents],
-    reuseStock: false,
-    now: Date.parse(TEST_NOW),
+/** FRIDAY leaves 80 chairs, so SATURDAY is 20 short. */
+const createChairConflict = ({ otherItems = [], otherEvents = [], ...options } = {}) =>
+  createConflict({
+    items: [CHAIR, ...otherItems],
+    events: [FRIDAY, ...otherEvents],
+    proposedEvent: SATURDAY,
+    ...options,
   })
-  return { chair, event, stock, shortage: shortagesOf(stock, event)[0] }
+
+function findSubstituteIds(conflict, { similarItems = [], categoryItems = [] }) {
+  const { similarFixes, categoryFixes } = findFixOptions(conflict, { similarItems, categoryItems })
+  return [...similarFixes, ...categoryFixes].map((fix) => fix.substituteId)
+}
+
+/** SATURDAY is also 5 stools short, and 5 of `bench` have been selected in their place. */
+function createConflictAfterSubstitution(bench) {
+  const stool = createItem('stool', 5)
+  return createChairConflict({
+    otherItems: [stool, bench],
+    proposedEvent: withAdded(SATURDAY, [{ item: stool, qty: 10 }]),
+    fixes: [{ type: 'substitute', itemId: 'stool', substituteId: bench.id, qty: 5 }],
+  })
 }
 
 test('a new short line can be reduced to the available quantity or removed', () => {
-  const { event, shortage } = createConflict()
-  const { reduceFix, revertFix } = findQuantityFixes(event, null, shortage)
+  const { reduceFix, revertFix } = findQuantityFixes(createChairConflict())
   assert.deepEqual([reduceFix.qty, revertFix.qty], [80, 0])
 })
 
 test('reverting a raised line keeps its saved quantity', () => {
-  const { chair, event, shortage } = createConflict()
-  const savedEvent = createEvent('saturday', 12, chair, 30)
-  assert.equal(findQuantityFixes(event, savedEvent, shortage).revertFix.qty, 30)
+  const conflict = createChairConflict({ otherEvents: [createEvent('saturday', 12, CHAIR, 30)] })
+  assert.equal(findQuantityFixes(conflict).revertFix.qty, 30)
+})
+
+test('the saved quantity is not offered when the same request drops its sub-hire', () => {
+  const event = createEvent('saturday', 12, CHAIR, 90)
+  const savedEvent = withSubHire(event, event.reservations[0], 10)
+  const conflict = createChairConflict({ otherEvents: [savedEvent] })
+  assert.equal(findQuantityFixes(conflict).revertFix.qty, 0)
 })
 
 test('a line that is out cannot be reduced below its saved quantity', () => {
-  const { event, shortage } = createConflict()
-  const outEvent = { ...event, status: 'out' }
-  assert.deepEqual(findQuantityFixes(outEvent, outEvent, shortage), {
-    reduceFix: null,
-    revertFix: null,
+  const outEvent = { ...SATURDAY, status: 'out' }
+  const conflict = createChairConflict({ otherEvents: [outEvent], proposedEvent: outEvent })
+  assert.deepEqual(findQuantityFixes(conflict), { reduceFix: null, revertFix: null })
+})
+
+test('raising a line that spans two consecutive events is short only by the added units', () => {
+  const createLongEvent = (qty) => createEvent('long', 1, CHAIR, qty, { endAt: june(13) })
+  const { shortage } = createChairConflict({
+    otherEvents: [createLongEvent(80), createEvent('earlier', 2, CHAIR, 120)],
+    proposedEvent: createLongEvent(85),
   })
+  assert.equal(getShortQuantity(shortage), 5)
 })
 
 test('a substitute is offered only when it covers the whole shortfall', () => {
-  const candidates = [createItem('booked', 50), createItem('free', 20)]
-  const { stock, event, shortage } = createConflict({
-    otherItems: candidates,
-    otherEvents: [createEvent('party', 12, candidates[0], 31)],
+  const similarItems = [createItem('booked', 50), createItem('free', 20)]
+  const conflict = createChairConflict({
+    otherItems: similarItems,
+    otherEvents: [createEvent('party', 12, similarItems[0], 31)],
   })
-  assert.deepEqual(findSubstituteFixes(stock, event, shortage, candidates, 2), [
+  assert.deepEqual(findFixOptions(conflict, { similarItems }).similarFixes, [
     { type: 'substitute', itemId: 'chair', substituteId: 'free', qty: 20 },
   ])
 })
 
-test('an early return leaves time for the item’s turnaround', () => {
-  const { stock, event, shortage } = createConflict({ turnaroundHours: 4 })
-  assert.deepEqual(findEarlyReturnFixes(stock, event, shortage), [
-    { type: 'returnEarly', eventId: 'friday', returnDueAt: june(12, 10) },
-  ])
+test('the category is offered when every similar item is booked', () => {
+  const [booked, bench] = [createItem('booked', 50), createItem('bench', 50)]
+  const conflict = createChairConflict({
+    otherItems: [booked, bench],
+    otherEvents: [createEvent('party', 12, booked, 50)],
+  })
+  const candidates = { similarItems: [booked], categoryItems: [bench] }
+  assert.deepEqual(findSubstituteIds(conflict, candidates), ['bench'])
 })
 
-test('no early return is offered before the competing event has ended', () => {
-  const { stock, event, shortage } = createConflict({ turnaroundHours: 17 })
-  assert.deepEqual(findEarlyReturnFixes(stock, event, shortage), [])
+test('a substitute selected for another line is offered again while enough remains', () => {
+  const bench = createItem('bench', 25)
+  const conflict = createConflictAfterSubstitution(bench)
+  assert.deepEqual(findSubstituteIds(conflict, { similarItems: [bench] }), ['bench'])
 })
 
-test('no early return is offered when the line would still be short', () => {
-  const otherEvents = [createEvent('party', 12, createItem('chair', 200), 101)]
-  const { stock, event, shortage } = createConflict({ otherEvents })
-  assert.deepEqual(findEarlyReturnFixes(stock, event, shortage), [])
+test('a substitute is not offered once another line has used too much of it', () => {
+  const bench = createItem('bench', 24)
+  const conflict = createConflictAfterSubstitution(bench)
+  assert.deepEqual(findSubstituteIds(conflict, { similarItems: [bench] }), [])
 })
 
 test('alternative times exclude past dates and dates with a shortage', () => {
-  const { stock, event } = createConflict()
+  const { stock, event } = createChairConflict()
   const startTimes = ['2027-05-22T14:00:00.000Z', june(11, 14), june(19, 14)]
   assert.deepEqual(findAvailableTimes(stock, event, startTimes, 3), [
     { leavesAt: null, startAt: june(19, 14), endAt: june(19, 22), returnDueAt: june(20, 22) },

@@ -1,17 +1,32 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { getHeadNoun, rankSimilarItems } from '../../rules/events/similarItems.js'
+import { indexById } from '../support/conflicts.js'
 
-const createItem = (name, categoryId, qtyOwned = 100) => ({ id: name, name, categoryId, qtyOwned })
+const createItem = (name, categoryId, fields) => ({
+  id: name,
+  name,
+  categoryId,
+  qtyOwned: 100,
+  rentalPrice: '8.00',
+  ...fields,
+})
 
 const GOLD_CHAIR = createItem('Gold chiavari chair', 'furniture')
 
-function rankNames(nounMatches, otherItems = []) {
-  const items = new Map([...nounMatches, ...otherItems].map((item) => [item.id, item]))
-  return rankSimilarItems({ item: GOLD_CHAIR, minQty: 20, nounMatches, items }).map(
-    (item) => item.name,
-  )
-}
+const rankForGoldChair = (nounMatches, otherItems) =>
+  rankSimilarItems({
+    itemId: GOLD_CHAIR.id,
+    minQty: 20,
+    nounMatchIds: nounMatches.map((item) => item.id),
+    items: indexById([GOLD_CHAIR, ...nounMatches, ...otherItems]),
+  })
+
+const rankNames = (nounMatches) =>
+  rankForGoldChair(nounMatches, []).similarItems.map((item) => item.name)
+
+const rankCategoryNames = (otherItems) =>
+  rankForGoldChair([], otherItems).categoryItems.map((item) => item.name)
 
 for (const [itemName, expected] of [
   ['Gold chairs', 'chair'],
@@ -38,12 +53,19 @@ test('an accessory in another category is not similar', () => {
 })
 
 test('an item with fewer than minQty owned is excluded', () => {
-  assert.deepEqual(rankNames([createItem('Peacock chair', 'furniture', 2)]), [])
+  assert.deepEqual(rankNames([createItem('Peacock chair', 'furniture', { qtyOwned: 2 })]), [])
 })
 
-test('the category is used when no search result qualifies', () => {
-  assert.deepEqual(
-    rankNames([], [createItem('Bench', 'furniture'), createItem('Vase', 'tabletop')]),
-    ['Bench'],
-  )
+test('a much cheaper accessory in the same category is not similar', () => {
+  assert.deepEqual(rankNames([createItem('Chair sash', 'furniture', { rentalPrice: '1.00' })]), [])
+})
+
+test('the category fallback lists only the item’s own category', () => {
+  const otherItems = [createItem('Bench', 'furniture'), createItem('Vase', 'tabletop')]
+  assert.deepEqual(rankCategoryNames(otherItems), ['Bench'])
+})
+
+test('the category fallback excludes an item at a very different price', () => {
+  const table = createItem('Farm table', 'furniture', { rentalPrice: '95.00' })
+  assert.deepEqual(rankCategoryNames([table]), [])
 })

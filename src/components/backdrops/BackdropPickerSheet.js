@@ -35,6 +35,7 @@ export default function BackdropPickerSheet({ event, onClose }) {
       title={backdrop.name}
       subtitle={formatCount(backdrop.lines.length, 'item')}
       leading={<BackdropCover backdrop={backdrop} size={72} />}
+      disabled={action.isPending}
       onPress={() => deployBackdrop(backdrop)}
       style={styles.row}
     >
@@ -51,6 +52,7 @@ export default function BackdropPickerSheet({ event, onClose }) {
     >
       <VirtualList
         data={deployableBackdrops}
+        extraData={action.isPending}
         keyExtractor={(backdrop) => backdrop.id}
         renderItem={renderBackdrop}
         ListEmptyComponent={

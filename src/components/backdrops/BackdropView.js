@@ -60,7 +60,7 @@ export default function BackdropView({ backdropId }) {
       subtitle: backdrop.name,
       renderAvailability: (event) => <BackdropFitTag backdrop={backdrop} event={event} />,
       onSelect: (event, sendRequest) => submitDeployment(replica, sendRequest, event.id, backdrop),
-      onCreateEvent: () => navigation.navigate('EventEditor', { backdropId }),
+      onCreateEvent: (times) => navigation.navigate('EventEditor', { ...times, backdropId }),
     })
 
   const renderLine = ({ item, qty, availableQty, shortQty }) => (

@@ -1,18 +1,15 @@
 // A receipt or quote as a virtualized page. `children` sit above it, or beside it on a wide window.
-import { FlashList } from '@shopify/flash-list'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { GUTTER } from '../../constants/sizes.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import Stack from '../common/Stack.js'
+import VirtualList from '../common/VirtualList.js'
 import DocumentHeader from './DocumentHeader.js'
 import DocumentLine from './DocumentLine.js'
 import DocumentTotals from './DocumentTotals.js'
 import { formatReceipt } from './formatReceipt.js'
 
 const SIDEBAR_WIDTH = 330
-
-// A banner or field error that appears above the lines must push them down, not scroll out of view.
-const SCROLL_ANCHORING = { disabled: true }
 
 export default function DocumentPreview({ receipt, children }) {
   const { isSplitView } = useLayout()
@@ -26,13 +23,11 @@ export default function DocumentPreview({ receipt, children }) {
   return (
     <View style={styles.container}>
       <View style={styles.document}>
-        <FlashList
+        <VirtualList
           data={receipt.lines}
           renderItem={({ item }) => <DocumentLine line={item} currency={receipt.currency} />}
           ListHeaderComponent={listHeader}
           ListFooterComponent={<DocumentTotals text={text} />}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
       </View>

@@ -2,6 +2,7 @@
 import moment from 'moment'
 import pluralize from 'pluralize'
 import { getAbsoluteAmount, isAmountGreater } from '../../../rules/money.js'
+import { getEventTotal } from '../../../rules/receipts/eventTotal.js'
 import { formatTime } from '../../utils/dates.js'
 import { formatMoney } from '../../utils/text.js'
 
@@ -35,6 +36,15 @@ export function formatTotal({ kind, total, deposit, currency }) {
   const isQuotedBalance = kind === 'quote' && isAmountGreater(deposit, '0')
   return { label: isQuotedBalance ? 'Total after deposit' : 'Total', value, isRefund: false }
 }
+
+/** Like `formatTotal`, for the amount that an event's quote would show now. */
+export const formatEventTotal = (event, workspace) =>
+  formatTotal({
+    kind: 'quote',
+    total: getEventTotal(event, workspace),
+    deposit: event.deposit,
+    currency: workspace.currency,
+  })
 
 function formatSummaryRows({ kind, currency, subtotal, discount, taxPct, tax, deposit }) {
   function formatDeduction(label, amount) {

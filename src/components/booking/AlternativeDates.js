@@ -21,7 +21,8 @@ function listWeeklyStartTimes(startAt) {
   return startTimes
 }
 
-export default function AlternativeDates({ event, savedEvent, onSelect }) {
+export default function AlternativeDates({ conflict, onSelect }) {
+  const { event, savedEvent } = conflict
   const stock = useStock()
   const suggestions = useMemo(() => {
     const startTimes = listWeeklyStartTimes(event.startAt).filter(

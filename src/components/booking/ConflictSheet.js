@@ -3,6 +3,7 @@
 import { useState } from 'react'
 import { findQuantityFixes } from '../../../rules/events/fixOptions.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { eventRequests } from '../../services/requests/eventRequests.js'
 import { formatCount } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
 import Banner from '../common/Banner.js'
@@ -10,37 +11,62 @@ import ErrorBanner from '../common/ErrorBanner.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
 import AlternativeDates from './AlternativeDates.js'
+import OwnReturnOption from './OwnReturnOption.js'
 import ReuseStockBanner from './ReuseStockBanner.js'
 import ShortageCard from './ShortageCard.js'
 
+function describeProgress({ isPending, error }, event) {
+  if (isPending) return 'Saving…'
+  // After a lost response, the request may have been saved.
+  return error ? event.name : `Nothing has been saved to ${event.name}.`
+}
+
+/** `loadConflict(shortages, fixes)` resolves with a conflict like `initialConflict`. */
 export default function ConflictSheet({
   request,
-  savedEvent,
-  proposedEvent,
-  initialShortages,
+  initialConflict,
+  loadConflict,
   canChangeDates,
   onClose,
 }) {
   const action = useAsyncAction()
-  const [shortages, setShortages] = useState(initialShortages)
-  const [selectedFixes, setSelectedFixes] = useState([])
+  const [conflict, setConflict] = useState(initialConflict)
+  // One array of fixes per tap, so that Undo reverts a whole selection.
+  const [selections, setSelections] = useState([])
+  const { event, shortages } = conflict
 
-  const resendRequest = (bodyChanges) =>
-    action.runAction(async (sendRequest) => {
-      try {
-        onClose(await sendRequest({ ...request, body: { ...request.body, ...bodyChanges } }))
-      } catch (error) {
-        // A shortage on an alternative date does not describe `proposedEvent`, so it is only reported.
-        if (error.code !== 'short' || !bodyChanges.fixes) throw error
-        setShortages(error.details.shortages)
-        setSelectedFixes(bodyChanges.fixes)
-      }
+  const extendRequest = (bodyChanges) => ({ ...request, body: { ...request.body, ...bodyChanges } })
+
+  async function sendSelections(sendRequest, nextSelections) {
+    const fixes = nextSelections.flat()
+    try {
+      onClose(await sendRequest(extendRequest({ fixes })))
+    } catch (error) {
+      if (error.code !== 'short') throw error
+      setConflict(await loadConflict(error.details.shortages, fixes))
+      setSelections(nextSelections)
+    }
+  }
+
+  const submitSelections = (nextSelections) =>
+    action.runAction((sendRequest) => sendSelections(sendRequest, nextSelections))
+
+  const selectFixes = (fixes) => submitSelections([...selections, fixes])
+
+  // A shortage at other times does not describe `event`, so it is only shown as an error.
+  const submitTimes = (bodyChanges) =>
+    action.runAction(async (sendRequest) => onClose(await sendRequest(extendRequest(bodyChanges))))
+
+  function selectReturnTime(returnDueAt) {
+    if (request.body.returnDueAt) return submitTimes({ returnDueAt, fixes: selections.flat() })
+    return action.runAction(async (sendRequest) => {
+      await sendRequest(eventRequests.patchEvent(event.id, { returnDueAt }))
+      await sendSelections(sendRequest, selections)
     })
-
-  const addFixes = (fixes) => resendRequest({ fixes: [...selectedFixes, ...fixes] })
+  }
 
   const quantityFixes = shortages.map((shortage) => {
-    const { reduceFix, revertFix } = findQuantityFixes(proposedEvent, savedEvent, shortage)
+    const { reduceFix, revertFix } = findQuantityFixes({ ...conflict, shortage })
     return reduceFix ?? revertFix
   })
   const canReduceAll = shortages.length > 1 && quantityFixes.every(Boolean)
@@ -49,13 +75,19 @@ export default function ConflictSheet({
     <>
       <ErrorBanner source={action} />
       <Stack row>
-        <ActionButton fill={!canReduceAll} variant="outlined" title="Cancel" onPress={onClose} />
+        <ActionButton
+          fill={!canReduceAll}
+          variant="outlined"
+          title="Cancel"
+          disabled={action.isPending}
+          onPress={onClose}
+        />
         {canReduceAll && (
           <ActionButton
             fill
             title="Book only what’s free"
-            isPending={action.isPending}
-            onPress={() => addFixes(quantityFixes)}
+            disabled={action.isPending}
+            onPress={() => selectFixes(quantityFixes)}
           />
         )}
       </Stack>
@@ -65,33 +97,28 @@ export default function ConflictSheet({
   return (
     <Sheet
       title={`${formatCount(shortages.length, 'item')} short`}
-      subtitle={`Nothing has been saved to ${proposedEvent.name}.`}
+      subtitle={describeProgress(action, event)}
       footer={footer}
     >
-      {selectedFixes.length > 0 && (
+      {selections.length > 0 && (
         <Banner
           color="positive"
-          message={`${formatCount(selectedFixes.length, 'fix')} chosen. Fix the rest, and they save together.`}
-          buttonProps={{
-            title: 'Undo',
-            onPress: () => resendRequest({ fixes: selectedFixes.slice(0, -1) }),
-          }}
+          message={`${formatCount(selections.length, 'fix')} chosen. Fix the rest, and they save together.`}
+          buttonProps={{ title: 'Undo', onPress: () => submitSelections(selections.slice(0, -1)) }}
         />
       )}
-      {canChangeDates && (
-        <AlternativeDates event={proposedEvent} savedEvent={savedEvent} onSelect={resendRequest} />
-      )}
+      <OwnReturnOption conflict={conflict} onSelect={selectReturnTime} />
+      {canChangeDates && <AlternativeDates conflict={initialConflict} onSelect={submitTimes} />}
       {shortages.some((shortage) => shortage.fitsWithReuse) && (
-        <ReuseStockBanner shortages={shortages} onEnabled={() => addFixes([])} />
+        <ReuseStockBanner shortages={shortages} onEnabled={() => submitSelections(selections)} />
       )}
       {shortages.map((shortage) => (
         <ShortageCard
           key={shortage.itemId}
-          event={proposedEvent}
-          savedEvent={savedEvent}
+          conflict={conflict}
           shortage={shortage}
-          selectedFixes={selectedFixes}
-          onSelectFix={(fix) => addFixes([fix])}
+          disabled={action.isPending}
+          onSelectFixes={selectFixes}
         />
       ))}
     </Sheet>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { isLive } from '../../../rules/holds.js'
 import { GUTTER } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useAvailabilityWindow } from '../../hooks/useAvailabilityWindow.js'
 import { useEventTimeline } from '../../hooks/useEventTimeline.js'
 import { useNow } from '../../hooks/useNow.js'
 import { searchTimeline } from '../../utils/agenda.js'
@@ -24,6 +25,7 @@ import DateBadge from '../events/DateBadge.js'
 /**
  * Closes when `onSelect(event, sendRequest)` returns a truthy value. `renderAvailability(event)`
  * renders each row's status, and `children` are rendered above the list.
+ * `onCreateEvent(times)` receives `{ startAt, endAt }` when DateRangeChip has a date selected.
  */
 export default function EventPickerSheet({
   title,
@@ -37,6 +39,7 @@ export default function EventPickerSheet({
   const action = useAsyncAction()
   const timeline = useEventTimeline()
   const now = useNow()
+  const { isCustom, eventTimes } = useAvailabilityWindow()
   const [query, setQuery] = useState('')
 
   const events = useMemo(() => {
@@ -52,7 +55,7 @@ export default function EventPickerSheet({
 
   function handleCreateEvent() {
     onClose()
-    onCreateEvent()
+    onCreateEvent(isCustom ? eventTimes : {})
   }
 
   const renderEvent = ({ item: event }) => (
@@ -60,6 +63,7 @@ export default function EventPickerSheet({
       title={event.name}
       subtitle={joinDetails(formatDayRange(event.startAt, event.endAt), event.clientName)}
       leading={<DateBadge time={event.startAt} />}
+      disabled={action.isPending}
       onPress={() => selectEvent(event)}
       style={styles.gutter}
     >
@@ -88,6 +92,7 @@ export default function EventPickerSheet({
       <VirtualList
         key={query}
         data={events}
+        extraData={action.isPending}
         keyExtractor={(event) => event.id}
         renderItem={renderEvent}
         ListEmptyComponent={

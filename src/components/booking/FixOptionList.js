@@ -1,4 +1,4 @@
-// The rows that each apply one fix to a shortage.
+// The rows that each resolve one shortage. `onSelectFixes` receives the row's array of fixes.
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import CircleMinus from 'lucide-react-native/icons/circle-minus'
 import CircleX from 'lucide-react-native/icons/circle-x'
@@ -6,64 +6,82 @@ import { useFixOptions } from '../../hooks/useFixOptions.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useTable } from '../../hooks/useReplica.js'
 import { formatDateTime } from '../../utils/dates.js'
+import Banner from '../common/Banner.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
 import RowGroup from '../common/RowGroup.js'
 import SubHireOption from './SubHireOption.js'
 
-export default function FixOptionList({ event, savedEvent, shortage, selectedFixes, onSelectFix }) {
-  const items = useTable('items')
+function describeEarlyReturns(fixes, events) {
+  const eventNames = fixes.map((fix) => events.get(fix.eventId).name).join(', ')
+  const dueTime = formatDateTime(fixes[0].returnDueAt)
+  if (fixes.length === 1) {
+    return {
+      title: `Collect early from ${eventNames}`,
+      subtitle: `Its return becomes due ${dueTime}`,
+    }
+  }
+  return {
+    title: `Collect early from ${fixes.length} events`,
+    subtitle: `${eventNames}: their returns become due ${dueTime}`,
+  }
+}
+
+export default function FixOptionList({ conflict, shortage, disabled, onSelectFixes }) {
   const events = useTable('events')
   const formatAmount = useMoneyFormatter()
-  const { reduceFix, revertFix, substituteFixes, earlyReturnFixes, canSubHire } = useFixOptions({
-    event,
-    savedEvent,
-    shortage,
-    selectedFixes,
-  })
+  const { similarFixes, categoryFixes, earlyReturnOptions, reduceFix, revertFix, canSubHire } =
+    useFixOptions(conflict, shortage)
 
-  function renderSubstitute(fix) {
-    const substitute = items.get(fix.substituteId)
-    return (
-      <ListRow
-        key={substitute.id}
-        title={`Use ${fix.qty} × ${substitute.name}`}
-        subtitle={`Similar and free · ${formatAmount(substitute.rentalPrice)} each`}
-        leading={<Photo url={substitute.photoUrls[0]} size={44} />}
-        onPress={() => onSelectFix(fix)}
-      />
-    )
+  function buildSubstituteRow(fix, reason) {
+    const substitute = conflict.stock.items.get(fix.substituteId)
+    return {
+      fixes: [fix],
+      title: `Use ${fix.qty} × ${substitute.name}`,
+      subtitle: `${reason} · ${formatAmount(substitute.rentalPrice)} each`,
+      leading: <Photo url={substitute.photoUrls[0]} size={44} />,
+    }
   }
 
-  const renderEarlyReturn = (fix) => (
-    <ListRow
-      key={fix.eventId}
-      icon={CalendarClock}
-      title={`Collect early from ${events.get(fix.eventId).name}`}
-      subtitle={`Its return becomes due ${formatDateTime(fix.returnDueAt)}`}
-      onPress={() => onSelectFix(fix)}
-    />
-  )
+  const rows = [
+    ...similarFixes.map((fix) => buildSubstituteRow(fix, 'Similar and available')),
+    ...earlyReturnOptions.map((fixes) => ({
+      fixes,
+      icon: CalendarClock,
+      ...describeEarlyReturns(fixes, events),
+    })),
+    ...categoryFixes.map((fix) => buildSubstituteRow(fix, 'Same category')),
+    reduceFix && { fixes: [reduceFix], icon: CircleMinus, title: `Reduce to ${reduceFix.qty}` },
+    revertFix && {
+      fixes: [revertFix],
+      icon: CircleX,
+      title: revertFix.qty > 0 ? `Keep the ${revertFix.qty} already booked` : 'Remove the line',
+    },
+  ].filter(Boolean)
 
+  if (rows.length === 0 && !canSubHire) {
+    return (
+      <Banner message="Check-in has begun for these, so finish it or fix the other event instead." />
+    )
+  }
   return (
     <RowGroup>
-      {substituteFixes.map(renderSubstitute)}
-      {earlyReturnFixes.map(renderEarlyReturn)}
-      {reduceFix && (
+      {rows.map(({ fixes, ...rowProps }, index) => (
         <ListRow
-          icon={CircleMinus}
-          title={`Reduce to ${reduceFix.qty}`}
-          onPress={() => onSelectFix(reduceFix)}
+          key={index}
+          disabled={disabled}
+          onPress={() => onSelectFixes(fixes)}
+          {...rowProps}
+        />
+      ))}
+      {canSubHire && (
+        <SubHireOption
+          conflict={conflict}
+          shortage={shortage}
+          disabled={disabled}
+          onSelectFixes={onSelectFixes}
         />
       )}
-      {revertFix && (
-        <ListRow
-          icon={CircleX}
-          title={revertFix.qty > 0 ? `Keep the ${revertFix.qty} already booked` : 'Remove the line'}
-          onPress={() => onSelectFix(revertFix)}
-        />
-      )}
-      {canSubHire && <SubHireOption event={event} shortage={shortage} onSelectFix={onSelectFix} />}
     </RowGroup>
   )
 }

@@ -25,6 +25,7 @@ const NO_MATCHES = { title: 'Nothing matches', message: 'Try another word or cat
 /** Closes when `onSubmit(lines, sendRequest)` returns a truthy value. `lines` are `{ itemId, qty }`. */
 export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }) {
   const action = useAsyncAction()
+  const items = useTable('items')
   const categories = useTable('categories')
   const [query, setQuery] = useState('')
   const [categoryId, setCategoryId] = useState(null)
@@ -43,8 +44,9 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
     (itemId, qty) => setQuantities((previous) => ({ ...previous, [itemId]: qty })),
     [],
   )
+  // A teammate may delete a selected item, which leaves no row to deselect it with.
   const lines = Object.entries(quantities)
-    .filter(([, qty]) => qty > 0)
+    .filter(([itemId, qty]) => qty > 0 && items.has(itemId))
     .map(([itemId, qty]) => ({ itemId, qty }))
 
   const handleSubmit = () =>

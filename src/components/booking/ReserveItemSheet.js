@@ -32,7 +32,7 @@ export default function ReserveItemSheet({ itemId, onCreateEvent, onClose }) {
       onSelect={(event, sendRequest) =>
         submitReservation(replica, sendRequest, event.id, [{ itemId, qty }])
       }
-      onCreateEvent={() => onCreateEvent(qty)}
+      onCreateEvent={(times) => onCreateEvent({ ...times, itemId, qty })}
       onClose={onClose}
     >
       <RowGroup>

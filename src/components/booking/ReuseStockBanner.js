@@ -2,15 +2,9 @@
 import Repeat from 'lucide-react-native/icons/repeat'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useIsOwner } from '../../hooks/useReplica.js'
+import { workspaceRequests } from '../../services/requests/workspaceRequests.js'
 import Banner from '../common/Banner.js'
 import ErrorBanner from '../common/ErrorBanner.js'
-
-const ENABLE_REQUEST = {
-  method: 'patch',
-  path: '/workspace',
-  body: { reuseStock: true },
-  kind: 'workspaces',
-}
 
 export default function ReuseStockBanner({ shortages, onEnabled }) {
   const isOwner = useIsOwner()
@@ -22,7 +16,7 @@ export default function ReuseStockBanner({ shortages, onEnabled }) {
 
   const enableReuse = () =>
     action.runAction(async (sendRequest) => {
-      await sendRequest(ENABLE_REQUEST)
+      await sendRequest(workspaceRequests.patchWorkspace({ reuseStock: true }))
       await onEnabled()
     })
 

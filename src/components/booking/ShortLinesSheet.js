@@ -1,7 +1,6 @@
 // Lists the fixes for a saved event's short lines. Each fix is saved as soon as it is selected.
 import { useMemo } from 'react'
-import { shortagesOf } from '../../../rules/promises.js'
-import { shortLinesOf } from '../../../rules/standing.js'
+import { buildSavedConflict } from '../../../rules/events/conflicts.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useRecord } from '../../hooks/useReplica.js'
 import { useStock } from '../../hooks/useStock.js'
@@ -11,20 +10,19 @@ import { formatCount } from '../../utils/text.js'
 import Banner from '../common/Banner.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Sheet from '../common/Sheet.js'
+import OwnReturnOption from './OwnReturnOption.js'
 import ShortageCard from './ShortageCard.js'
 
 export default function ShortLinesSheet({ eventId, onClose }) {
   const event = useRecord('events', eventId)
   const stock = useStock()
   const action = useAsyncAction()
-  const shortages = useMemo(() => {
-    const shortLines = shortLinesOf(stock, event).map(({ line }) => line)
-    return shortagesOf({ ...stock, reuseStock: true }, event, shortLines)
-  }, [stock, event])
+  const conflict = useMemo(() => buildSavedConflict(stock, event), [stock, event])
+  const { shortages } = conflict
 
-  const applyFix = (fix) =>
+  const submitRequest = (request) =>
     action.runAction(async (sendRequest) => {
-      const { reservations } = await sendRequest(eventRequests.applyFixes(eventId, [fix]))
+      const { reservations } = await sendRequest(request)
       if (reservations.some((line) => line.shortBy > 0)) return
       showToast(`${event.name} is no longer short.`)
       onClose()
@@ -33,17 +31,23 @@ export default function ShortLinesSheet({ eventId, onClose }) {
   return (
     <Sheet
       title={`${formatCount(shortages.length, 'item')} short`}
-      subtitle={event.name}
+      subtitle={action.isPending ? 'Saving…' : event.name}
       footer={action.error && <ErrorBanner source={action} />}
     >
       {shortages.length === 0 && <Banner color="positive" message="Nothing is short any more." />}
+      <OwnReturnOption
+        conflict={conflict}
+        onSelect={(returnDueAt) =>
+          submitRequest(eventRequests.patchEvent(eventId, { returnDueAt }))
+        }
+      />
       {shortages.map((shortage) => (
         <ShortageCard
           key={shortage.itemId}
-          event={event}
-          savedEvent={event}
+          conflict={conflict}
           shortage={shortage}
-          onSelectFix={applyFix}
+          disabled={action.isPending}
+          onSelectFixes={(fixes) => submitRequest(eventRequests.applyFixes(eventId, fixes))}
         />
       ))}
     </Sheet>

@@ -1,10 +1,9 @@
 // One short item: its quantities, the competing events and the fixes that would work.
 import { StyleSheet } from 'react-native'
-import { getShortQuantity } from '../../../rules/events/fixOptions.js'
-import { isLive } from '../../../rules/holds.js'
+import { getShortQuantity, getSubHiredQuantity } from '../../../rules/events/fixOptions.js'
+import { isLive, isOverdue } from '../../../rules/holds.js'
 import { EVENT_STATUS_DISPLAY } from '../../constants/eventStatuses.js'
-import { useRecord } from '../../hooks/useReplica.js'
-import { formatDayRange } from '../../utils/dates.js'
+import { formatDateTime, formatDayRange } from '../../utils/dates.js'
 import { joinDetails } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
 import ListRow from '../common/ListRow.js'
@@ -13,17 +12,21 @@ import Stack from '../common/Stack.js'
 import Tag from '../common/Tag.js'
 import FixOptionList from './FixOptionList.js'
 
-function describeCompetingEvent(event) {
+function describeCompetingEvent(event, now) {
   if (!isLive(event)) return 'Missing, in repair or being cleaned'
+  if (isOverdue(event, now)) return `Overdue since ${formatDateTime(event.returnDueAt)}`
   const dates = formatDayRange(event.startAt, event.returnDueAt)
   return joinDetails(EVENT_STATUS_DISPLAY[event.status].title, dates)
 }
 
-export default function ShortageCard({ shortage, ...fixOptionProps }) {
-  const item = useRecord('items', shortage.itemId)
+export default function ShortageCard({ conflict, shortage, ...fixOptionProps }) {
+  const { stock, event } = conflict
+  const item = stock.items.get(shortage.itemId)
+  const subHiredQty = getSubHiredQuantity(event, shortage.itemId)
   const quantities = joinDetails(
     `${shortage.requested} needed`,
-    `${Math.max(0, shortage.available)} available`,
+    subHiredQty > 0 && `${subHiredQty} sub-hired`,
+    `${Math.max(0, shortage.available - subHiredQty)} available`,
     item && `${item.qtyOwned} owned`,
   )
   return (
@@ -41,13 +44,13 @@ export default function ShortageCard({ shortage, ...fixOptionProps }) {
           <Stack fill gap={0}>
             <AppText variant="smallStrong">{competingEvent.name}</AppText>
             <AppText variant="small" color="muted">
-              {describeCompetingEvent(competingEvent)}
+              {describeCompetingEvent(competingEvent, stock.now)}
             </AppText>
           </Stack>
           <AppText variant="smallStrong">holds {competingEvent.qty}</AppText>
         </Stack>
       ))}
-      <FixOptionList shortage={shortage} {...fixOptionProps} />
+      <FixOptionList conflict={conflict} shortage={shortage} {...fixOptionProps} />
     </Stack>
   )
 }

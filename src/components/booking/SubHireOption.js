@@ -8,11 +8,15 @@ import ActionButton from '../common/ActionButton.js'
 import Stack from '../common/Stack.js'
 import TextField from '../common/TextField.js'
 
-export default function SubHireOption({ event, shortage, onSelectFix }) {
+const getSupplier = (event, itemId) => (event && lineForItem(event, itemId)?.supplier) ?? ''
+
+export default function SubHireOption({ conflict, shortage, disabled, onSelectFixes }) {
   const { itemId } = shortage
-  const [supplier, setSupplier] = useState(lineForItem(event, itemId)?.supplier ?? '')
+  const [supplier, setSupplier] = useState(
+    getSupplier(conflict.event, itemId) || getSupplier(conflict.savedEvent, itemId),
+  )
   const qty = getShortQuantity(shortage)
-  const selectSubHire = () => onSelectFix({ type: 'subHire', itemId, qty, supplier })
+  const selectSubHire = () => onSelectFixes([{ type: 'subHire', itemId, qty, supplier }])
   return (
     <Stack row style={styles.container}>
       <TextField
@@ -24,7 +28,12 @@ export default function SubHireOption({ event, shortage, onSelectFix }) {
         value={supplier}
         onChange={setSupplier}
       />
-      <ActionButton variant="outlined" title={`Sub-hire ${qty}`} onPress={selectSubHire} />
+      <ActionButton
+        variant="outlined"
+        title={`Sub-hire ${qty}`}
+        disabled={disabled}
+        onPress={selectSubHire}
+      />
     </Stack>
   )
 }

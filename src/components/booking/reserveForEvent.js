@@ -5,5 +5,5 @@ import ReserveItemSheet from './ReserveItemSheet.js'
 export const reserveItemForEvent = (navigation, itemId) =>
   openSheet(ReserveItemSheet, {
     itemId,
-    onCreateEvent: (qty) => navigation.navigate('EventEditor', { itemId, qty }),
+    onCreateEvent: (params) => navigation.navigate('EventEditor', params),
   })

@@ -1,10 +1,23 @@
 // Sends a request that promises stock, and opens the Conflict sheet when the server reports a shortage.
 import { joinLineItems } from '../../../rules/backdrops.js'
+import { buildRequestConflict } from '../../../rules/events/conflicts.js'
 import { withAdded } from '../../../rules/events/lines.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { openSheet } from '../../store/sheetStore.js'
 import { showToast } from '../../store/toastStore.js'
 import ConflictSheet from './ConflictSheet.js'
+
+async function loadConflict(replica, { eventId, buildProposedEvent }, shortages, fixes) {
+  // Fixes are computed from the replica, which may not yet contain the competing event.
+  await Promise.allSettled([replica.pullChanges()])
+  const { events, items, workspaces } = replica.recordsStore.getState()
+  const { reuseStock } = workspaces.get(replica.workspaceId)
+  const savedEvent = events.get(eventId) ?? null
+  return buildRequestConflict(
+    { items, events, reuseStock, now: Date.now() },
+    { savedEvent, proposedEvent: buildProposedEvent(savedEvent, items), fixes, shortages },
+  )
+}
 
 /**
  * `booking` is `{ request, eventId?, buildProposedEvent, canChangeDates? }`, where
@@ -12,21 +25,16 @@ import ConflictSheet from './ConflictSheet.js'
  * Returns the saved event, or undefined when the user cancels the Conflict sheet.
  */
 export async function submitBooking(replica, sendRequest, booking) {
-  const { request, eventId, buildProposedEvent, canChangeDates } = booking
+  const { request, canChangeDates } = booking
   try {
     return await sendRequest(request)
   } catch (error) {
     if (error.code !== 'short') throw error
-    // Fixes are computed from the replica, which may not yet contain the competing event.
-    await Promise.allSettled([replica.pullChanges()])
-    const { events, items } = replica.recordsStore.getState()
-    const savedEvent = events.get(eventId) ?? null
     return openSheet(ConflictSheet, {
       request,
-      savedEvent,
-      proposedEvent: buildProposedEvent(savedEvent, items),
-      initialShortages: error.details.shortages,
       canChangeDates,
+      initialConflict: await loadConflict(replica, booking, error.details.shortages, []),
+      loadConflict: (shortages, fixes) => loadConflict(replica, booking, shortages, fixes),
     })
   }
 }
@@ -39,13 +47,17 @@ function showAddedToast(event) {
   showToast(`Saved to ${event.name}.${warning}`)
 }
 
+const countUnits = (event) => event.reservations.reduce((sum, line) => sum + line.qty, 0)
+
 async function submitAddition(replica, sendRequest, { request, eventId, lines }) {
+  const previousEvent = replica.recordsStore.getState().events.get(eventId)
   const event = await submitBooking(replica, sendRequest, {
     request,
     eventId,
     buildProposedEvent: (savedEvent, items) => withAdded(savedEvent, joinLineItems(lines, items)),
   })
-  if (event) showAddedToast(event)
+  // The fixes in the Conflict sheet may have dropped everything that was being added.
+  if (event && countUnits(event) !== countUnits(previousEvent)) showAddedToast(event)
   return event
 }
 

@@ -18,9 +18,8 @@ export default function DuplicateEventForm({ sourceEvent }) {
   const submitDuplicate = (values, sendRequest) =>
     submitBooking(replica, sendRequest, {
       request: eventRequests.duplicateEvent(sourceEvent.id, values),
-      canChangeDates: Boolean(sourceEvent.reservations),
-      buildProposedEvent: () =>
-        copyOfEvent({ ...sourceEvent, reservations: sourceEvent.reservations ?? [] }, values),
+      canChangeDates: true,
+      buildProposedEvent: () => copyOfEvent(sourceEvent, values),
     })
 
   return (

@@ -4,11 +4,11 @@ import { useState } from 'react'
 import { joinLineItems } from '../../../rules/backdrops.js'
 import { withAdded } from '../../../rules/events/lines.js'
 import { newEvent } from '../../../rules/events/newEvent.js'
+import { getEventTimes } from '../../hooks/useAvailabilityWindow.js'
 import { useNow } from '../../hooks/useNow.js'
 import { useRecord, useReplica } from '../../hooks/useReplica.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { getStartOfDay } from '../../utils/dates.js'
-import { getDefaultEventTimes } from '../../utils/eventTimes.js'
 import { submitBooking } from '../booking/submitBooking.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
@@ -19,13 +19,16 @@ import EventForm from './EventForm.js'
 export default function NewEventForm({ startAt, endAt, itemId, qty: initialQty, backdropId }) {
   const navigation = useNavigation()
   const replica = useReplica()
-  const tomorrow = getStartOfDay(useNow(), 1)
+  const now = useNow()
+  const tomorrow = getStartOfDay(now, 1)
   const item = useRecord('items', itemId)
   const backdrop = useRecord('backdrops', backdropId)
   // Route params are strings when they come from a link.
   const [qty, setQty] = useState(Number(initialQty) || 1)
   const hasValidTimes = Date.parse(startAt) < Date.parse(endAt)
-  const times = hasValidTimes ? { startAt, endAt } : getDefaultEventTimes(tomorrow)
+  const times = hasValidTimes
+    ? { startAt, endAt }
+    : getEventTimes({ firstDay: tomorrow, lastDay: tomorrow }, now)
 
   function submitEvent(values, sendRequest) {
     const lines = item ? [{ itemId, qty }] : []

@@ -2,11 +2,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { isLive } from '../../../rules/holds.js'
-import { getEventTotal } from '../../../rules/receipts/eventTotal.js'
 import { GUTTER } from '../../constants/sizes.js'
-import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
 import EventBillingSection from '../billing/EventBillingSection.js'
+import { formatEventTotal } from '../billing/formatReceipt.js'
 import ActionBar from '../common/ActionBar.js'
 import ActionButton from '../common/ActionButton.js'
 import { showMenu } from '../common/dialogs.js'
@@ -22,8 +21,7 @@ import EventSummary from './EventSummary.js'
 import { useEventActions } from './useEventActions.js'
 
 export default function EventContent({ event }) {
-  const formatAmount = useMoneyFormatter()
-  const total = getEventTotal(event, useWorkspace())
+  const total = formatEventTotal(event, useWorkspace())
   const { action, primaryAction, lineActions, menuActions, openEditor, removeBackdrop } =
     useEventActions(event)
 
@@ -41,7 +39,7 @@ export default function EventContent({ event }) {
   const footer = (
     <>
       <ErrorBanner source={action} />
-      <ActionBar label="Total" amount={formatAmount(total)}>
+      <ActionBar label={total.label} amount={total.value}>
         <ActionButton
           fill
           isPending={action.isPending}

@@ -6,14 +6,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { isOverdue } from '../../../rules/holds.js'
-import { getEventTotal } from '../../../rules/receipts/eventTotal.js'
 import { useHasUnsubmittedTally } from '../../hooks/useHasUnsubmittedTally.js'
-import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useNow } from '../../hooks/useNow.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
 import { formatRelativeDay, formatTime } from '../../utils/dates.js'
 import { joinDetails } from '../../utils/text.js'
+import { formatEventTotal } from '../billing/formatReceipt.js'
 import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
@@ -46,11 +45,15 @@ function formatKeyTime(event, now) {
   return isAwaitingReturn ? `Due back: ${timeText}` : timeText
 }
 
+function formatTileTotal(event, workspace) {
+  const { value, isRefund } = formatEventTotal(event, workspace)
+  return isRefund ? `${value} refund` : value
+}
+
 function EventTile({ event }) {
   const navigation = useNavigation()
   const palette = usePalette()
   const now = useNow()
-  const formatAmount = useMoneyFormatter()
   const workspace = useWorkspace()
   const hasUnsubmittedTally = useHasUnsubmittedTally(event.id)
   const params = { eventId: event.id }
@@ -78,7 +81,7 @@ function EventTile({ event }) {
       </Touchable>
       <Stack row style={styles.footer}>
         <AppText variant="section" style={styles.grow}>
-          {event.reservations && formatAmount(getEventTotal(event, workspace))}
+          {event.reservations && formatTileTotal(event, workspace)}
         </AppText>
         {shortcut && (
           <ActionButton

@@ -1,5 +1,4 @@
 // Every saved receipt, newest first, with search and filters.
-import { FlashList } from '@shopify/flash-list'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, useState } from 'react'
@@ -14,6 +13,7 @@ import EmptyState from '../../../components/common/EmptyState.js'
 import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
 import Stack from '../../../components/common/Stack.js'
+import VirtualList from '../../../components/common/VirtualList.js'
 import SyncRefreshControl from '../../../components/sync/SyncRefreshControl.js'
 import { GUTTER } from '../../../constants/sizes.js'
 import { useTable } from '../../../hooks/useReplica.js'
@@ -79,7 +79,7 @@ export default function ReceiptsScreen({ navigation }) {
           ))}
         </ChipRow>
       </Stack>
-      <FlashList
+      <VirtualList
         key={`${selectedFilter.title}/${query}`}
         data={visibleReceipts}
         keyExtractor={(receipt) => receipt.id}

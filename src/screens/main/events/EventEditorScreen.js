@@ -1,5 +1,8 @@
 // Edits `eventId`, duplicates `sourceEventId`, or creates an event from the other route params.
+import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import NotFoundScreen from '../../../components/common/NotFoundScreen.js'
+import Screen from '../../../components/common/Screen.js'
+import Skeleton from '../../../components/common/Skeleton.js'
 import DuplicateEventForm from '../../../components/eventEditor/DuplicateEventForm.js'
 import ExistingEventForm from '../../../components/eventEditor/ExistingEventForm.js'
 import NewEventForm from '../../../components/eventEditor/NewEventForm.js'
@@ -7,8 +10,14 @@ import { useEvent } from '../../../hooks/useEvent.js'
 
 export default function EventEditorScreen({ route }) {
   const { eventId, sourceEventId, ...newEventParams } = route.params ?? {}
-  const { event } = useEvent(eventId ?? sourceEventId)
+  const { event, linesQuery } = useEvent(eventId ?? sourceEventId)
   if (!eventId && !sourceEventId) return <NewEventForm {...newEventParams} />
   if (!event) return <NotFoundScreen recordName="event" />
-  return eventId ? <ExistingEventForm event={event} /> : <DuplicateEventForm sourceEvent={event} />
+  if (eventId) return <ExistingEventForm event={event} />
+  if (event.reservations) return <DuplicateEventForm sourceEvent={event} />
+  return (
+    <Screen title="Duplicate event">
+      {linesQuery.error ? <ErrorBanner source={linesQuery} /> : <Skeleton />}
+    </Screen>
+  )
 }
