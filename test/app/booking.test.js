@@ -60,3 +60,11 @@ test('a backdrop is deployed to the selected event', async () => {
   await pressButton(/Gala/)
   expect(await screen.findByText('Saved to Gala.')).toBeOnTheScreen()
 })
+
+test('the Event screen shows a deposit above the charges as a refund', async () => {
+  const owner = await newOwner(server)
+  const event = await owner.book(await owner.addItem(), 1, { deposit: '200.00' })
+  await renderApp(owner, `events/${event.id}`)
+  expect(await screen.findByText('Refund due')).toBeOnTheScreen()
+  expect(screen.getByText('$50.00')).toBeOnTheScreen()
+})

@@ -31,6 +31,13 @@ async function deployFromEvent(page) {
   await pressButton(getSheet(page), /^Golden hour/)
 }
 
+async function openBackdropsFor14June(page) {
+  await page.getByRole('tab', { name: 'Backdrops' }).click()
+  await pressButton(page, /^Check a date/)
+  await pressButton(page, 'Next month')
+  await pressButton(page, /14 June/)
+}
+
 test('acceptance check 6: a deploy with one short line lists it and adds nothing', async ({
   page,
   owner,
@@ -158,4 +165,31 @@ test('an event started from a backdrop is created with it deployed', async ({
   await expect(getEventTitle(page, 'Wedding')).toBeVisible()
   await expect(page.getByRole('heading', { name: 'Golden hour' })).toBeVisible()
   await expect(getLineRow(page, 'Drape', 4)).toBeVisible()
+})
+
+test('the date chip counts a turnaround that runs into the next booking', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  const { drape } = await createBackdrop(owner)
+  await owner.patch(`/items/${drape.id}`, { turnaroundHours: 24 })
+  await owner.book(drape, 20, { startAt: june(15), endAt: june(16) })
+  await signIn(page, owner)
+  await openBackdropsFor14June(page)
+  await expect(getButton(page, /Golden hour/)).toContainText('1 of 3 items short')
+})
+
+test('a new event from the event picker starts on the date chip’s day', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  await createBackdrop(owner)
+  await signIn(page, owner)
+  await openBackdropsFor14June(page)
+  await pressButton(page, /Golden hour/)
+  await pressButton(page, 'Deploy to event')
+  await pressButton(page, 'Start a new event')
+  await expect(getField(page, 'Starts')).toHaveValue('2027-06-14T10:00')
 })

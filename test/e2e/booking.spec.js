@@ -135,3 +135,18 @@ test('cancelling the Conflict sheet keeps the selection in the item picker', asy
   await expect(getField(page, 'Gold arch quantity')).toHaveValue('2')
   await expect(getButton(page, 'Reserve 1 item')).toBeVisible()
 })
+
+test('the item picker drops a selected item that a teammate deletes', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  const arch = await owner.addItem({ name: 'Gold arch' })
+  const event = await owner.addEvent()
+  await signIn(page, owner, `/events/${event.id}`)
+  await selectItem(page, 'Gold arch', 1)
+
+  await owner.delete(`/items/${arch.id}`)
+  await page.clock.fastForward(POLL_INTERVAL_MS)
+  await expect(getButton(page, 'Reserve')).toBeDisabled()
+})

@@ -5,6 +5,7 @@ import { useMemo } from 'react'
 import { findAvailableTimes } from '../../../rules/events/fixOptions.js'
 import { useStock } from '../../hooks/useStock.js'
 import { formatDay } from '../../utils/dates.js'
+import AppText from '../common/AppText.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
 
@@ -34,7 +35,14 @@ export default function AlternativeDates({ conflict, onSelect }) {
     )
   }, [stock, event, savedEvent])
 
-  if (suggestions.length === 0) return null
+  if (suggestions.length === 0) {
+    const weekday = moment(event.startAt).format('dddd')
+    return (
+      <AppText variant="small" color="muted">
+        {`The whole order fits on no other ${weekday} within ${MAX_WEEK_OFFSET} weeks.`}
+      </AppText>
+    )
+  }
   return (
     <RowGroup label="The whole order fits on">
       {suggestions.map((times) => (

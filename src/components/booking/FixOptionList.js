@@ -50,8 +50,8 @@ export default function FixOptionList({ conflict, shortage, disabled, onSelectFi
       icon: CalendarClock,
       ...describeEarlyReturns(fixes, events),
     })),
-    ...categoryFixes.map((fix) => buildSubstituteRow(fix, 'Same category')),
     reduceFix && { fixes: [reduceFix], icon: CircleMinus, title: `Reduce to ${reduceFix.qty}` },
+    ...categoryFixes.map((fix) => buildSubstituteRow(fix, 'Same category')),
     revertFix && {
       fixes: [revertFix],
       icon: CircleX,

@@ -39,10 +39,12 @@ const SHORTCUTS_BY_STATUS = {
 }
 
 function formatKeyTime(event, now) {
+  const formatRelativeTime = (time) => `${formatRelativeDay(time, now)}, ${formatTime(time)}`
   const isAwaitingReturn = event.status === 'out' && Date.parse(event.endAt) <= now
-  const time = isAwaitingReturn ? event.returnDueAt : event.startAt
-  const timeText = `${formatRelativeDay(time, now)}, ${formatTime(time)}`
-  return isAwaitingReturn ? `Due back: ${timeText}` : timeText
+  if (isAwaitingReturn) return `Due back: ${formatRelativeTime(event.returnDueAt)}`
+  const isAwaitingSetUp = event.status === 'booked' && event.leavesAt !== null
+  if (isAwaitingSetUp) return `Leaves: ${formatRelativeTime(event.leavesAt)}`
+  return formatRelativeTime(event.startAt)
 }
 
 function formatTileTotal(event, workspace) {
