@@ -1,7 +1,7 @@
 // Assigns a batch of photos to items by their file names.
 //
-// A photo is `{ photoName, fileName, target, isLeftOut? }`. `target` is null, `{ id }` for an existing
-// item, or `{ id, newItem }` for an item that the batch creates with the fields `newItem`.
+// A photo is `{ photoName, fileName, target, matchCount?, isLeftOut? }`. `target` is null, `{ id }` for
+// an existing item, or `{ id, newItem }` for an item that the batch creates with the fields `newItem`.
 import { LIMITS } from '../limits.js'
 import { compareNames } from '../names.js'
 import { tokenizeText } from '../search/tokens.js'
@@ -45,6 +45,9 @@ export function suggestItemName(fileName) {
 
 const isUnassigned = (photo) => !photo.target && !photo.isLeftOut
 
+/** A photo that is named like several items belongs to one of them, so it makes no new item. */
+export const needsNewItem = (photo) => isUnassigned(photo) && !photo.matchCount
+
 /** Returns unassigned photos first, then by name, so "arch.jpg" becomes the cover before "arch-2.jpg". */
 export const sortPhotos = (photos) =>
   [...photos].sort(
@@ -53,11 +56,11 @@ export const sortPhotos = (photos) =>
       compareNames(suggestItemName(a.fileName), suggestItemName(b.fileName)),
   )
 
-/** Gives each unassigned photo a new item. "arch.jpg" and "arch-2.jpg" share one. */
+/** Gives each unmatched photo a new item. "arch.jpg" and "arch-2.jpg" share one. */
 export function assignNewItems(photos, generateId) {
-  const unassignedPhotos = photos.filter(isUnassigned)
+  const unmatchedPhotos = photos.filter(needsNewItem)
   const fileNamesByKey = new Map(
-    unassignedPhotos.map(({ fileName }) => [getFileKeys(fileName)[0], fileName]),
+    unmatchedPhotos.map(({ fileName }) => [getFileKeys(fileName)[0], fileName]),
   )
   const targetsByKey = new Map()
 
@@ -71,7 +74,7 @@ export function assignNewItems(photos, generateId) {
     return targetsByKey.get(key)
   }
   return photos.map((photo) =>
-    isUnassigned(photo) ? { ...photo, target: getTarget(photo) } : photo,
+    needsNewItem(photo) ? { ...photo, target: getTarget(photo) } : photo,
   )
 }
 

@@ -52,7 +52,10 @@ export function useLocationOptions() {
         return { options: [toOption(parsedPath.location), ...otherOptions] }
       }
       const createRecord = () => createLocations(parsedPath)
-      return { options: [...options, { ...describeCreation(locations, parsedPath), createRecord }] }
+      const createOption = { ...describeCreation(locations, parsedPath), createRecord }
+      // The return key selects the first option, which for "A1-S2-B1" must not be "A1-S2-B10".
+      const isCompletePath = parsedPath.location && /\d$/.test(query.trim())
+      return { options: isCompletePath ? [createOption, ...options] : [...options, createOption] }
     }
   }, [locations, childrenByParentId, generateId, replica])
 }

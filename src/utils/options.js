@@ -2,12 +2,18 @@
 // place of `id`: an async function that creates the record and returns its id.
 import { normalizeText } from '../../rules/search/tokens.js'
 
+// Separators are interchangeable, so "a1 s2" finds "A1-S2".
+const getSearchKey = (text) =>
+  normalizeText(text)
+    .replace(/[\s\-–—/>›]+/g, ' ')
+    .trim()
+
 /** Returns the `options` whose title contains `query`, with an exact match first. */
 export function filterOptions(options, query) {
-  const queryKey = normalizeText(query.trim())
+  const queryKey = getSearchKey(query)
   if (queryKey === '') return options
-  const matches = options.filter((option) => normalizeText(option.title).includes(queryKey))
-  const isExactMatch = (option) => normalizeText(option.title) === queryKey
+  const matches = options.filter((option) => getSearchKey(option.title).includes(queryKey))
+  const isExactMatch = (option) => getSearchKey(option.title) === queryKey
   return [...matches.filter(isExactMatch), ...matches.filter((option) => !isExactMatch(option))]
 }
 

@@ -119,3 +119,11 @@ test('the Item screen counts missing and in-repair units', async () => {
   await renderApp(owner, `items/${item.id}`)
   expect(await screen.findByText('2 missing · 3 in repair')).toBeOnTheScreen()
 })
+
+test('units whose turnaround would run into a later booking are not available', async () => {
+  const drapes = await owner.addItem({ name: 'Drape', qtyOwned: 48, turnaroundHours: 48 })
+  await owner.book(drapes, 40)
+  await renderApp(owner, 'catalog')
+  await selectJuneRange('Monday 7 June', 'Wednesday 9 June')
+  expect(await findButton(/^Drape, 8 available/)).toBeOnTheScreen()
+})

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { newOwner } from '../support/apiUser.js'
 import { june } from '../support/dates.js'
@@ -7,6 +7,7 @@ import { createSignedInDevice } from '../support/testDevice.js'
 import {
   disconnectServer,
   findItemScreen,
+  searchDropdown,
   selectDropdownOption,
   waitForResponse,
 } from './support/catalog.js'
@@ -60,6 +61,21 @@ test('an item is saved without a location that no longer exists', async () => {
   await renderApp(owner, `item-editor?locationId=${aisle.id}`)
   await saveNewItem('Gold arch')
   await waitForResponse(owner, '/items', { rows: [{ locationId: null }] })
+})
+
+test('a location typed with spaces finds the existing bin', async () => {
+  await createLocationPath(owner, 'A1-S2-B3')
+  await renderApp(owner, 'item-editor')
+  await selectDropdownOption('Location', 'a1 s2 b3', 'A1-S2-B3')
+  expect(await screen.findByRole('combobox', { name: 'Location: A1-S2-B3' })).toBeOnTheScreen()
+})
+
+test('the return key creates bin B1 and does not select bin B10', async () => {
+  await createLocationPath(owner, 'A1-S2-B10')
+  await renderApp(owner, 'item-editor')
+  await searchDropdown('Location', 'A1-S2-B1')
+  fireEvent(screen.getByLabelText('Find or create a location'), 'submitEditing')
+  expect(await screen.findByRole('combobox', { name: 'Location: A1-S2-B1' })).toBeOnTheScreen()
 })
 
 test('with a screen reader, a dropdown opens as a sheet', async () => {

@@ -49,6 +49,11 @@ test('a photo and its numbered copy become one new item', () => {
   assert.deepEqual(listNewItemNames(['persian-rug-2.jpg', 'persian-rug.jpg']), ['Persian rug'])
 })
 
+test('a photo that is named like several items does not become another one', () => {
+  const [photo] = assignNewItems([{ ...createPhoto('urn.jpg'), matchCount: 2 }], randomUUID)
+  assert.equal(photo.target, null)
+})
+
 test('camera photos and unnamed photos become separate new items', () => {
   assert.equal(listNewItemNames(['IMG_2041.jpg', 'IMG_2042.jpg', '', '']).length, 4)
 })

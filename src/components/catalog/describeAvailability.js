@@ -1,13 +1,19 @@
 // The text and palette color that describe an item's availability in a window.
 import { available, holdsDuring, peakHeld } from '../../../rules/availability.js'
+import { withTurnaround } from '../../../rules/holds.js'
 import { isRetired } from '../../../rules/items.js'
+import { getStartOfDay } from '../../utils/dates.js'
 
 /** Returns `{ availableQty, text, color }`. `availableQty` is never negative. */
 export function describeAvailability(stock, item, window) {
   if (isRetired(item)) return { availableQty: 0, text: 'Retired', color: 'subtle' }
-  const availableQty = available(stock, item.id, window)
-  if (availableQty > 0)
+  // A later date is checked in order to book it, and that booking would also hold its turnaround.
+  const isAfterToday = window.until > getStartOfDay(stock.now, 1)
+  const requestedWindow = isAfterToday ? withTurnaround(window, item) : window
+  const availableQty = available(stock, item.id, requestedWindow)
+  if (availableQty > 0) {
     return { availableQty, text: `${availableQty} available`, color: 'positive' }
+  }
   // Consecutive holds can sum to more than qtyOwned without any event being short, so use the peak.
   const shortQty = peakHeld(holdsDuring(stock, item.id, window)) - item.qtyOwned
   return {

@@ -1,4 +1,5 @@
 // Reports the photos that were not added to a batch, and offers new items for unmatched ones.
+import { needsNewItem } from '../../../rules/imports/photoBatch.js'
 import { LIMITS } from '../../../rules/limits.js'
 import { formatCount } from '../../utils/text.js'
 import Banner from '../common/Banner.js'
@@ -6,6 +7,9 @@ import Banner from '../common/Banner.js'
 export default function PhotoBatchBanners({ batch }) {
   const { unreadableFileNames, overLimitCount } = batch.skipped
   const unassignedCount = batch.rows.filter((row) => row.status === 'unassigned').length
+  const newItemsButtonProps = batch.rows.some(needsNewItem)
+    ? { title: 'Make new items', onPress: batch.assignRestToNewItems }
+    : undefined
   return (
     <>
       {unreadableFileNames.length > 0 && (
@@ -27,7 +31,7 @@ export default function PhotoBatchBanners({ batch }) {
           color="caution"
           title={`${unassignedCount} without an item`}
           message="Tap a photo to choose."
-          buttonProps={{ title: 'Make new items', onPress: batch.assignRestToNewItems }}
+          buttonProps={newItemsButtonProps}
         />
       )}
     </>

@@ -4,12 +4,16 @@ import { View } from 'react-native'
 import { Refusal } from '../../../rules/refusal.js'
 import { fillField, pressButton } from './renderApp.js'
 
-/** Opens the dropdown `fieldLabel`, types `query` and presses the option named `optionName`. */
-export async function selectDropdownOption(fieldLabel, query, optionName) {
+/** Opens the dropdown `fieldLabel` and types `query`. */
+export async function searchDropdown(fieldLabel, query) {
   // The dropdown opens only after it has measured its anchor.
   View.prototype.measureInWindow.mockImplementation((callback) => callback(20, 300, 350, 50))
   await pressButton(new RegExp(`^${fieldLabel}:`), 'combobox')
   await fillField(`Find or create a ${fieldLabel.toLowerCase()}`, query)
+}
+
+export async function selectDropdownOption(fieldLabel, query, optionName) {
+  await searchDropdown(fieldLabel, query)
   await pressButton(optionName, 'radio')
 }
 
