@@ -65,6 +65,14 @@ function describeIgnoredColumns(columns) {
   return names.length > 0 && `Columns not imported: ${formatNames(names)}.`
 }
 
+function describeOtherSheets(sheetNames, columns) {
+  if (sheetNames.length === 0) return false
+  const notice = `Sheets not imported: ${formatNames(sheetNames.map(quoteCell))}.`
+  // A workbook that Festoon exported has all its items on one sheet.
+  const isFestoonExport = columns.some(({ field }) => field === 'itemId')
+  return isFestoonExport ? notice : `${notice} Import the file again for each one that has items.`
+}
+
 function describeRepeatedNames(columns, plan) {
   const detailColumn = columns.find(({ field }) => field === 'detail')
   if (!detailColumn) return false
@@ -83,8 +91,7 @@ const describeGrouping = ({ source, sections, isApplied }) => ({
 
 const listNotices = ({ layout, columns, plan, otherSheetNames }) =>
   [
-    otherSheetNames.length > 0 &&
-      `Sheets not imported: ${formatNames(otherSheetNames.map(quoteCell))}. Import the file again for each one that has items.`,
+    describeOtherSheets(otherSheetNames, columns),
     layout.titleRows.length > 0 &&
       `Row ${layout.headerRowNumber} has the column names, so nothing above it is imported.`,
     describeIgnoredColumns(columns),

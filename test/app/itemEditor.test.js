@@ -64,14 +64,14 @@ test('an item is saved without a location that no longer exists', async () => {
 })
 
 test('a location typed with spaces finds the existing bin', async () => {
-  await createLocationPath(owner, 'A1-S2-B3')
+  await createLocationPath(owner, 'A1', 'S2', 'B3')
   await renderApp(owner, 'item-editor')
   await selectDropdownOption('Location', 'a1 s2 b3', 'A1-S2-B3')
   expect(await screen.findByRole('combobox', { name: 'Location: A1-S2-B3' })).toBeOnTheScreen()
 })
 
 test('the return key creates bin B1 and does not select bin B10', async () => {
-  await createLocationPath(owner, 'A1-S2-B10')
+  await createLocationPath(owner, 'A1', 'S2', 'B10')
   await renderApp(owner, 'item-editor')
   await searchDropdown('Location', 'A1-S2-B1')
   fireEvent(screen.getByLabelText('Find or create a location'), 'submitEditing')
