@@ -75,7 +75,7 @@ async function recordDevice(server, owner, { item, bookedEvent }) {
     }),
     buildPullEdit(bookedEvent, bookedEvent.reservations[0], 2),
   ]
-  for (const edit of edits) await replica.outboxStore.addEdit(edit)
+  await replica.outboxStore.addEdits(edits)
   return {
     token: owner.token,
     valuesByKey: Object.fromEntries(
