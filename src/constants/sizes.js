@@ -8,9 +8,11 @@ export const BORDER_WIDTH = 1.5
 
 export const RADIUS = { field: 12, card: 14, sheet: 22 }
 
-export const BREAKPOINTS = { tablet: 768, splitView: 1024 }
+// `largeText` is compared with the window width divided by the font scale.
+export const BREAKPOINTS = { largeText: 300, tablet: 768, splitView: 1024 }
 export const CONTENT_WIDTHS = { form: 640, page: 860, wide: 1280 }
 export const LIST_PANE_WIDTH = 400
+export const COVER_PHOTO_HEIGHTS = { phone: 270, tablet: 380 }
 
 // One family per weight, because Android cannot select a weight from a font loaded at run time.
 export const FONT_FAMILIES = {

@@ -6,7 +6,7 @@ import { isLocalPhoto } from '../services/placeholders.js'
 import { useDevice } from './useDevice.js'
 import { useReplica } from './useReplica.js'
 
-/** Returns `{ uri, uploadProgress }`. `uploadProgress` is 0 to 1 during an upload, else undefined. */
+/** Returns `{ uri, thumbnailUri?, uploadProgress? }`. `uploadProgress` is 0 to 1 during an upload. */
 export function usePhotoUri(reference, { isFullSize }) {
   const { backendClient, localPhotoStorage } = useDevice().services
   const { placeholderStore } = useReplica()
@@ -22,5 +22,6 @@ export function usePhotoUri(reference, { isFullSize }) {
 
   if (!url) return {}
   if (isLocal) return { uri: localUris[url], uploadProgress }
-  return { uri: backendClient.serverUrl + (isFullSize ? url : thumbnailOf(url)) }
+  const thumbnailUri = backendClient.serverUrl + thumbnailOf(url)
+  return { uri: isFullSize ? backendClient.serverUrl + url : thumbnailUri, thumbnailUri }
 }

@@ -1,6 +1,7 @@
 // A themed NavigationContainer that also hosts the sheets.
 import { DarkTheme, NavigationContainer } from '@react-navigation/native'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
+import { Platform } from 'react-native'
 import SheetHost from '../components/common/SheetHost.js'
 import { usePalette } from '../hooks/usePalette.js'
 
@@ -18,6 +19,12 @@ export default function NavigationRoot({ linking, children }) {
     }),
     [palette],
   )
+
+  // The page's background and focus ring in public/index.html follow `color-scheme`.
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.style.colorScheme = palette.scheme
+  }, [palette])
+
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
       {children}

@@ -1,5 +1,6 @@
 // Renders the navigators once startup has succeeded, or a recovery screen after a failure.
 import { useEffect } from 'react'
+import { Platform } from 'react-native'
 import CrashGuard from '../components/recovery/CrashGuard.js'
 import { useDevice, useSession } from '../hooks/useDevice.js'
 import { useStartup } from '../hooks/useStartup.js'
@@ -7,6 +8,7 @@ import ConfigErrorScreen from '../screens/recovery/ConfigErrorScreen.js'
 import RenderErrorScreen from '../screens/recovery/RenderErrorScreen.js'
 import StartupErrorScreen from '../screens/recovery/StartupErrorScreen.js'
 import { closeAllSheets } from '../store/sheetStore.js'
+import { startFocusTracking } from './keyboardFocus.js'
 import SessionNavigator from './SessionNavigator.js'
 
 const renderErrorScreen = (resetError) => <RenderErrorScreen onRestart={resetError} />
@@ -19,6 +21,8 @@ export default function StartupGate({ configErrorMessage }) {
   useEffect(() => {
     crashReporter.setUserId(userId)
   }, [crashReporter, userId])
+
+  useEffect(() => (Platform.OS === 'web' ? startFocusTracking() : undefined), [])
 
   function handleRenderError(error) {
     // An open sheet may have thrown, and would throw again after a restart.

@@ -26,7 +26,9 @@ describe('Locations', () => {
     await openTreeWithItem()
     await pressButton('Add a bin to A1-S2')
     await submitName('B3')
-    expect(await screen.findByRole('button', { name: 'A1-S2-B3, 0 items' })).toBeOnTheScreen()
+    expect(
+      await screen.findByRole('button', { name: 'Bin B3, 0 items, A1-S2-B3' }),
+    ).toBeOnTheScreen()
   })
 
   test('a duplicate name is reported in the form', async () => {
@@ -41,7 +43,9 @@ describe('Locations', () => {
     await pressButton('Menu for A1')
     await pressButton('Rename')
     await submitName('North')
-    expect(await screen.findByRole('button', { name: 'North-S2, 1 item' })).toBeOnTheScreen()
+    expect(
+      await screen.findByRole('button', { name: 'Shelf S2, 1 item, North-S2' }),
+    ).toBeOnTheScreen()
   })
 
   test('collapsing an aisle hides its shelves', async () => {
@@ -53,7 +57,7 @@ describe('Locations', () => {
 
   test('pressing an aisle lists the items below it', async () => {
     await openTreeWithItem()
-    await pressButton('A1, 1 item')
+    await pressButton('Aisle A1, 1 item, A1')
     expect(await screen.findByRole('button', { name: /^Gold arch/ })).toBeOnTheScreen()
   })
 

@@ -2,6 +2,7 @@
 import moment from 'moment'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../hooks/useAvailabilityWindow.js'
 import { useNow } from '../../hooks/useNow.js'
 import { setDayRange } from '../../store/dayRangeStore.js'
@@ -23,7 +24,7 @@ function MonthChips({ selectedMonth, onSelectMonth }) {
     moment(now).startOf('month').add(monthOffset, 'months'),
   )
   return (
-    <ChipRow>
+    <ChipRow gutter={FORM_PADDING}>
       {months.map((month) => (
         <Chip
           key={month.valueOf()}

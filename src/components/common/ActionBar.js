@@ -5,7 +5,7 @@ import Stack from './Stack.js'
 
 export default function ActionBar({ label, amount, children }) {
   return (
-    <Stack row>
+    <Stack row wrap>
       {Boolean(label) && (
         <Stack gap={0} accessible style={styles.amount}>
           <AppText variant="label" color="subtle">

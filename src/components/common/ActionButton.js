@@ -1,6 +1,7 @@
 // A text button. `variant` is 'filled' (one per screen), 'outlined', 'destructive' or 'link'.
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { BORDER_WIDTH, FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS } from '../../constants/sizes.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import AppText from './AppText.js'
 import Icon from './Icon.js'
@@ -13,7 +14,7 @@ const VARIANT_COLORS = {
   link: { content: 'accent' },
 }
 
-/** `label` is the accessibility label. `fill` sets flex: 1. */
+/** `label` is the accessibility label. `fill` takes an equal share of a row. */
 export default function ActionButton({
   title,
   label = title,
@@ -26,6 +27,7 @@ export default function ActionButton({
   ...props
 }) {
   const palette = usePalette()
+  const { hasLargeText } = useLayout()
   const { content, background, border } = VARIANT_COLORS[variant]
   return (
     <Touchable
@@ -42,7 +44,9 @@ export default function ActionButton({
       {...props}
     >
       {isPending && <ActivityIndicator aria-hidden size="small" color={palette[content]} />}
-      {icon && !isPending && <Icon source={icon} color={content} size={small ? 17 : 19} />}
+      {icon && !isPending && !hasLargeText && (
+        <Icon source={icon} color={content} size={small ? 17 : 19} />
+      )}
       <AppText
         variant={small ? 'smallStrong' : 'strong'}
         color={content}
@@ -69,7 +73,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 12 },
   link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: '30%', alignSelf: 'stretch', paddingHorizontal: 8 },
   title: { flexShrink: 1 },
   filledTitle: { fontFamily: FONT_FAMILIES.extraBold },
 })

@@ -1,5 +1,5 @@
 // Themed text. `variant` is a key of TEXT_STYLES and `color` is a palette key.
-import { Text } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
 import { TEXT_STYLES } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 
@@ -13,8 +13,16 @@ export default function AppText({
   const palette = usePalette()
   return (
     <Text
-      style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
+      style={[
+        styles.text,
+        TEXT_STYLES[variant],
+        { color: palette[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   )
 }
+
+// The native defaults. Without them, an unbroken word overflows its row on web.
+const styles = StyleSheet.create({ text: { minWidth: 0, flexShrink: 0 } })

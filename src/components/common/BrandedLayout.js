@@ -2,6 +2,7 @@
 import { Image, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import logo from '../../../assets/logo.webp'
+import { FOCUS_SCOPES } from '../../constants/focusScopes.js'
 import { FORM_PADDING, GUTTER } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import AppText from './AppText.js'
@@ -17,6 +18,7 @@ export default function BrandedLayout({ title, message, children }) {
   return (
     <KeyboardAvoidingView
       role="main"
+      dataSet={FOCUS_SCOPES.screen}
       behavior="padding"
       style={[styles.page, { backgroundColor: palette.page }]}
     >
@@ -29,7 +31,7 @@ export default function BrandedLayout({ title, message, children }) {
           <AppText variant="label" color="accent">
             Festoon
           </AppText>
-          <AppText variant="title" role="heading" aria-level={1} align="center">
+          <AppText variant="title" role="heading" aria-level={1} tabIndex={-1} align="center">
             {title}
           </AppText>
           <AppText color="muted" align="center">

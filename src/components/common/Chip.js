@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 280,
     justifyContent: 'center',
+    borderRadius: 999,
   },
   chip: {
     minHeight: 36,

@@ -1,15 +1,15 @@
-// A horizontally scrolling row of chips that extends into the screen gutters.
+// A horizontally scrolling row of chips that extends into `gutter`, its parent's padding.
 import { ScrollView, StyleSheet } from 'react-native'
 import { GUTTER } from '../../constants/sizes.js'
 
-export default function ChipRow({ children }) {
+export default function ChipRow({ gutter = GUTTER, children }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
+      style={[styles.row, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
       {children}
     </ScrollView>
@@ -17,6 +17,6 @@ export default function ChipRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  content: { gap: 8, paddingHorizontal: GUTTER },
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: 8 },
 })

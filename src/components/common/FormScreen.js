@@ -1,4 +1,5 @@
 // An editor screen: the fields, a Save button, and an error banner with Retry.
+import { StyleSheet } from 'react-native'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js'
 import ActionButton from './ActionButton.js'
@@ -22,7 +23,13 @@ export default function FormScreen({
     <>
       <ErrorBanner source={action} onRetry={onSubmit} />
       <Stack row>
-        {secondaryButtonProps && <ActionButton variant="outlined" {...secondaryButtonProps} />}
+        {secondaryButtonProps && (
+          <ActionButton
+            variant="outlined"
+            style={styles.secondaryButton}
+            {...secondaryButtonProps}
+          />
+        )}
         <ActionButton fill {...submitProps} />
       </Stack>
     </>
@@ -37,3 +44,5 @@ export default function FormScreen({
     />
   )
 }
+
+const styles = StyleSheet.create({ secondaryButton: { maxWidth: '62%' } })

@@ -1,7 +1,7 @@
 // A list or settings row: an icon, a title and subtitle, a value and a chevron.
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, View } from 'react-native'
-import { GAP } from '../../constants/sizes.js'
+import { GAP, RADIUS } from '../../constants/sizes.js'
 import AppText from './AppText.js'
 import Icon from './Icon.js'
 import Stack from './Stack.js'
@@ -27,7 +27,7 @@ export default function ListRow({
       {icon && <Icon source={icon} color={color === 'foreground' ? 'muted' : color} />}
       {leading}
       <Stack fill gap={2}>
-        <AppText variant="strong" color={color} numberOfLines={2}>
+        <AppText variant="strong" color={color} numberOfLines={3}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
     gap: GAP,
     paddingHorizontal: 14,
     paddingVertical: 10,
+    // Keeps the focus ring inside the corners of a surrounding card.
+    borderRadius: RADIUS.card,
   },
   value: { maxWidth: '48%' },
 })

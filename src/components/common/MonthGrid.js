@@ -122,7 +122,7 @@ export default function MonthGrid({
         ))}
       </Stack>
       {buildWeeks(month).map((week, weekIndex) => (
-        <Stack key={weekIndex} row gap={2}>
+        <Stack key={weekIndex} row gap={1}>
           {week.map(renderDay)}
         </Stack>
       ))}
@@ -131,7 +131,7 @@ export default function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: 4, paddingBottom: 8 },
+  card: { gap: 2, paddingHorizontal: 3, paddingTop: 4, paddingBottom: 8 },
   monthTitle: { flex: 1, paddingLeft: 10 },
   weekday: { flex: 1, paddingBottom: 4 },
   day: {

@@ -18,7 +18,7 @@ export default function Photo({
   style,
 }) {
   const palette = usePalette()
-  const { uri, uploadProgress } = usePhotoUri(url, { isFullSize })
+  const { uri, thumbnailUri, uploadProgress } = usePhotoUri(url, { isFullSize })
   const squareStyle = size && { width: size, height: size, borderRadius: 10 }
   return (
     <View
@@ -29,6 +29,9 @@ export default function Photo({
       {Boolean(uri) && (
         <Image
           source={uri}
+          // Lists have usually cached the thumbnail, so it shows at once and also offline.
+          placeholder={isFullSize ? thumbnailUri : undefined}
+          placeholderContentFit={contentFit}
           recyclingKey={uri}
           contentFit={contentFit}
           cachePolicy="memory-disk"

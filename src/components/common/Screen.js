@@ -2,6 +2,7 @@
 import { createContext, use } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { FOCUS_SCOPES } from '../../constants/focusScopes.js'
 import { CONTENT_WIDTHS, GAP, GUTTER } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import ScreenHeader from './ScreenHeader.js'
@@ -11,13 +12,15 @@ export const DetailPaneContext = createContext(false)
 
 /**
  * `contentWidth` is a key of CONTENT_WIDTHS. With `scrollable={false}` the body has no padding and
- * `children` supply their own list. Remaining props go to ScreenHeader.
+ * `children` supply their own list. `isBodyFocusable` lets a keyboard scroll a body that has no
+ * controls. Remaining props go to ScreenHeader.
  */
 export default function Screen({
   isTabRoot,
   contentWidth = 'page',
   scrollable = true,
   padding = GUTTER,
+  isBodyFocusable,
   refreshControl,
   footer,
   children,
@@ -44,7 +47,7 @@ export default function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: palette.page }]}
     >
-      <View style={[styles.fill, safeAreaPadding]}>
+      <View dataSet={FOCUS_SCOPES.screen} style={[styles.fill, safeAreaPadding]}>
         <ScreenHeader
           hasLargeTitle={isTabRoot}
           hasBackButton={!isTabRoot && !isDetailPane}
@@ -53,6 +56,7 @@ export default function Screen({
         {scrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            tabIndex={isBodyFocusable ? 0 : undefined}
             refreshControl={refreshControl}
             contentContainerStyle={[columnStyle, styles.body, { paddingHorizontal: padding }]}
           >

@@ -25,6 +25,7 @@ export default function ScreenHeader({
           variant={hasLargeTitle ? 'title' : 'section'}
           role="heading"
           aria-level={1}
+          tabIndex={-1}
           numberOfLines={1}
         >
           {title}

@@ -41,7 +41,7 @@ export default function SearchField({ label, placeholder = label, onSearch }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={StyleSheet.flatten([inputStyle, styles.input])}
+        style={StyleSheet.flatten([inputStyle, styles.input, text !== '' && styles.clearableInput])}
       />
       <View style={styles.searchIcon}>
         <Icon source={Search} color="subtle" size={19} />
@@ -61,7 +61,8 @@ export default function SearchField({ label, placeholder = label, onSearch }) {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  input: { minHeight: 46, paddingVertical: 10, paddingLeft: 42, paddingRight: MIN_TOUCH_SIZE },
+  input: { minHeight: 46, paddingVertical: 10, paddingLeft: 42 },
+  clearableInput: { paddingRight: MIN_TOUCH_SIZE },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },
 })

@@ -29,6 +29,7 @@ export default function Sheet({
   const palette = usePalette()
   const { isTablet } = useLayout()
   const { height } = useWindowDimensions()
+  const separatorStyle = { borderTopWidth: 1, borderColor: palette.separator }
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(dismissSheet)
 
   useEffect(() => setSheetInfo?.({ title, isDirty }), [setSheetInfo, title, isDirty])
@@ -40,7 +41,13 @@ export default function Sheet({
           {!isTablet && <View style={[styles.handle, { backgroundColor: palette.outline }]} />}
           <Stack row style={styles.header}>
             <Stack fill gap={2}>
-              <AppText variant="headline" role="heading" aria-level={1} numberOfLines={3}>
+              <AppText
+                variant="headline"
+                role="heading"
+                aria-level={1}
+                tabIndex={-1}
+                numberOfLines={3}
+              >
                 {title}
               </AppText>
               {Boolean(subtitle) && (
@@ -64,14 +71,14 @@ export default function Sheet({
       ) : (
         <View style={[styles.body, { height }]}>{children}</View>
       )}
-      {footer && <Stack style={styles.footer}>{footer}</Stack>}
+      {footer && <Stack style={[styles.footer, !scrollable && separatorStyle]}>{footer}</Stack>}
     </>
   )
 }
 
 const styles = StyleSheet.create({
   handle: { width: 40, height: 4, alignSelf: 'center', marginVertical: 8, borderRadius: 2 },
-  header: { paddingLeft: FORM_PADDING, paddingRight: GUTTER, paddingBottom: GAP },
+  header: { paddingHorizontal: FORM_PADDING, paddingBottom: GAP },
   body: { flexGrow: 0, flexShrink: 1 },
   bodyContent: { gap: GUTTER, paddingHorizontal: FORM_PADDING, paddingTop: 2, paddingBottom: 6 },
   footer: { paddingHorizontal: FORM_PADDING, paddingTop: GAP },

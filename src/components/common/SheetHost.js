@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { FOCUS_SCOPES } from '../../constants/focusScopes.js'
 import { FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
@@ -37,6 +38,7 @@ export default function SheetHost() {
         key={key}
         aria-hidden={!isTop}
         collapsable={false}
+        dataSet={FOCUS_SCOPES.overlay}
         style={[panelStyle, !isTop && styles.hidden]}
       >
         <SheetContext value={{ dismissSheet, setSheetInfo: isTop ? setSheetInfo : null }}>
@@ -73,7 +75,7 @@ export default function SheetHost() {
             />
             <CardColorContext value="page">{sheets.map(renderSheet)}</CardColorContext>
           </KeyboardAvoidingView>
-          {topSheet && <ToastHost />}
+          {topSheet && <ToastHost isAtTop />}
         </GestureHandlerRootView>
       </Modal>
     </>
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   bottomSheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   dialog: {
     maxWidth: 560,
+    maxHeight: 760,
     marginBottom: 24,
     paddingTop: GUTTER,
     paddingBottom: FORM_PADDING,

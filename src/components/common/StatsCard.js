@@ -8,11 +8,15 @@ import Stack from './Stack.js'
 /** `stats` is an array of `{ label, value, color? }`. */
 export default function StatsCard({ stats }) {
   const palette = usePalette()
-  const separatorStyle = { borderLeftWidth: 1, borderColor: palette.separator }
   return (
     <Card noPadding style={styles.card}>
-      {stats.map(({ label, value, color }, index) => (
-        <Stack key={label} gap={2} accessible style={[styles.cell, index > 0 && separatorStyle]}>
+      {stats.map(({ label, value, color }) => (
+        <Stack
+          key={label}
+          gap={2}
+          accessible
+          style={[styles.cell, { borderColor: palette.separator }]}
+        >
           <AppText variant="headline" color={color} align="center">
             {value}
           </AppText>
@@ -26,6 +30,14 @@ export default function StatsCard({ stats }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: 14 },
-  cell: { flexGrow: 1, flexShrink: 1, minWidth: '26%', paddingHorizontal: 8 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14, paddingVertical: 14 },
+  // The negative margin moves the separator of each row's first cell outside the card, which clips it.
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '26%',
+    marginLeft: -1,
+    paddingHorizontal: 8,
+    borderLeftWidth: 1,
+  },
 })

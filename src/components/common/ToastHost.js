@@ -12,10 +12,14 @@ const BOTTOM_OFFSET = 92
 const BASE_DURATION_MS = 2500
 const DURATION_PER_CHARACTER_MS = 50
 
-export default function ToastHost() {
+/** `isAtTop` keeps the toast clear of a bottom sheet's content. */
+export default function ToastHost({ isAtTop }) {
   const palette = usePalette()
   const insets = useSafeAreaInsets()
   const toast = useToastStore((state) => state.toast)
+  const positionStyle = isAtTop
+    ? { top: insets.top + GUTTER }
+    : { bottom: insets.bottom + BOTTOM_OFFSET }
 
   useEffect(() => {
     if (!toast) return undefined
@@ -26,9 +30,14 @@ export default function ToastHost() {
   }, [toast])
 
   return (
-    <View role="status" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View role="status" style={[styles.container, positionStyle]}>
       {toast && (
-        <View style={[styles.toast, { backgroundColor: palette.foreground }]}>
+        <View
+          style={[
+            styles.toast,
+            { backgroundColor: palette.foreground, borderColor: palette.outline },
+          ]}
+        >
           <AppText variant="smallStrong" color="page" align="center">
             {toast.message}
           </AppText>
@@ -51,5 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 12,
     borderRadius: RADIUS.field,
+    borderWidth: 1,
   },
 })

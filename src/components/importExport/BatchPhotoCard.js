@@ -25,7 +25,7 @@ export default function BatchPhotoCard({ row, onPress }) {
     <View style={styles.cell}>
       <Card
         noPadding
-        label={`${row.fileName || 'Photo'}, ${tag.title}, ${title}`}
+        label={`${tag.title}, ${title}, ${row.fileName || 'Photo'}`}
         onPress={onPress}
         style={styles.card}
       >

@@ -1,6 +1,6 @@
 // A ListRow whose whole surface is a checkbox.
 import ListRow from '../common/ListRow.js'
-import CheckIndicator from '../warehouse/CheckIndicator.js'
+import CheckIndicator from '../common/CheckIndicator.js'
 
 export default function CheckboxRow({ isChecked, ...rowProps }) {
   return (
@@ -8,7 +8,7 @@ export default function CheckboxRow({ isChecked, ...rowProps }) {
       role="checkbox"
       label={rowProps.title}
       aria-checked={isChecked}
-      leading={<CheckIndicator isChecked={isChecked} size={26} />}
+      leading={<CheckIndicator isChecked={isChecked} />}
       hasChevron={false}
       {...rowProps}
     />

@@ -14,6 +14,7 @@ export default function ColumnRow({ column, field, onChangeField }) {
   const palette = usePalette()
   const fieldTitle = IMPORT_FIELDS[field]?.title ?? IGNORED_FIELD_TITLE
   const fieldColor = field ? 'accent' : 'subtle'
+  const samplesText = joinDetails(...column.samples) || 'Empty'
   const fieldBadge = (
     <Stack row gap={4} style={[styles.badge, { backgroundColor: palette.raised }]}>
       <AppText variant="smallStrong" color={fieldColor} style={styles.badgeText}>
@@ -25,14 +26,14 @@ export default function ColumnRow({ column, field, onChangeField }) {
   return (
     <ListRow
       title={getColumnTitle(column)}
-      label={`${getColumnTitle(column)}: ${fieldTitle}`}
+      label={`${getColumnTitle(column)}, ${samplesText}: ${fieldTitle}`}
       color={field ? 'foreground' : 'muted'}
       trailing={fieldBadge}
       hasChevron={false}
       onPress={() => showFieldMenu(column, field, onChangeField)}
     >
       <AppText variant="small" color="subtle" numberOfLines={1}>
-        {joinDetails(...column.samples) || 'Empty'}
+        {samplesText}
       </AppText>
     </ListRow>
   )

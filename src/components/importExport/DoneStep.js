@@ -13,7 +13,7 @@ import RowGroup from '../common/RowGroup.js'
 import Screen from '../common/Screen.js'
 import Stack from '../common/Stack.js'
 import StatsCard from '../common/StatsCard.js'
-import CheckIndicator from '../warehouse/CheckIndicator.js'
+import CheckIndicator from '../common/CheckIndicator.js'
 import { confirmUndoImport } from './confirmUndoImport.js'
 import { countWrites, IMPORT_TITLE, toCountStats } from './importText.js'
 
@@ -36,7 +36,7 @@ export default function DoneStep({ flow }) {
   return (
     <Screen title={IMPORT_TITLE} subtitle={summary.fileName} contentWidth="form" footer={footer}>
       <Stack gap={6} style={styles.hero}>
-        <CheckIndicator isChecked size={68} />
+        <CheckIndicator isChecked variant="result" />
         <AppText variant="title" role="heading" aria-level={2} align="center" style={styles.title}>
           {formatCount(countWrites(counts), 'item')} imported
         </AppText>

@@ -31,7 +31,7 @@ export default function FileStep({ flow }) {
     </>
   )
   return (
-    <Screen title={IMPORT_TITLE} contentWidth="form" footer={footer}>
+    <Screen title={IMPORT_TITLE} contentWidth="form" isBodyFocusable footer={footer}>
       <StepHeading
         stepNumber={1}
         title="Bring your list as it is"

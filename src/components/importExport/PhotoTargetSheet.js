@@ -49,7 +49,7 @@ export default function PhotoTargetSheet({ photo, onClose }) {
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
-            title="No items found"
+            title="No items match"
             message="Try another word, or make this photo a new item."
           />
         }

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import ActionButton from '../common/ActionButton.js'
+import CheckIndicator from '../common/CheckIndicator.js'
 import EmptyState from '../common/EmptyState.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
@@ -11,7 +12,6 @@ import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
-import CheckIndicator from '../warehouse/CheckIndicator.js'
 
 /** `options` are the current search results, each `{ id, title, subtitle, photoUrl?, icon? }`. */
 export default function SelectionSheet({ pluralNoun, options, initialIds, onSearch, onClose }) {
@@ -35,7 +35,7 @@ export default function SelectionSheet({ pluralNoun, options, initialIds, onSear
         title={option.title}
         subtitle={option.subtitle}
         leading={<Photo url={option.photoUrl} icon={option.icon} size={44} />}
-        trailing={<CheckIndicator isChecked={isSelected} size={28} />}
+        trailing={<CheckIndicator isChecked={isSelected} />}
         hasChevron={false}
         onPress={() => setSelected([option], !isSelected)}
         style={styles.inset}
@@ -74,7 +74,7 @@ export default function SelectionSheet({ pluralNoun, options, initialIds, onSear
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
-            title={`No ${pluralNoun} found`}
+            title={`No ${pluralNoun} match`}
             message="Try another word, or add them in the Catalog first."
           />
         }

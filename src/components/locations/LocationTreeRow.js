@@ -33,6 +33,7 @@ export default function LocationTreeRow({
   const palette = usePalette()
   const isAisle = location.kind === 'aisle'
   const childKind = kindInside(location)
+  const title = formatLocationTitle(location)
   const countText = formatCount(itemCount, 'item')
   const rowStyle = [
     styles.row,
@@ -60,9 +61,9 @@ export default function LocationTreeRow({
           <Icon source={LOCATION_KIND_ICONS[location.kind]} color="subtle" size={18} />
         </View>
       )}
-      <Touchable label={`${path}, ${countText}`} onPress={onOpen} style={styles.title}>
+      <Touchable label={`${title}, ${countText}, ${path}`} onPress={onOpen} style={styles.title}>
         <AppText variant={isAisle ? 'section' : 'strong'} numberOfLines={2}>
-          {formatLocationTitle(location)}
+          {title}
         </AppText>
         <AppText variant="small" color="muted">
           {countText}

@@ -9,6 +9,7 @@ import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import EmptyState from '../common/EmptyState.js'
 import ErrorBanner from '../common/ErrorBanner.js'
+import Icon from '../common/Icon.js'
 import ListRow from '../common/ListRow.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
@@ -30,9 +31,8 @@ export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClos
     <ListRow
       title={CURRENCY_NAMES[code]}
       value={code}
-      color={code === selectedCode ? 'accent' : 'foreground'}
       aria-current={code === selectedCode}
-      icon={code === selectedCode && Check}
+      trailing={code === selectedCode && <Icon source={Check} color="accent" />}
       hasChevron={false}
       onPress={() => selectCurrency(code)}
       style={styles.row}
@@ -54,7 +54,7 @@ export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClos
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
-            title="No currency matches"
+            title="No currencies match"
             message="Try its three-letter code, such as EUR."
           />
         }

@@ -26,9 +26,10 @@ export default function MemberRow({ member }) {
       leading={initialBadge}
       title={member.email}
       subtitle={joinDetails(isCurrentUser && 'You', `Joined ${formatDay(member.joinedAt)}`)}
-      trailing={member.userId === ownerId && <Tag title="Owner" />}
       onPress={canManage ? () => showMemberMenu(member) : undefined}
-    />
+    >
+      {member.userId === ownerId && <Tag title="Owner" />}
+    </ListRow>
   )
 }
 

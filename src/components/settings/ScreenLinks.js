@@ -8,7 +8,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import Images from 'lucide-react-native/icons/images'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
-import Tags from 'lucide-react-native/icons/tags'
+import Shapes from 'lucide-react-native/icons/shapes'
 import Warehouse from 'lucide-react-native/icons/warehouse'
 import Wrench from 'lucide-react-native/icons/wrench'
 import ListRow from '../common/ListRow.js'
@@ -17,7 +17,7 @@ import RowGroup from '../common/RowGroup.js'
 const LINKS_BY_GROUP = {
   'Catalog and warehouse': [
     { screenName: 'Locations', title: 'Locations', icon: Warehouse },
-    { screenName: 'Categories', title: 'Categories', icon: Tags },
+    { screenName: 'Categories', title: 'Categories', icon: Shapes },
     { screenName: 'RelatedWords', title: 'Related words', icon: BookA },
     { screenName: 'Labels', title: 'Labels', icon: QrCode },
     { screenName: 'Repairs', title: 'Missing and in repair', icon: Wrench },

@@ -1,5 +1,5 @@
 // One outbox entry, with a button that discards it.
-import Trash from 'lucide-react-native/icons/trash'
+import Trash from 'lucide-react-native/icons/trash-2'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useReplica } from '../../hooks/useReplica.js'
 import { isRejected } from '../../store/outboxStore.js'

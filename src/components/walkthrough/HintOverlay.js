@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Circle, Mask, Rect } from 'react-native-svg'
+import { FOCUS_SCOPES } from '../../constants/focusScopes.js'
 import { FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useHintTargetStore } from '../../store/hintTargetStore.js'
@@ -89,6 +90,7 @@ export default function HintOverlay({ label, targetName, children }) {
       <View
         role="region"
         aria-label={label}
+        dataSet={FOCUS_SCOPES.overlay}
         style={[
           styles.card,
           { left: cardLeft, top: cardTop, width: cardWidth, backgroundColor: palette.raised },

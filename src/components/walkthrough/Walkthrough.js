@@ -58,7 +58,7 @@ export default function Walkthrough({ activeTab, areTabsCovered, onOpenTab }) {
         <AppText variant="label" color="accent">
           Step {stepIndex + 1} of {WALKTHROUGH_STEPS.length}
         </AppText>
-        <AppText variant="headline" role="heading" aria-level={2}>
+        <AppText variant="headline" role="heading" aria-level={2} tabIndex={-1}>
           {step.title}
         </AppText>
         <AppText color="muted">{step.message}</AppText>

@@ -8,11 +8,11 @@ import {
 } from '../../../rules/warehouse/tally.js'
 import { joinDetails } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
+import CheckIndicator from '../common/CheckIndicator.js'
 import Icon from '../common/Icon.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
 import Touchable from '../common/Touchable.js'
-import CheckIndicator from './CheckIndicator.js'
 import { LARGE_TOUCH_SIZE, ROW_PHOTO_SIZE } from './sizes.js'
 import { formatSubHireStatus } from './warehouseText.js'
 
@@ -54,7 +54,7 @@ export default function CheckInLineHeader({ line, count, onChange }) {
           onPress={toggleAllBack}
           style={styles.checkbox}
         >
-          <CheckIndicator isChecked={isCounted} />
+          <CheckIndicator variant="task" isChecked={isCounted} />
         </Touchable>
       ) : (
         <View style={styles.checkbox}>

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
+import CheckIndicator from '../common/CheckIndicator.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
 import Touchable from '../common/Touchable.js'
-import CheckIndicator from './CheckIndicator.js'
 import { ROW_PHOTO_SIZE } from './sizes.js'
 
 export default function ChecklistCard({ row, label, isChecked, onPress, trailing, children }) {
@@ -19,7 +19,7 @@ export default function ChecklistCard({ row, label, isChecked, onPress, trailing
         onPress={onPress}
         style={styles.checkbox}
       >
-        <CheckIndicator isChecked={isChecked} />
+        <CheckIndicator variant="task" isChecked={isChecked} />
         <Photo url={row.photoUrl} size={ROW_PHOTO_SIZE} />
         <Stack fill gap={2}>
           <AppText variant="strong" color={isChecked ? 'muted' : 'foreground'} numberOfLines={3}>

@@ -6,11 +6,11 @@ import { damageReportFormSchema } from '../../../rules/schemas/warehouse.js'
 import { getRepairableQty, getRepairQty } from '../../../rules/warehouse/tally.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { openSheet } from '../../store/sheetStore.js'
+import CheckIndicator from '../common/CheckIndicator.js'
 import FormSheet from '../common/FormSheet.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
 import PhotoField from '../common/PhotoField.js'
-import CheckIndicator from './CheckIndicator.js'
 import CounterRow from './CounterRow.js'
 
 const REPORT_FIELDS = [
@@ -50,7 +50,7 @@ export default function DamageOptions({ line, count, onChange }) {
           subtitle={
             isHeld ? 'Can’t be booked until repaired' : 'Otherwise they can be booked again'
           }
-          trailing={<CheckIndicator isChecked={isHeld} />}
+          trailing={<CheckIndicator variant="task" isChecked={isHeld} />}
           hasChevron={false}
           onPress={() => onChange({ maxRepairQty: isHeld ? 0 : LIMITS.quantity })}
           style={styles.row}

@@ -6,9 +6,9 @@ import { openSheet } from '../../store/sheetStore.js'
 import { formatDateTime } from '../../utils/dates.js'
 import AppText from '../common/AppText.js'
 import Photo from '../common/Photo.js'
+import PhotoSheet from '../common/PhotoSheet.js'
 import Stack from '../common/Stack.js'
 import Touchable from '../common/Touchable.js'
-import DamagePhotoSheet from './DamagePhotoSheet.js'
 import { LARGE_TOUCH_SIZE } from './sizes.js'
 
 export default function DamageReportRow({ report }) {
@@ -24,7 +24,14 @@ export default function DamageReportRow({ report }) {
       {Boolean(report.photoUrl) && (
         <Touchable
           label="View the damage photo"
-          onPress={() => openSheet(DamagePhotoSheet, { report })}
+          onPress={() =>
+            openSheet(PhotoSheet, {
+              title: 'Damage',
+              subtitle: report.note,
+              url: report.photoUrl,
+              label: 'Photo of the damage',
+            })
+          }
         >
           <Photo url={report.photoUrl} size={LARGE_TOUCH_SIZE} />
         </Touchable>

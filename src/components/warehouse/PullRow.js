@@ -28,7 +28,7 @@ export default function PullRow({ row, onPull }) {
 
   const quantityButton = (
     <Touchable
-      label={`Change the number pulled, ${itemName}`}
+      label={`Change the number pulled of ${requiredQty}, ${itemName}`}
       onPress={editPulledQty}
       style={[styles.quantity, { backgroundColor: palette.raised }]}
     >

@@ -1,38 +1,21 @@
 // An item's photos: a swipeable pager with thumbnails. Pressing a photo shows it uncropped.
 import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { MIN_TOUCH_SIZE, RADIUS } from '../../../constants/sizes.js'
+import { COVER_PHOTO_HEIGHTS, MIN_TOUCH_SIZE, RADIUS } from '../../../constants/sizes.js'
 import { useLayout } from '../../../hooks/useLayout.js'
 import { usePalette } from '../../../hooks/usePalette.js'
-import { useConnection } from '../../../hooks/useReplica.js'
 import { openSheet } from '../../../store/sheetStore.js'
 import Photo from '../../common/Photo.js'
-import Sheet from '../../common/Sheet.js'
+import PhotoSheet from '../../common/PhotoSheet.js'
 import Stack from '../../common/Stack.js'
 import Touchable from '../../common/Touchable.js'
-
-const PAGER_HEIGHTS = { phone: 270, tablet: 360 }
-
-// Offline, the thumbnail is shown, because the list has usually cached it already.
-function LargePhoto(props) {
-  const isOnline = useConnection((state) => state.isOnline)
-  return <Photo isFullSize={isOnline} {...props} />
-}
-
-function FullPhotoSheet({ title, url }) {
-  return (
-    <Sheet title={title} scrollable={false}>
-      <LargePhoto url={url} contentFit="contain" label={title} style={styles.fullPhoto} />
-    </Sheet>
-  )
-}
 
 export default function ItemGallery({ item }) {
   const palette = usePalette()
   const pagerRef = useRef(null)
   const [pageWidth, setPageWidth] = useState(0)
   const [pageIndex, setPageIndex] = useState(0)
-  const height = useLayout().isTablet ? PAGER_HEIGHTS.tablet : PAGER_HEIGHTS.phone
+  const height = useLayout().isTablet ? COVER_PHOTO_HEIGHTS.tablet : COVER_PHOTO_HEIGHTS.phone
   const { name, photoUrls } = item
 
   const handleScroll = ({ nativeEvent }) =>
@@ -56,9 +39,9 @@ export default function ItemGallery({ item }) {
             <Touchable
               key={index}
               label={`Enlarge photo ${index + 1} of ${photoUrls.length}`}
-              onPress={() => openSheet(FullPhotoSheet, { title: name, url })}
+              onPress={() => openSheet(PhotoSheet, { title: name, url })}
             >
-              <LargePhoto url={url} style={{ width: pageWidth, height }} />
+              <Photo url={url} isFullSize style={{ width: pageWidth, height }} />
             </Touchable>
           ))}
         </ScrollView>

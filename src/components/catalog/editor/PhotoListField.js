@@ -54,7 +54,7 @@ export default function PhotoListField({ value: photoUrls, onChange, onAddPhotos
             <Photo url={url} style={styles.tile} />
             {index === 0 && (
               <View style={[styles.coverBadge, { backgroundColor: palette.accentFill }]}>
-                <AppText variant="label" color="onAccent">
+                <AppText variant="label" color="onAccent" maxFontSizeMultiplier={1.2}>
                   Cover
                 </AppText>
               </View>

@@ -23,7 +23,7 @@ const MENU_LINKS = [
   { title: 'Scan a label', icon: ScanLine, screenName: 'Scanner' },
   { title: 'Print labels', icon: QrCode, screenName: 'Labels' },
   { title: 'Import a spreadsheet', icon: FileSpreadsheet, screenName: 'Import' },
-  { title: 'Add many photos', icon: Images, screenName: 'BulkPhotos' },
+  { title: 'Add photos in bulk', icon: Images, screenName: 'BulkPhotos' },
 ]
 
 export default function CatalogHeaderActions({ hasItems, isGrid, onToggleLayout }) {

@@ -1,7 +1,6 @@
 // One search result, as a row or as a grid tile. Availability is computed here, per visible cell.
-import Check from 'lucide-react-native/icons/check'
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { pathOf } from '../../../../rules/locations.js'
 import { BORDER_WIDTH, GAP } from '../../../constants/sizes.js'
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter.js'
@@ -11,25 +10,13 @@ import { useStock } from '../../../hooks/useStock.js'
 import { joinDetails } from '../../../utils/text.js'
 import AppText from '../../common/AppText.js'
 import Card from '../../common/Card.js'
-import Icon from '../../common/Icon.js'
+import CheckIndicator from '../../common/CheckIndicator.js'
 import Photo from '../../common/Photo.js'
 import Stack from '../../common/Stack.js'
 import Tag from '../../common/Tag.js'
 import { describeAvailability } from '../describeAvailability.js'
 
 const THUMBNAIL_SIZE = 68
-
-function CheckIndicator({ isChecked, style }) {
-  const palette = usePalette()
-  const colorStyle = isChecked
-    ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
-    : { backgroundColor: palette.card, borderColor: palette.subtle }
-  return (
-    <View style={[styles.checkIndicator, colorStyle, style]}>
-      {isChecked && <Icon source={Check} color="onAccent" size={16} />}
-    </View>
-  )
-}
 
 /** `isChecked` is undefined outside multi-select. `isActive` marks the item in the detail pane. */
 function ItemCell({
@@ -121,12 +108,4 @@ const styles = StyleSheet.create({
   tileText: { flexGrow: 1, padding: 9 },
   tileCheck: { position: 'absolute', top: 8, right: 8 },
   figures: { justifyContent: 'space-between', marginTop: 'auto' },
-  checkIndicator: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 12,
-    borderWidth: BORDER_WIDTH,
-  },
 })

@@ -56,8 +56,14 @@ export default function OptionDropdown({
     onOpenChange(false)
   }
 
+  // The library has no prop for the accessibility label of its Modal.
+  function labelDialog(element) {
+    if (Platform.OS === 'web')
+      element?.closest('[aria-modal]').setAttribute('aria-label', searchLabel)
+  }
+
   const renderSearchInput = () => (
-    <View style={styles.search}>
+    <View ref={labelDialog} style={styles.search}>
       <TextField
         role="searchbox"
         label={searchLabel}

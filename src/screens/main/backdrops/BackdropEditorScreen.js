@@ -5,10 +5,10 @@ import { backdropFormSchema } from '../../../../rules/schemas/backdropForm.js'
 import BackdropLinesField from '../../../components/backdrops/BackdropLinesField.js'
 import BackdropTypeField from '../../../components/backdrops/BackdropTypeField.js'
 import { confirmAction } from '../../../components/common/dialogs.js'
+import ActionButton from '../../../components/common/ActionButton.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import FormField from '../../../components/common/FormField.js'
 import FormScreen from '../../../components/common/FormScreen.js'
-import IconButton from '../../../components/common/IconButton.js'
 import NotFoundScreen from '../../../components/common/NotFoundScreen.js'
 import PhotoField from '../../../components/common/PhotoField.js'
 import { useUnsavedChangesGuard } from '../../../components/common/useUnsavedChangesGuard.js'
@@ -72,18 +72,24 @@ export default function BackdropEditorScreen({ navigation, route }) {
   return (
     <FormScreen
       title={backdrop ? 'Edit backdrop' : 'New backdrop'}
-      headerActions={
-        backdrop && <IconButton icon={Trash} label="Delete backdrop" onPress={handleDelete} />
-      }
       action={action}
       onSubmit={handleSubmit}
     >
-      <ErrorBanner source={deleteAction} />
       <FormField control={control} name="name" label="Name" />
       <FormField control={control} name="type" as={BackdropTypeField} />
       <FormField control={control} name="coverUrl" as={PhotoField} label="Cover photo" />
       <FormField control={control} name="lines" as={BackdropLinesField} />
       <FormField control={control} name="notes" label="Notes" multiline />
+      <ErrorBanner source={deleteAction} />
+      {backdrop && (
+        <ActionButton
+          variant="destructive"
+          icon={Trash}
+          title="Delete backdrop"
+          isPending={deleteAction.isPending}
+          onPress={handleDelete}
+        />
+      )}
     </FormScreen>
   )
 }

@@ -88,7 +88,7 @@ export default function BackdropsScreen({ navigation }) {
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
-            title="No backdrop matches"
+            title="No backdrops match"
             message="Try another name or type."
           />
         }

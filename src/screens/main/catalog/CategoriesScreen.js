@@ -87,6 +87,7 @@ export default function CategoriesScreen() {
   return (
     <Screen
       title="Categories"
+      contentWidth="form"
       scrollable={false}
       headerActions={
         <IconButton

@@ -61,6 +61,7 @@ export default function LocationsScreen({ navigation }) {
   return (
     <Screen
       title="Locations"
+      contentWidth="form"
       scrollable={false}
       headerActions={
         <IconButton variant="filled" icon={Plus} label="New aisle" onPress={promptForNewLocation} />

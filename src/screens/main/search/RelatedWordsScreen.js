@@ -61,7 +61,9 @@ export default function RelatedWordsScreen() {
       subtitle="Words in a group find each other"
       contentWidth="form"
       scrollable={false}
-      headerActions={<IconButton icon={Plus} label="New group" onPress={openNewGroupSheet} />}
+      headerActions={
+        <IconButton variant="filled" icon={Plus} label="New group" onPress={openNewGroupSheet} />
+      }
     >
       <View style={styles.searchField}>
         <SearchField label="Find a word" onSearch={setQuery} />
