@@ -61,5 +61,5 @@ export function describeChange(change, formatAmount) {
   if (field === 'qty' && to === 0) return `Removed ${from} × ${itemName}`
   const { title, valueType } = FIELD_DISPLAY[field]
   const subject = itemName ? `${itemName}, ${title}` : title
-  return `${subject}: ${formatValue(from, valueType, formatAmount)} → ${formatValue(to, valueType, formatAmount)}`
+  return `${subject}: ${formatValue(from, valueType, formatAmount)}\u00a0→\u00a0${formatValue(to, valueType, formatAmount)}`
 }

@@ -158,7 +158,7 @@ test('a damage note and photo are saved with the check-in', async ({ page, owner
   await signIn(page, owner, getCheckInPath(event))
 
   await pressButton(page, 'Increase Damaged, Chair')
-  await pressButton(page, 'Note and photo, Chair')
+  await pressButton(page, /^Note and photo/)
   await getField(page, 'What is damaged?').fill('Split seat')
   await attachDamagePhoto(page)
   await pressButton(page, 'Done')

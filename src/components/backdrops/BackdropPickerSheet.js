@@ -3,7 +3,7 @@ import Theater from 'lucide-react-native/icons/theater'
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { byName } from '../../../rules/names.js'
-import { GUTTER } from '../../constants/sizes.js'
+import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useReplica, useTable } from '../../hooks/useReplica.js'
 import { formatCount } from '../../utils/text.js'
@@ -67,4 +67,4 @@ export default function BackdropPickerSheet({ event, onClose }) {
   )
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER, paddingVertical: 8 } })
+const styles = StyleSheet.create({ row: { paddingHorizontal: FORM_PADDING, paddingVertical: 8 } })

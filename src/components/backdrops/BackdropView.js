@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native'
 import { calculateRentalValue } from '../../../rules/backdrops.js'
 import { lineTotal } from '../../../rules/money.js'
 import { BACKDROP_TYPE_TITLES } from '../../constants/backdropTypes.js'
-import { RADIUS } from '../../constants/sizes.js'
+import { COVER_PHOTO_HEIGHTS, RADIUS } from '../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../hooks/useAvailabilityWindow.js'
 import { useBackdropLines } from '../../hooks/useBackdropLines.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useRecord, useReplica } from '../../hooks/useReplica.js'
 import { openSheet } from '../../store/sheetStore.js'
@@ -46,6 +47,7 @@ function buildStats(lines, isCustomWindow) {
 export default function BackdropView({ backdropId }) {
   const navigation = useNavigation()
   const replica = useReplica()
+  const coverHeight = COVER_PHOTO_HEIGHTS[useLayout().isTablet ? 'tablet' : 'phone']
   const formatAmount = useMoneyFormatter()
   const backdrop = useRecord('backdrops', backdropId)
   const lines = useBackdropLines(backdrop)
@@ -96,7 +98,11 @@ export default function BackdropView({ backdropId }) {
       headerActions={<IconButton icon={Pencil} label="Edit backdrop" onPress={openEditor} />}
       footer={footer}
     >
-      <BackdropCover backdrop={backdrop} isFullSize style={styles.cover} />
+      <BackdropCover
+        backdrop={backdrop}
+        isFullSize
+        style={[styles.cover, { height: coverHeight }]}
+      />
       <Stack gap={4}>
         <Tag title={BACKDROP_TYPE_TITLES[backdrop.type]} />
         <AppText variant="title" role="heading" aria-level={2}>
@@ -111,4 +117,4 @@ export default function BackdropView({ backdropId }) {
   )
 }
 
-const styles = StyleSheet.create({ cover: { height: 270, borderRadius: RADIUS.card } })
+const styles = StyleSheet.create({ cover: { borderRadius: RADIUS.card } })

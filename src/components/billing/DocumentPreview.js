@@ -24,6 +24,7 @@ export default function DocumentPreview({ receipt, children }) {
     <View style={styles.container}>
       <View style={styles.document}>
         <VirtualList
+          tabIndex={0}
           data={receipt.lines}
           renderItem={({ item }) => <DocumentLine line={item} currency={receipt.currency} />}
           ListHeaderComponent={listHeader}

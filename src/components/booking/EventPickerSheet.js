@@ -1,10 +1,11 @@
 // Selects an event that can take more items. Selecting a row submits immediately.
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Plus from 'lucide-react-native/icons/plus'
+import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { isLive } from '../../../rules/holds.js'
-import { GUTTER } from '../../constants/sizes.js'
+import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useAvailabilityWindow } from '../../hooks/useAvailabilityWindow.js'
 import { useEventTimeline } from '../../hooks/useEventTimeline.js'
@@ -96,7 +97,10 @@ export default function EventPickerSheet({
         keyExtractor={(event) => event.id}
         renderItem={renderEvent}
         ListEmptyComponent={
-          <EmptyState icon={CalendarDays} title={query ? 'No event matches' : 'No open events'} />
+          <EmptyState
+            icon={query ? SearchX : CalendarDays}
+            title={query ? 'No events match' : 'No open events'}
+          />
         }
       />
     </Sheet>
@@ -104,6 +108,6 @@ export default function EventPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  gutter: { paddingHorizontal: GUTTER },
+  gutter: { paddingHorizontal: FORM_PADDING },
   header: { paddingBottom: 6 },
 })

@@ -4,7 +4,7 @@ import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { getFreeQuantity } from '../../../rules/events/freeQuantity.js'
 import { lineForItem } from '../../../rules/events/lines.js'
-import { GUTTER } from '../../constants/sizes.js'
+import { FORM_PADDING } from '../../constants/sizes.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useStock } from '../../hooks/useStock.js'
 import { joinDetails } from '../../utils/text.js'
@@ -65,4 +65,4 @@ function ItemPickerRow({ item, matchedSynonym, event, qty, onChangeQty }) {
 
 export default memo(ItemPickerRow)
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER, paddingVertical: 8 } })
+const styles = StyleSheet.create({ row: { paddingHorizontal: FORM_PADDING, paddingVertical: 8 } })

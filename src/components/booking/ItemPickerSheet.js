@@ -1,9 +1,10 @@
 // Selects several items, each with a quantity. With `event`, each row shows what is free for it.
 import Armchair from 'lucide-react-native/icons/armchair'
+import SearchX from 'lucide-react-native/icons/search-x'
 import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { byName } from '../../../rules/names.js'
-import { GUTTER } from '../../constants/sizes.js'
+import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useItemSearch } from '../../hooks/useItemSearch.js'
 import { useTable } from '../../hooks/useReplica.js'
@@ -19,8 +20,16 @@ import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 import ItemPickerRow from './ItemPickerRow.js'
 
-const NO_ITEMS = { title: 'No items yet', message: 'Add your decor in the Catalog first.' }
-const NO_MATCHES = { title: 'Nothing matches', message: 'Try another word or category.' }
+const NO_ITEMS = {
+  icon: Armchair,
+  title: 'No items yet',
+  message: 'Add your decor in the Catalog first.',
+}
+const NO_MATCHES = {
+  icon: SearchX,
+  title: 'No items match',
+  message: 'Try another word or category.',
+}
 
 /** Closes when `onSubmit(lines, sendRequest)` returns a truthy value. `lines` are `{ itemId, qty }`. */
 export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }) {
@@ -77,7 +86,7 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
     >
       <Stack gap={4} style={styles.filters}>
         <SearchField label="Search items" onSearch={setQuery} />
-        <ChipRow>
+        <ChipRow gutter={FORM_PADDING}>
           {sortedCategories.map(({ id, name }) => (
             <Chip
               key={id}
@@ -93,9 +102,7 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
         data={results}
         extraData={quantities}
         keyExtractor={({ item }) => item.id}
-        ListEmptyComponent={
-          <EmptyState icon={Armchair} {...(query || categoryId ? NO_MATCHES : NO_ITEMS)} />
-        }
+        ListEmptyComponent={<EmptyState {...(query || categoryId ? NO_MATCHES : NO_ITEMS)} />}
         renderItem={({ item: result }) => (
           <ItemPickerRow
             {...result}
@@ -109,4 +116,4 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
   )
 }
 
-const styles = StyleSheet.create({ filters: { paddingHorizontal: GUTTER } })
+const styles = StyleSheet.create({ filters: { paddingHorizontal: FORM_PADDING } })

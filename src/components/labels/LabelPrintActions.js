@@ -1,5 +1,6 @@
 // The Print and Share PDF buttons of the Labels screen.
 import Printer from 'lucide-react-native/icons/printer'
+import Share from 'lucide-react-native/icons/share'
 import { LIMITS } from '../../../rules/limits.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { printDocument, sharePdf } from '../../services/printing.js'
@@ -39,6 +40,7 @@ export default function LabelPrintActions({ sheets, template, labelCount }) {
         <ActionButton
           fill
           variant="outlined"
+          icon={Share}
           title="Share PDF"
           disabled={!canPrint}
           onPress={() => action.runAction(shareLabels)}

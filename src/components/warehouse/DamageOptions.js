@@ -68,7 +68,7 @@ export default function DamageOptions({ line, count, onChange }) {
         />
       )}
       <ListRow
-        label={`Note and photo, ${line.itemName}`}
+        label={`Note and photo, ${damageNote || hint}, ${line.itemName}`}
         title="Note and photo"
         subtitle={damageNote || hint}
         leading={<Photo url={damagePhotoUrl} size={44} icon={Camera} />}

@@ -50,7 +50,7 @@ export default function EventsScreen({ navigation }) {
   }
 
   const emptyState = isSearching ? (
-    <EmptyState icon={SearchX} title="No event matches" message="Try its name, client or venue." />
+    <EmptyState icon={SearchX} title="No events match" message="Try its name, client or venue." />
   ) : (
     <EmptyState
       icon={CalendarDays}

@@ -1,5 +1,5 @@
 // Chooses items, locations and a label sheet, and prints QR labels.
-import Flower from 'lucide-react-native/icons/flower-2'
+import Armchair from 'lucide-react-native/icons/armchair'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import { useState } from 'react'
@@ -96,7 +96,7 @@ export default function LabelsScreen({ navigation, route: { params } }) {
       footer={<LabelPrintActions sheets={sheets} template={template} labelCount={labelCount} />}
     >
       <RowGroup label="What to label">
-        <ListRow icon={Flower} title="Items" {...itemRowProps} />
+        <ListRow icon={Armchair} title="Items" {...itemRowProps} />
         <ListRow icon={MapPin} title="Locations" {...locationRowProps} />
         <ListRow
           title="Copies of each"
