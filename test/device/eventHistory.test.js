@@ -37,5 +37,5 @@ test('every field that the history records has display text', () => {
 
 test('a null tax rate is described as the rate in Settings', () => {
   const text = describeChange({ field: 'taxPct', from: null, to: 8.25 }, formatAmount)
-  assert.equal(text, 'Tax: the rate in Settings → 8.25%')
+  assert.equal(text, 'Tax: the rate in Settings\u00a0→\u00a08.25%')
 })
