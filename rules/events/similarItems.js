@@ -6,6 +6,7 @@ const MAX_PRICE_RATIO = 2.5
 const HEAD_NOUN_SCORE = 4
 const CATEGORY_SCORE = 4
 const QUALIFIER_SEPARATOR = /[,(]|\s[-–]\s|\s(?:with|for|in|on)\s/i
+const PACKAGING_NOUNS = new Set(['set', 'pair', 'duo', 'trio', 'pack', 'bundle', 'kit'])
 
 const getStems = (text) => tokenizeText(text).map(stemWord)
 
@@ -14,7 +15,7 @@ export function getHeadNoun(itemName) {
   const [mainPhrase] = itemName.split(QUALIFIER_SEPARATOR)
   // Words of up to 2 characters are usually units, such as "cm" or "ft".
   const nouns = getStems(mainPhrase).filter((stem) => stem.length > 2 && !/^\d/.test(stem))
-  return nouns.at(-1) ?? itemName
+  return nouns.filter((noun) => !PACKAGING_NOUNS.has(noun)).at(-1) ?? itemName
 }
 
 // A large price difference marks an accessory or an unrelated item, such as a sash for a chair.

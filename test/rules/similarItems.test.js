@@ -32,6 +32,8 @@ for (const [itemName, expected] of [
   ['Gold chairs', 'chair'],
   ['Vase, tall, gold', 'vase'],
   ['Cake stand 30cm', 'stand'],
+  ['Hurricane vase trio', 'vase'],
+  ['Paper lantern set of 6', 'lantern'],
   ['Arch with flowers', 'arch'],
 ]) {
   test(`the head noun of "${itemName}" is "${expected}"`, () => {

@@ -1,6 +1,7 @@
 // The layout of an unsaved receipt or quote: the preview, its total, Print, Share PDF and Save.
 import { StyleSheet } from 'react-native'
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js'
+import { formatTotal } from '../../utils/totalText.js'
 import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import ErrorBanner from '../common/ErrorBanner.js'
@@ -9,7 +10,6 @@ import Stack from '../common/Stack.js'
 import { ADJUSTMENT_FIELDS } from './adjustmentFields.js'
 import DocumentActions from './DocumentActions.js'
 import DocumentPreview from './DocumentPreview.js'
-import { formatTotal } from './formatReceipt.js'
 
 function DraftTotal({ receipt, errors }) {
   const total = formatTotal(receipt)

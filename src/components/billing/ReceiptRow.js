@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { StyleSheet } from 'react-native'
 import { joinDetails } from '../../utils/text.js'
+import { formatTotal } from '../../utils/totalText.js'
 import AppText from '../common/AppText.js'
 import ListRow from '../common/ListRow.js'
 import Stack from '../common/Stack.js'
 import Tag from '../common/Tag.js'
-import { formatIssueDate, formatReceiptTitle, formatTotal, STATUS_LABELS } from './formatReceipt.js'
+import { formatIssueDate, formatReceiptTitle, STATUS_LABELS } from './formatReceipt.js'
 
 /** `showsEvent` adds the event and client, for a list that spans several events. */
 export default function ReceiptRow({ receipt, showsEvent }) {

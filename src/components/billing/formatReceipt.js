@@ -1,10 +1,10 @@
 // Formats a receipt or quote as the strings that both the screen and the printed page render.
 import moment from 'moment'
 import pluralize from 'pluralize'
-import { getAbsoluteAmount, isAmountGreater } from '../../../rules/money.js'
-import { getEventTotal } from '../../../rules/receipts/eventTotal.js'
+import { isAmountGreater } from '../../../rules/money.js'
 import { formatTime } from '../../utils/dates.js'
 import { formatMoney } from '../../utils/text.js'
+import { formatTotal } from '../../utils/totalText.js'
 
 const KIND_TITLES = { rental: 'Receipt', damage: 'Damage receipt', quote: 'Quote' }
 export const STATUS_LABELS = { draft: 'Draft', void: 'Void', replaced: 'Replaced' }
@@ -27,24 +27,6 @@ function formatFrozenTime(heading, fieldName) {
   const time = moment(heading[fieldName]).utcOffset(heading.utcOffsets[fieldName])
   return `${time.format('ddd D MMM YYYY')}, ${formatTime(time)}`
 }
-
-/** Returns `{ label, value, isRefund }`. A negative total is shown as a positive refund. */
-export function formatTotal({ kind, total, deposit, currency }) {
-  const value = formatMoney(getAbsoluteAmount(total), currency)
-  if (isAmountGreater('0', total)) return { label: 'Refund due', value, isRefund: true }
-  // A client who has not paid yet could read "Total" on a quote as the full price.
-  const isQuotedBalance = kind === 'quote' && isAmountGreater(deposit, '0')
-  return { label: isQuotedBalance ? 'Total after deposit' : 'Total', value, isRefund: false }
-}
-
-/** Like `formatTotal`, for the amount that an event's quote would show now. */
-export const formatEventTotal = (event, workspace) =>
-  formatTotal({
-    kind: 'quote',
-    total: getEventTotal(event, workspace),
-    deposit: event.deposit,
-    currency: workspace.currency,
-  })
 
 function formatSummaryRows({ kind, currency, subtotal, discount, taxPct, tax, deposit }) {
   function formatDeduction(label, amount) {
