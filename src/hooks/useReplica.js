@@ -4,9 +4,15 @@ import { useStore } from 'zustand'
 
 export const ReplicaContext = createContext(null)
 
+/** ScreenLayout provides a copy of `recordsStore` that is paused while the screen is covered. */
+export const RecordsStoreContext = createContext(null)
+
 export const useReplica = () => use(ReplicaContext)
 
-export const useRecords = (selector) => useStore(useReplica().recordsStore, selector)
+export function useRecords(selector) {
+  const { recordsStore } = useReplica()
+  return useStore(use(RecordsStoreContext) ?? recordsStore, selector)
+}
 
 /** Returns every record of `kind` as a Map by id. */
 export const useTable = (kind) => useRecords((state) => state[kind])

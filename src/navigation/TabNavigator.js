@@ -3,17 +3,15 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Platform } from 'react-native'
 import { useItemDraftRecovery } from '../hooks/useItemDraftRecovery.js'
 import { useLayout } from '../hooks/useLayout.js'
+import ScreenLayout from './ScreenLayout.js'
 import TabBar from './TabBar.js'
 import { TAB_SCREENS } from './tabScreens.js'
-import WebScreenLayout from './WebScreenLayout.js'
 
 const Tabs = createBottomTabNavigator()
 
-const WEB_NAVIGATOR_PROPS = {
-  backBehavior: 'fullHistory',
-  detachInactiveScreens: false,
-  screenLayout: (props) => <WebScreenLayout {...props} />,
-}
+const WEB_NAVIGATOR_PROPS = { backBehavior: 'fullHistory', detachInactiveScreens: false }
+
+const renderScreenLayout = (props) => <ScreenLayout {...props} />
 
 export default function TabNavigator() {
   const { isTablet } = useLayout()
@@ -25,6 +23,7 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
       {...(Platform.OS === 'web' && WEB_NAVIGATOR_PROPS)}
     >

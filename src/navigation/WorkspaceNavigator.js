@@ -6,10 +6,10 @@ import { useSyncLoop } from '../hooks/useSyncLoop.js'
 import InitialSyncScreen from '../screens/main/InitialSyncScreen.js'
 import LazyScreen from './LazyScreen.js'
 import NavigationRoot from './NavigationRoot.js'
+import ScreenLayout from './ScreenLayout.js'
 import { STACK_SCREENS } from './stackScreens.js'
 import TabNavigator from './TabNavigator.js'
 import { TAB_SCREENS } from './tabScreens.js'
-import WebScreenLayout from './WebScreenLayout.js'
 import WorkspaceLayout from './WorkspaceLayout.js'
 
 const NativeStack = createNativeStackNavigator()
@@ -25,13 +25,13 @@ const LINKING = {
   },
 }
 
-// 'transparentModal' keeps covered screens laid out, so that WebScreenLayout can hide them.
+// 'transparentModal' keeps covered screens laid out, so that ScreenLayout can hide them.
 const WEB_NAVIGATOR_PROPS = {
   screenOptions: { headerShown: false, presentation: 'transparentModal' },
-  screenLayout: (props) => <WebScreenLayout {...props} />,
 }
 
 const renderLayout = (props) => <WorkspaceLayout {...props} />
+const renderScreenLayout = (props) => <ScreenLayout {...props} />
 
 export default function WorkspaceNavigator() {
   const isReady = useRecords((state) => state.isReady)
@@ -41,6 +41,7 @@ export default function WorkspaceNavigator() {
     <NavigationRoot linking={LINKING}>
       <NativeStack.Navigator
         layout={renderLayout}
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false }}
         {...(Platform.OS === 'web' && WEB_NAVIGATOR_PROPS)}
       >

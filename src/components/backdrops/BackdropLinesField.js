@@ -3,6 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash-2'
+import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { calculateRentalValue, joinLineItems } from '../../../rules/backdrops.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
@@ -17,6 +18,9 @@ import Photo from '../common/Photo.js'
 import RowGroup from '../common/RowGroup.js'
 import Stack from '../common/Stack.js'
 import Stepper from '../common/Stepper.js'
+
+// The remaining lines are below the fold, so they mount in a background render.
+const INITIAL_LINE_COUNT = 4
 
 /** Sums the quantities of lines with the same `itemId`, keeping the order of first appearance. */
 function mergeLines(lines) {
@@ -35,6 +39,7 @@ function swapLines(lines, firstIndex, secondIndex) {
 export default function BackdropLinesField({ value, onChange, error }) {
   const items = useTable('items')
   const formatAmount = useMoneyFormatter()
+  const renderedCount = useDeferredValue(Infinity, INITIAL_LINE_COUNT)
   const lines = value.filter(({ itemId }) => items.has(itemId))
   const rentalValue = formatAmount(calculateRentalValue(joinLineItems(lines, items)))
 
@@ -92,7 +97,7 @@ export default function BackdropLinesField({ value, onChange, error }) {
       error={error}
       hint={lines.length > 0 && `Rental value ${rentalValue}`}
     >
-      {lines.length > 0 && <RowGroup>{lines.map(renderLine)}</RowGroup>}
+      {lines.length > 0 && <RowGroup>{lines.slice(0, renderedCount).map(renderLine)}</RowGroup>}
       <ActionButton variant="outlined" icon={Plus} title="Add items" onPress={addItems} />
     </FieldContainer>
   )

@@ -36,7 +36,7 @@ function BackdropTile({ backdrop, isSelected, onSelect }) {
       onPress={() => onSelect(backdrop.id)}
       style={[styles.card, isSelected && selectedStyle]}
     >
-      <BackdropCover backdrop={backdrop} isFullSize style={styles.cover} />
+      <BackdropCover backdrop={backdrop} style={styles.cover} />
       <Stack gap={4} style={styles.body}>
         <Tag title={BACKDROP_TYPE_TITLES[backdrop.type]} />
         <AppText variant="section" numberOfLines={2}>

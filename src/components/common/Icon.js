@@ -1,8 +1,9 @@
 // A decorative lucide icon. `color` is a palette key. The parent control has the accessibility label.
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
 
-export default function Icon({ source: LucideIcon, color = 'foreground', size = 22 }) {
+function Icon({ source: LucideIcon, color = 'foreground', size = 22 }) {
   const palette = usePalette()
   return (
     <View aria-hidden style={styles.container}>
@@ -10,5 +11,7 @@ export default function Icon({ source: LucideIcon, color = 'foreground', size = 
     </View>
   )
 }
+
+export default memo(Icon)
 
 const styles = StyleSheet.create({ container: { flexShrink: 0, pointerEvents: 'none' } })

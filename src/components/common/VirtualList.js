@@ -6,6 +6,9 @@ import { View } from 'react-native'
 // When enabled, a row inserted at index 0 is rendered above the viewport.
 const SCROLL_ANCHORING = { disabled: true }
 
+// Each batch of the first render costs a commit and a layout. The default batch is 2 rows.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 }
+
 // FlashList throws on a layout event for an index that has since been removed from `data`.
 function ListCell({ ref, onLayout, style, children }) {
   const isMountedRef = useRef(false)
@@ -33,6 +36,7 @@ export default function VirtualList(props) {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       CellRendererComponent={ListCell}
+      overrideProps={OVERRIDE_PROPS}
       {...props}
     />
   )

@@ -1,5 +1,5 @@
 // A virtualized list or photo grid of search results, with pull to refresh and multi-select.
-import { useState } from 'react'
+import { useLayoutEffect, useRef, useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
@@ -12,7 +12,7 @@ const MIN_GRID_COLUMN_COUNT = 2
 
 const getResultKey = ({ item }) => item.id
 
-/** `selection` comes from useItemSelection. A new `filterKey` remounts the list at the top. */
+/** `selection` comes from useItemSelection. A new `filterKey` scrolls the list to the top. */
 export default function ItemList({
   results,
   filterKey,
@@ -27,6 +27,11 @@ export default function ItemList({
   const { fontScale } = useWindowDimensions()
   const [listWidth, setListWidth] = useState(0)
   const fittingTileCount = Math.floor(listWidth / (MIN_TILE_WIDTH * fontScale))
+  const listRef = useRef(null)
+
+  useLayoutEffect(() => {
+    listRef.current.scrollToTop({ animated: false })
+  }, [filterKey])
 
   function handleLayout({ nativeEvent }) {
     // A hidden screen reports a width of 0.
@@ -49,7 +54,8 @@ export default function ItemList({
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <VirtualList
-        key={`${isGrid}/${filterKey}`}
+        key={isGrid}
+        ref={listRef}
         data={results}
         numColumns={isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1}
         renderItem={renderResult}

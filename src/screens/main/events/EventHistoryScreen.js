@@ -61,7 +61,9 @@ export default function EventHistoryScreen({ route }) {
         data={query.data?.rows}
         renderItem={renderEntry}
         contentContainerStyle={styles.content}
-        ListEmptyComponent={query.error ? <ErrorBanner source={query} /> : <Skeleton />}
+        ListEmptyComponent={
+          query.error ? <ErrorBanner source={query} /> : !query.data && <Skeleton />
+        }
         ListFooterComponent={pageButtons}
       />
     </Screen>
