@@ -32,6 +32,9 @@ export const isPlaceholder = (text) => PLACEHOLDER.test(text)
 /** Returns a key that is equal for texts that differ only in case or spacing. */
 export const getTextKey = (text) => cleanLine(text ?? '').toLowerCase()
 
+/** As getTextKey, but "01" equals "1", because a spreadsheet drops the zero when it opens a CSV file. */
+export const getCodeKey = (text) => getTextKey(text).replace(/^0+(?=\d+$)/, '')
+
 /** Returns at most `maxLength` UTF-16 units, ending with an ellipsis and never inside a character. */
 export function truncateText(text, maxLength) {
   if (text.length <= maxLength) return text

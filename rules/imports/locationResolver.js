@@ -1,7 +1,7 @@
 // Finds the location that a row names, and plans the aisle, shelf and bin that do not exist.
 import { LIMITS } from '../limits.js'
 import { indexLocations, LOCATION_KINDS, parseLocationPath, pathOf, trailOf } from '../locations.js'
-import { getTextKey, quoteCell, truncateText } from './cellText.js'
+import { getCodeKey, getTextKey, quoteCell, truncateText } from './cellText.js'
 
 const BIN_INDEX = LOCATION_KINDS.indexOf('bin')
 // The cost of parseLocationPath grows with the square of the segment count.
@@ -33,6 +33,8 @@ export function createLocationResolver(locations, generateId) {
   function addLocation(location) {
     locationsById.set(location.id, location)
     idsByChildKey.set(getChildKey(location.parentId, location.name), location.id)
+    const unpaddedKey = getChildKey(location.parentId, getCodeKey(location.name))
+    if (!idsByChildKey.has(unpaddedKey)) idsByChildKey.set(unpaddedKey, location.id)
     indexLocations([location], locationIndex)
     return location.id
   }
@@ -83,7 +85,7 @@ export function createLocationResolver(locations, generateId) {
   function matchesLevels(id, levels) {
     const trail = trailOf(locationsById, id)
     return levels.every(
-      (name, index) => !name || getTextKey(name) === getTextKey(trail[index]?.name),
+      (name, index) => !name || getCodeKey(name) === getCodeKey(trail[index]?.name),
     )
   }
 

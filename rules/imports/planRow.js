@@ -5,6 +5,7 @@ import {
   cleanLine,
   cleanText,
   formatTags,
+  getCodeKey,
   getTextKey,
   parseTags,
   quoteCell,
@@ -59,7 +60,7 @@ export const createNormalizers = ({ getCategoryName, getLocationKey }) => ({
   replacementCost: String,
   turnaroundHours: String,
   tags: (tags) => formatTags(parseTags(cleanLine(formatTags(tags)))),
-  sourceId: getTextKey,
+  sourceId: getCodeKey,
 })
 
 /**

@@ -183,6 +183,18 @@ test('a changed bin cell moves the item', () => {
   assert.equal(planExportedLevels('Aisle|Shelf|Bin', 'A1|S2|B4'), 'A1-S2-B4')
 })
 
+test('an exported row is unchanged after a spreadsheet drops its leading zeros', () => {
+  const catalog = buildCatalog(['SKU|Name|Aisle|Shelf', '007|Urn|A|01'])
+  const lines = ['Festoon ID|SKU|Name|Aisle|Shelf', `${catalog.items[0].id}|7|Urn|A|1`]
+  assert.deepEqual(listStatuses(planLines(lines, catalog)), ['unchanged'])
+})
+
+test('a new row on shelf 1 goes to the existing shelf 01', () => {
+  const catalog = buildCatalog(['Name|Aisle|Shelf', 'Urn|A|01'])
+  const plan = planLines(['Name|Aisle|Shelf', 'Easel|A|1'], catalog)
+  assert.equal(plan.rows[0].item.locationId, catalog.items[0].locationId)
+})
+
 const HEADER = 'Name|Qty|Price|Category|Location|Bin|Tags|Notes|SKU'
 const cell = fc.oneof(
   fc.constantFrom('', '', 'Urn', 'urn', '2', '1,200', 'a-b', 'a-b > c', "'=x", 'a,"b"', LONG_NAME),
