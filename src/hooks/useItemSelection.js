@@ -1,8 +1,8 @@
 // The multi-select state of an item list. Android's back button ends the selection.
-import { useFocusEffect } from '@react-navigation/native'
+import { useIsFocused } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
-import { BackHandler, Platform } from 'react-native'
 import { toggleSetElement } from '../utils/sets.js'
+import { useAndroidBackButton } from './useAndroidBackButton.js'
 
 /** `selectedIds` is a Set while selecting, and null otherwise. */
 export function useItemSelection() {
@@ -12,23 +12,16 @@ export function useItemSelection() {
     (itemId) => setSelectedIds((currentIds) => toggleSetElement(currentIds, itemId)),
     [],
   )
+  const endSelection = () => setSelectedIds(null)
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !isSelecting) return undefined
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null)
-        return true
-      })
-      return () => subscription.remove()
-    }, [isSelecting]),
-  )
+  const isFocused = useIsFocused()
+  useAndroidBackButton(isFocused && isSelecting, endSelection)
 
   return {
     selectedIds,
     isSelecting,
     toggleItem,
     selectItems: (itemIds) => setSelectedIds(new Set(itemIds)),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
   }
 }

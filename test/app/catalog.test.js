@@ -3,6 +3,7 @@ import { setDayRange } from '../../src/store/dayRangeStore.js'
 import { newOwner } from '../support/apiUser.js'
 import { june } from '../support/dates.js'
 import { createLocationPath } from '../support/locations.js'
+import { pressAndroidBackButton, testOnAndroid } from './support/androidBackButton.js'
 import { disconnectServer } from './support/catalog.js'
 import { pressButton, renderApp, server } from './support/renderApp.js'
 
@@ -82,6 +83,14 @@ test('a long press starts a selection with that item', async () => {
   await renderApp(owner, 'catalog')
   fireEvent(await findButton(/^Gold arch/), 'longPress')
   expect(await screen.findByRole('checkbox', { name: /^Gold arch/ })).toBeChecked()
+})
+
+testOnAndroid('the back button ends a selection', async () => {
+  await owner.addItem()
+  await renderApp(owner, 'catalog')
+  await pressButton('Select')
+  await pressAndroidBackButton()
+  expect(await findButton(/^Gold arch/)).toBeOnTheScreen()
 })
 
 test('an offline move is queued and marked as pending', async () => {

@@ -8,6 +8,7 @@ import { Linking, Platform } from 'react-native'
 import { LIMITS } from '../../rules/limits.js'
 import { createBackendClient } from '../../src/services/backendClient.js'
 import { newOwner } from '../support/apiUser.js'
+import { pressAndroidBackButton, testOnAndroid } from './support/androidBackButton.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }))
@@ -74,6 +75,21 @@ async function tickQuantityChange() {
 }
 
 describe('import', () => {
+  testOnAndroid('the back button returns from the review to the columns', async () => {
+    await pickSpreadsheet(await newOwner(server), { csv: 'Name\nUrn' })
+    await pressButton('Review the rows')
+    await screen.findByText('Does this look right?')
+    await pressAndroidBackButton()
+    expect(await screen.findByText('Which column is which?')).toBeOnTheScreen()
+  })
+
+  test('ticking "Use headings as categories" removes the heading from the import', async () => {
+    await pickSpreadsheet(await newOwner(server), { csv: 'Name,Qty\nVases,\nUrn,2' })
+    await pressButton('Review the rows')
+    await pressButton('Use headings as categories', 'checkbox')
+    expect(await screen.findByRole('button', { name: 'Import 1 item' })).toBeOnTheScreen()
+  })
+
   test('a picked file without a MIME type is uploaded with a default type', async () => {
     const uploadedFiles = await pickSpreadsheet(await newOwner(server), { csv: 'Name\nUrn' })
     await screen.findByText('Which column is which?')

@@ -1,5 +1,6 @@
 // Runs the walkthrough: opens each step's tab and shows its hint while that tab is visible.
 import { useEffect, useEffectEvent, useRef } from 'react'
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js'
 import { useDevice, useSession } from '../../hooks/useDevice.js'
 import { useReplica } from '../../hooks/useReplica.js'
 import {
@@ -51,7 +52,10 @@ export default function Walkthrough({ activeTab, areTabsCovered, onOpenTab }) {
     if (!areTabsCovered) showStep()
   }, [areTabsCovered, stepIndex])
 
-  if (areTabsCovered || step?.tabName !== activeTab) return null
+  const isHintVisible = !areTabsCovered && step?.tabName === activeTab
+  useAndroidBackButton(isHintVisible, finishWalkthrough)
+
+  if (!isHintVisible) return null
   return (
     <HintOverlay label="Walkthrough" targetName={step.targetName}>
       <Stack gap={4} aria-live="polite">

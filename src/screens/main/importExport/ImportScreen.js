@@ -6,6 +6,7 @@ import FileStep from '../../../components/importExport/FileStep.js'
 import ProgressStep from '../../../components/importExport/ProgressStep.js'
 import ReviewStep from '../../../components/importExport/ReviewStep.js'
 import { useSpreadsheetImport } from '../../../components/importExport/useSpreadsheetImport.js'
+import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton.js'
 
 const COMPONENTS_BY_STEP = {
   file: FileStep,
@@ -19,6 +20,7 @@ const COMPONENTS_BY_STEP = {
 export default function ImportScreen() {
   const flow = useSpreadsheetImport()
   useUnsavedChangesGuard(flow.step === 'columns' || flow.step === 'review')
+  useAndroidBackButton(flow.step === 'review', () => flow.goToStep('columns'))
   const Step = COMPONENTS_BY_STEP[flow.step]
   return <Step flow={flow} />
 }

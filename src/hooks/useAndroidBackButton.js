@@ -1,0 +1,15 @@
+// Replaces the action of Android's back button while `isEnabled` is true.
+import { useEffect, useEffectEvent } from 'react'
+import { BackHandler, Platform } from 'react-native'
+
+export function useAndroidBackButton(isEnabled, onPress) {
+  const handlePress = useEffectEvent(onPress)
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isEnabled) return undefined
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress()
+      return true
+    })
+    return () => subscription.remove()
+  }, [isEnabled])
+}
