@@ -1,5 +1,5 @@
 // How a saved line stands: facts such as a loss or a late return can leave it short.
-import { eventsHolding, holdsDuring, overlaps, peakHeld } from './availability.js'
+import { eventsHolding, holdsDuring, overlaps, peakHeld, totalHeld } from './availability.js'
 import { eventWindow, isLive, isOverdue, ownUnits, withTurnaround } from './holds.js'
 import { FOREVER } from './time.js'
 
@@ -13,6 +13,8 @@ export function standingOf(stock, event, line) {
   const item = stock.items.get(line.itemId)
   const { away } = ownUnits(line)
   if (!item || item.deletedAt || !isLive(event) || away === 0) return SOUND
+  // Fast path: no window can be short when `qtyOwned` covers all holds at once.
+  if (totalHeld(stock.holdsOn(item.id)) <= item.qtyOwned) return SOUND
 
   const window = withTurnaround(eventWindow(event, stock.now), item)
   const shortAgainst = (holds) => Math.max(0, Math.min(away, peakHeld(holds) - item.qtyOwned))

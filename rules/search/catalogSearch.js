@@ -94,5 +94,7 @@ export function createCatalogSearch() {
     return [].concat(...rankDocuments(index, thesaurus, words).map(getBucketResults))
   }
 
-  return { setTables, indexNextBatch, searchItems }
+  const getUnindexedCount = () => unindexedSortKeys.length
+
+  return { setTables, getUnindexedCount, indexNextBatch, searchItems }
 }

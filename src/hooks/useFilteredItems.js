@@ -7,11 +7,12 @@ import { useLocationTree } from './useLocationTree.js'
 /** A filter value that matches the items with no category, or with no location. */
 export const UNASSIGNED = 'unassigned'
 
-/** Returns `[{ item, matchedSynonym }]`. A falsy `categoryId` or `locationId` matches every item. */
+/** Filters the result of useItemSearch. A falsy `categoryId` or `locationId` matches every item. */
 export function useFilteredItems({ query = '', categoryId, locationId }) {
   const searchResults = useItemSearch(query)
   const { childrenByParentId } = useLocationTree()
   return useMemo(() => {
+    if (!searchResults) return null
     let results = searchResults
     if (categoryId) {
       results = results.filter(({ item }) => (item.categoryId ?? UNASSIGNED) === categoryId)

@@ -8,6 +8,7 @@ import { useItemSearch } from './useItemSearch.js'
 export function useFixOptions(conflict, shortage) {
   const searchResults = useItemSearch(getHeadNoun(shortage.itemName))
   return useMemo(() => {
+    if (!searchResults) return findFixOptions({ ...conflict, shortage }, [])
     const { items } = conflict.stock
     const candidates = rankSimilarItems({
       itemId: shortage.itemId,

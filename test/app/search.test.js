@@ -1,8 +1,9 @@
-import { act, renderHook, screen } from '@testing-library/react-native'
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native'
 import { useItemSearch } from '../../src/hooks/useItemSearch.js'
 import { ReplicaContext } from '../../src/hooks/useReplica.js'
 import { itemEdits } from '../../src/services/requests/itemRequests.js'
 import { newOwner } from '../support/apiUser.js'
+import { createTables } from '../support/catalogSearch.js'
 import { createSignedInDevice } from '../support/testDevice.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
@@ -18,6 +19,12 @@ async function createReplicaWithItem() {
   const item = await owner.addItem()
   const { replica } = await createSignedInDevice(server, owner)
   return { owner, item, replica }
+}
+
+async function createReplicaWithLargeCatalog() {
+  const { replica } = await createReplicaWithItem()
+  replica.recordsStore.setState(createTables([...Array(3000).fill('Vase'), 'Zinc urn']))
+  return replica
 }
 
 async function renderRelatedWords(terms) {
@@ -40,6 +47,16 @@ describe('useItemSearch', () => {
     await owner.post('/synonyms', { terms: ['portal', 'arch'] })
     await act(replica.syncChanges)
     expect(results.current).toMatchObject([{ matchedSynonym: 'arch' }])
+  })
+
+  test('returns null instead of indexing a large catalog during a render', async () => {
+    const results = renderItemSearch(await createReplicaWithLargeCatalog(), 'zinc')
+    expect(results.current).toBeNull()
+  })
+
+  test('answers a waiting query when indexing completes', async () => {
+    const results = renderItemSearch(await createReplicaWithLargeCatalog(), 'zinc')
+    await waitFor(() => expect(results.current).toMatchObject([{ item: { name: 'Zinc urn' } }]))
   })
 
   test('shares the sorted list between components', async () => {

@@ -44,7 +44,7 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
   const sortedCategories = useMemo(() => [...categories.values()].sort(byName), [categories])
   const results = useMemo(
     () =>
-      categoryId
+      searchResults && categoryId
         ? searchResults.filter(({ item }) => item.categoryId === categoryId)
         : searchResults,
     [searchResults, categoryId],
@@ -98,7 +98,7 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
         </ChipRow>
       </Stack>
       <VirtualList
-        key={`${query}/${categoryId}`}
+        scrollKey={`${query}/${categoryId}`}
         data={results}
         extraData={quantities}
         keyExtractor={({ item }) => item.id}

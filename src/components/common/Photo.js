@@ -1,6 +1,7 @@
 // A server or local photo, with `icon` as the fallback.
 import { Image } from 'expo-image'
 import Flower from 'lucide-react-native/icons/flower-2'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
 import { usePhotoUri } from '../../hooks/usePhotoUri.js'
@@ -19,13 +20,16 @@ export default function Photo({
 }) {
   const palette = usePalette()
   const { uri, thumbnailUri, uploadProgress } = usePhotoUri(url, { isFullSize })
+  const [failedUri, setFailedUri] = useState(null)
   const squareStyle = size && { width: size, height: size, borderRadius: 10 }
   return (
     <View
       aria-hidden={!label}
       style={[styles.container, squareStyle, { backgroundColor: palette.raised }, style]}
     >
-      <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />
+      {(!uri || uri === failedUri) && (
+        <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />
+      )}
       {Boolean(uri) && (
         <Image
           source={uri}
@@ -36,6 +40,7 @@ export default function Photo({
           contentFit={contentFit}
           cachePolicy="memory-disk"
           accessibilityLabel={label}
+          onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,7 +1,9 @@
 // FlashList with the app's defaults. Use it for any list that can be long.
 import { FlashList } from '@shopify/flash-list'
 import { useLayoutEffect, useRef } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { GAP } from '../../constants/sizes.js'
+import Skeleton from './Skeleton.js'
 
 // When enabled, a row inserted at index 0 is rendered above the viewport.
 const SCROLL_ANCHORING = { disabled: true }
@@ -30,9 +32,29 @@ function ListCell({ ref, onLayout, style, children }) {
   )
 }
 
-export default function VirtualList(props) {
+function PendingRows() {
+  return (
+    <View style={styles.pendingRows}>
+      <Skeleton />
+    </View>
+  )
+}
+
+/**
+ * A null `data` renders a skeleton. A new `scrollKey` scrolls to the top; unlike a new `key`, it
+ * recycles the mounted rows.
+ */
+export default function VirtualList({ data, scrollKey, ListEmptyComponent, ...props }) {
+  const listRef = useRef(null)
+  useLayoutEffect(() => {
+    if (scrollKey !== undefined) listRef.current.scrollToTop({ animated: false })
+  }, [scrollKey])
+
   return (
     <FlashList
+      ref={listRef}
+      data={data}
+      ListEmptyComponent={data === null ? PendingRows : ListEmptyComponent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       CellRendererComponent={ListCell}
@@ -41,3 +63,5 @@ export default function VirtualList(props) {
     />
   )
 }
+
+const styles = StyleSheet.create({ pendingRows: { padding: GAP } })

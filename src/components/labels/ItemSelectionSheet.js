@@ -10,6 +10,7 @@ export default function ItemSelectionSheet(props) {
   const results = useItemSearch(query)
   const locations = useTable('locations')
   const options = useMemo(() => {
+    if (!results) return null
     const pathsById = new Map([...locations.keys()].map((id) => [id, pathOf(locations, id)]))
     return results.map(({ item }) => ({
       id: item.id,

@@ -13,11 +13,11 @@ import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 
-/** `options` are the current search results, each `{ id, title, subtitle, photoUrl?, icon? }`. */
+/** `options` is `[{ id, title, subtitle, photoUrl?, icon? }]`, or null while a search is pending. */
 export default function SelectionSheet({ pluralNoun, options, initialIds, onSearch, onClose }) {
   const [ids, setIds] = useState(initialIds)
   const selectedIds = new Set(ids)
-  const areAllSelected = options.length > 0 && options.every(({ id }) => selectedIds.has(id))
+  const areAllSelected = options?.length > 0 && options.every(({ id }) => selectedIds.has(id))
 
   function setSelected(changedOptions, isSelected) {
     const changedIds = new Set(changedOptions.map(({ id }) => id))
@@ -49,7 +49,7 @@ export default function SelectionSheet({ pluralNoun, options, initialIds, onSear
         fill
         variant="outlined"
         title={areAllSelected ? 'Select none' : 'Select all'}
-        disabled={options.length === 0}
+        disabled={!options?.length}
         onPress={() => setSelected(options, !areAllSelected)}
       />
       <ActionButton fill title="Done" onPress={() => onClose(ids)} />

@@ -1,5 +1,5 @@
 // A virtualized list or photo grid of search results, with pull to refresh and multi-select.
-import { useLayoutEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
@@ -27,11 +27,6 @@ export default function ItemList({
   const { fontScale } = useWindowDimensions()
   const [listWidth, setListWidth] = useState(0)
   const fittingTileCount = Math.floor(listWidth / (MIN_TILE_WIDTH * fontScale))
-  const listRef = useRef(null)
-
-  useLayoutEffect(() => {
-    listRef.current.scrollToTop({ animated: false })
-  }, [filterKey])
 
   function handleLayout({ nativeEvent }) {
     // A hidden screen reports a width of 0.
@@ -55,7 +50,7 @@ export default function ItemList({
     <View style={styles.container} onLayout={handleLayout}>
       <VirtualList
         key={isGrid}
-        ref={listRef}
+        scrollKey={filterKey}
         data={results}
         numColumns={isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1}
         renderItem={renderResult}

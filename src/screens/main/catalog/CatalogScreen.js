@@ -53,7 +53,7 @@ function CatalogResults(listProps) {
   const filters = useCatalogFilters()
   const { categoryId, locationId, hasFilters, clearFilters } = filters
   const results = useFilteredItems({ query, categoryId, locationId })
-  const onlyItemId = results.length === 1 ? results[0].item.id : undefined
+  const onlyItemId = results?.length === 1 ? results[0].item.id : undefined
   return (
     <>
       <Stack gap={6} style={styles.controls}>
@@ -69,11 +69,13 @@ function CatalogResults(listProps) {
         results={results}
         filterKey={[query, categoryId, locationId].join('/')}
         header={
-          <ResultCountBar
-            results={results}
-            selection={listProps.selection}
-            onClearFilters={hasFilters ? clearFilters : undefined}
-          />
+          results && (
+            <ResultCountBar
+              results={results}
+              selection={listProps.selection}
+              onClearFilters={hasFilters ? clearFilters : undefined}
+            />
+          )
         }
         emptyState={
           <EmptyState
