@@ -1,9 +1,14 @@
 // The records that screens read: one Map by id per kind, with optimistic updates applied on top.
+import debounce from 'lodash.debounce'
 import { createStore } from 'zustand/vanilla'
 import { MINUTE } from '../../rules/time.js'
 
 // After a failed write the next one is a full snapshot, which is too slow to retry on every change.
 const PERSIST_RETRY_DELAY_MS = 5 * MINUTE
+
+// While a long outbox is sent, publishing after every request would keep the screen re-rendering.
+const MIN_THROTTLED_UPDATE_COUNT = 20
+const THROTTLE_MS = 1000
 
 const RECORD_KINDS = [
   'workspaces',
@@ -50,6 +55,7 @@ export function createRecordsStore(recordCache) {
   let optimisticUpdates = []
   let syncState = INITIAL_SYNC_STATE
   let nextPersistAt = 0
+  const deferredKinds = new Set()
   // Deletions above the cursor, by id. A page that was already in flight must not restore them.
   const deletionRevisions = new Map()
 
@@ -63,10 +69,21 @@ export function createRecordsStore(recordCache) {
     return table
   }
 
-  function publishTables(kinds) {
-    if (!syncState.syncedAt || kinds.length === 0) return
-    const tables = [...new Set(kinds)].map((kind) => [kind, buildTable(kind)])
+  /** Publishes the tables of `kinds`, and every table whose publish was deferred. */
+  function publishTables(kinds = []) {
+    const changedKinds = new Set([...deferredKinds, ...kinds])
+    if (!syncState.syncedAt || changedKinds.size === 0) return
+    deferredKinds.clear()
+    const tables = [...changedKinds].map((kind) => [kind, buildTable(kind)])
     store.setState({ ...Object.fromEntries(tables), isReady: true })
+  }
+
+  const schedulePublish = debounce(publishTables, THROTTLE_MS, { maxWait: THROTTLE_MS })
+
+  function publishThrottled(kinds) {
+    if (optimisticUpdates.length < MIN_THROTTLED_UPDATE_COUNT) return publishTables(kinds)
+    for (const kind of kinds) deferredKinds.add(kind)
+    schedulePublish()
   }
 
   /** Returns the kinds that changed. A record whose revision is already known keeps its identity. */
@@ -141,15 +158,18 @@ export function createRecordsStore(recordCache) {
       publishTables([kind])
     } else if (revision > syncState.cursor && syncState.syncedAt) {
       const changes = [{ kind, id, revision, record: record.deleted ? undefined : record }]
-      publishTables(applyChanges(changes))
+      publishThrottled(applyChanges(changes))
       persistChanges(syncState.cursor, changes)
     }
   }
 
   function setOptimisticUpdates(updates) {
     const affectedKinds = [...optimisticUpdates, ...updates].map((update) => update.kind)
+    const previousUpdates = new Set(optimisticUpdates)
+    const hasNewUpdates = updates.some((update) => !previousUpdates.has(update))
     optimisticUpdates = updates
-    publishTables(affectedKinds)
+    if (hasNewUpdates) publishTables(affectedKinds)
+    else publishThrottled(affectedKinds)
   }
 
   return {
@@ -159,6 +179,7 @@ export function createRecordsStore(recordCache) {
     resetRecords,
     applyPage,
     applyResponse,
+    publishTables,
     setOptimisticUpdates,
   }
 }

@@ -90,6 +90,8 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
         await flushOutbox()
       }
       const responseBody = await executeRequest({ ...request, timeoutMs })
+      // The caller reads the result from `recordsStore` next, so a deferred publish is flushed.
+      recordsStore.publishTables()
       if (isWrite) syncChanges()
       return responseBody
     } catch (error) {
