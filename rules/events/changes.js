@@ -35,11 +35,11 @@ const differences = (fields, before, after) =>
     .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
     .map((field) => ({ field, from: before[field], to: after[field] }))
 
-function lineChanges(before, after) {
+function listLineChanges(before, after) {
   if (before === after) return []
   const line = after ?? before
-  const absent = { ...line, qty: 0, subHiredQty: 0 }
-  return differences(LINE_FIELDS, before ?? absent, after ?? absent).map((change) => ({
+  const emptyLine = { ...line, qty: 0, subHiredQty: 0, supplier: '' }
+  return differences(LINE_FIELDS, before ?? emptyLine, after ?? emptyLine).map((change) => ({
     itemName: line.itemName,
     ...change,
   }))
@@ -52,6 +52,6 @@ export function changesBetween(before, after) {
   const itemIds = new Set([...linesBefore.keys(), ...linesAfter.keys()])
   return [
     ...(before ? differences(EVENT_FIELDS, before, after) : [{ field: 'created' }]),
-    ...[...itemIds].flatMap((id) => lineChanges(linesBefore.get(id), linesAfter.get(id))),
+    ...[...itemIds].flatMap((id) => listLineChanges(linesBefore.get(id), linesAfter.get(id))),
   ]
 }

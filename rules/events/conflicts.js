@@ -2,7 +2,7 @@
 import { createStock } from '../availability.js'
 import { shortagesOf } from '../promises.js'
 import { shortLinesOf } from '../standing.js'
-import { isLineFix, withEarlierReturn, withFixes } from './fixes.js'
+import { applyOwnReturnFixes, isLineFix, withEarlierReturn, withFixes } from './fixes.js'
 import { creditSavedUnits } from './fixOptions.js'
 
 function applyEarlyReturns(events, fixes) {
@@ -23,7 +23,10 @@ export function buildRequestConflict(
 ) {
   const updatedEvents = applyEarlyReturns(events, fixes)
   const stock = createStock({ items, events: updatedEvents.values(), reuseStock, now })
-  const event = withFixes(proposedEvent, fixes, { saved: savedEvent, items })
+  const event = withFixes(applyOwnReturnFixes(proposedEvent, fixes), fixes, {
+    saved: savedEvent,
+    items,
+  })
   return {
     stock,
     event,

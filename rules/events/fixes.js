@@ -44,7 +44,17 @@ export function withFixes(event, fixes, context) {
   return booksNothing ? { ...fixed, status } : fixed
 }
 
-/** The `returnEarly` fix, which changes the competing event. */
+/** Returns `event` with the `returnEarly` fixes that name its own id applied. */
+export function applyOwnReturnFixes(event, fixes) {
+  let updatedEvent = event
+  for (const fix of fixes) {
+    if (!isLineFix(fix) && fix.eventId === event.id)
+      updatedEvent = withEarlierReturn(updatedEvent, fix.returnDueAt)
+  }
+  return updatedEvent
+}
+
+/** Applies a `returnEarly` fix. A `returnDueAt` that is not earlier leaves `event` unchanged. */
 export function withEarlierReturn(event, returnDueAt) {
   if (!isLive(event)) throw new Refusal('wrong_status', `That event is already ${event.status}.`)
   if (Date.parse(returnDueAt) >= Date.parse(event.returnDueAt)) return event

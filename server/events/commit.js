@@ -1,24 +1,28 @@
 // The one way an event is written: apply any fixes, save, and refuse a promise that can't be kept.
 // A refusal rolls back the whole transaction, fixes included.
 import { changesBetween } from '../../rules/events/changes.js'
-import { isLineFix, withEarlierReturn, withFixes } from '../../rules/events/fixes.js'
+import {
+  applyOwnReturnFixes,
+  isLineFix,
+  withEarlierReturn,
+  withFixes,
+} from '../../rules/events/fixes.js'
 import { promisedLines, shortagesOf } from '../../rules/promises.js'
-import { invalid, Refusal } from '../../rules/refusal.js'
+import { Refusal } from '../../rules/refusal.js'
 import { requireStockItems } from '../catalog/itemQueries.js'
 import { recordHistory } from './historyQueries.js'
 import { findEvent, saveEvent } from './queries.js'
 import { stockAround, withStanding } from './stock.js'
 
-function applyFixes(call, saved, wanted, { fixes, backdrop }) {
-  for (const { eventId, returnDueAt } of fixes.filter((fix) => !isLineFix(fix))) {
-    if (eventId === wanted.id) throw invalid('fixes', 'An event can’t make room for itself.')
-    changeEvent(call, eventId, (rival) => withEarlierReturn(rival, returnDueAt))
+function applyFixes(call, savedEvent, proposedEvent, { fixes, backdrop }) {
+  const competingFixes = fixes.filter((fix) => !isLineFix(fix) && fix.eventId !== proposedEvent.id)
+  for (const { eventId, returnDueAt } of competingFixes) {
+    changeEvent(call, eventId, (competingEvent) => withEarlierReturn(competingEvent, returnDueAt))
   }
-  const items = requireStockItems(
-    call,
-    fixes.flatMap((fix) => fix.substituteId ?? []),
-  )
-  return withFixes(wanted, fixes, { saved, items, backdrop })
+  const substituteIds = fixes.flatMap((fix) => fix.substituteId ?? [])
+  const items = requireStockItems(call, substituteIds)
+  const event = applyOwnReturnFixes(proposedEvent, fixes)
+  return withFixes(event, fixes, { saved: savedEvent, items, backdrop })
 }
 
 /** `before` is null for a new event. `options` is `{ fixes?, backdrop? }`. */

@@ -1,5 +1,6 @@
-// The stack shown outside a workspace. It has no linking, so a deep link survives until sign-in.
+// The stack shown outside a workspace. It never changes the URL, so a deep link survives until sign-in.
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { Platform } from 'react-native'
 import { useSession } from '../hooks/useDevice.js'
 import AccountDeletionScreen from '../screens/auth/AccountDeletionScreen.js'
 import ForgotPasswordScreen from '../screens/auth/ForgotPasswordScreen.js'
@@ -31,13 +32,21 @@ const SIGNED_IN_SCREENS = [
   DELETION_SCREEN,
 ]
 
+// Every screen adds a browser history entry at the current path, so that Back works on web.
+const LINKING = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => window.location.pathname + window.location.search,
+  getStateFromPath: () => undefined,
+}
+
 export default function AuthNavigator() {
   const isSignedIn = useSession((session) => Boolean(session.user))
   const screens = isSignedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS
   const initialScreen = getBrowserPath() === '/delete-account' ? DELETION_SCREEN : screens[0]
   return (
     // The key resets the stack, which would otherwise keep a screen that is in both lists.
-    <NavigationRoot key={isSignedIn}>
+    <NavigationRoot key={isSignedIn} linking={LINKING}>
       <NativeStack.Navigator
         initialRouteName={initialScreen.name}
         screenOptions={{ headerShown: false }}

@@ -1,4 +1,4 @@
-// Reads and resets the URL path while no linking navigator is mounted. A phone has no such path.
+// Reads and resets the URL path outside a workspace. A phone has no such path.
 import { Platform } from 'react-native'
 
 export const getBrowserPath = () => (Platform.OS === 'web' ? window.location.pathname : null)

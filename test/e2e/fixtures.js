@@ -32,6 +32,11 @@ export const test = base.extend({
     const pageErrors = []
     await provide(async (page, path = '/') => {
       page.on('pageerror', (error) => pageErrors.push(error.stack))
+      // The error boundary catches a render error and logs it, so it is not a `pageerror`.
+      page.on('console', (message) => {
+        if (message.type() === 'error' && /^\w*Error\b/.test(message.text()))
+          pageErrors.push(message.text())
+      })
       await page.clock.install({ time: server.services.clock() })
       await page.goto(path)
     })

@@ -26,3 +26,11 @@ test('a deep link opens its screen after sign-in', async ({ page, owner, signIn 
   await signIn(page, owner, '/events')
   await expect(page.getByRole('heading', { name: 'Events', exact: true })).toBeVisible()
 })
+
+test('the browser’s Back button returns from Sign up to Sign in', async ({ page, openApp }) => {
+  await openApp(page)
+  await pressButton(page, 'Create an account')
+  await expect(page).toHaveTitle(/^Sign up/)
+  await page.goBack()
+  await expect(page).toHaveTitle(/^Sign in/)
+})

@@ -60,3 +60,33 @@ test('a fix that drops the last line leaves the status that was asked for', asyn
   const event = await owner.post(`/events/${friday.id}/status`, { status: 'cancelled', fixes })
   assert.equal(event.status, 'cancelled')
 })
+
+/** Reserves `qty` of 2 arches for a Saturday event, returning them before Sunday's event starts. */
+async function reserveWithOwnEarlyReturn(testContext, qty) {
+  const { owner } = await openBusiness(testContext)
+  const arch = await owner.addItem({ qtyOwned: 2 })
+  await owner.book(arch, 2, { startAt: june(13, 10), endAt: june(13, 22) })
+  const { id: eventId } = await owner.addEvent({ startAt: june(12, 10), endAt: june(12, 22) })
+  await owner.send('post', `/events/${eventId}/reservations`, {
+    lines: [{ itemId: arch.id, qty }],
+    fixes: [{ type: 'returnEarly', eventId, returnDueAt: june(13, 10) }],
+  })
+  return owner.get(`/events/${eventId}`)
+}
+
+test('returnEarly can name the event that is being booked', async (t) => {
+  const event = await reserveWithOwnEarlyReturn(t, 2)
+  assert.deepEqual([event.reservations[0].qty, event.returnDueAt], [2, june(13, 10)])
+})
+
+test('a refused booking rolls back its own early return', async (t) => {
+  const event = await reserveWithOwnEarlyReturn(t, 3)
+  assert.equal(event.returnDueAt, june(13, 22))
+})
+
+test('the history records the supplier of a new sub-hired line', async (t) => {
+  const { owner, itemId, reserveWith } = await conflict(t)
+  const event = await reserveWith({ type: 'subHire', itemId, qty: 2, supplier: 'Seats Ltd' })
+  const { rows: entries } = await owner.get(`/events/${event.id}/history`)
+  assert.equal(entries[0].changes.find((change) => change.field === 'supplier').to, 'Seats Ltd')
+})

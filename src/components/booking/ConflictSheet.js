@@ -3,7 +3,6 @@
 import { useState } from 'react'
 import { findQuantityFixes } from '../../../rules/events/fixOptions.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
-import { eventRequests } from '../../services/requests/eventRequests.js'
 import { formatCount } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
 import Banner from '../common/Banner.js'
@@ -58,11 +57,9 @@ export default function ConflictSheet({
     action.runAction(async (sendRequest) => onClose(await sendRequest(extendRequest(bodyChanges))))
 
   function selectReturnTime(returnDueAt) {
-    if (request.body.returnDueAt) return submitTimes({ returnDueAt, fixes: selections.flat() })
-    return action.runAction(async (sendRequest) => {
-      await sendRequest(eventRequests.patchEvent(event.id, { returnDueAt }))
-      await sendSelections(sendRequest, selections)
-    })
+    // A new event has no id for a fix to name.
+    if (!conflict.savedEvent) return submitTimes({ returnDueAt, fixes: selections.flat() })
+    return selectFixes([{ type: 'returnEarly', eventId: event.id, returnDueAt }])
   }
 
   const quantityFixes = shortages.map((shortage) => {

@@ -23,7 +23,7 @@ function applyFix(model, event, saved, fix, backdropId) {
   }
   if (fix.type === 'returnEarly') {
     const rival = byId(model.events, fix.eventId)
-    refuseIf(rival === event || !isIn(rival, 'draft', 'booked', 'out'), 'can’t make room')
+    refuseIf(!isIn(rival, 'draft', 'booked', 'out'), 'returnEarly requires a live event')
     if (fix.returnDueAt < rival.returnDueAt) move(rival, { returnDueAt: fix.returnDueAt })
   }
 }
