@@ -16,8 +16,10 @@ export const createItemUsage = (item) => ({
 // Returns the units held at `window.from`, including this line's.
 function addHold(usage, line, window) {
   const { from, until } = withTurnaround(window, usage.item)
-  usage.activeHolds = usage.activeHolds.filter((hold) => hold.until > from)
-  usage.activeHolds.push({ until, qty: ownQty(line) })
+  // Unlike push, concat allocates no spare capacity, and a report keeps one array per item.
+  usage.activeHolds = usage.activeHolds
+    .filter((hold) => hold.until > from)
+    .concat([{ until, qty: ownQty(line) }])
   return totalHeld(usage.activeHolds)
 }
 
