@@ -19,7 +19,7 @@ const beginCall = (route, services) => (request, response, next) => {
   const at = toIso(now)
   const meantFor = request.headers['x-workspace-id']
   const caller = identify(services.db, route.access, bearerTokenHash(request), at, meantFor)
-  request.call = { ...services, ...caller, now, at, params: request.params }
+  request.call = { now, at, params: request.params, ...services, ...caller }
   next()
 }
 

@@ -1,20 +1,20 @@
-// Every write passes through here: one transaction that knows who is writing, hands out revisions
-// and records the reply under its idempotency key.
+// Runs a write route atomically: it identifies the caller, assigns revisions and stores the response
+// under its idempotency key. Concurrent writes run in turn and share one commit.
 import { toIso } from '../../rules/time.js'
 import { loggable } from '../loggable.js'
 import { takeRevision } from '../sync/queries.js'
 import { identify } from './caller.js'
 import { earlierReply, rememberReply } from './replies.js'
 
-/** Gives the reply as JSON text. Slow work belongs in the route's `prepare`, outside the lock. */
+/** Returns the response as JSON text. Slow work belongs in the route's `prepare`, outside the lock. */
 export async function runWrite(route, call, attempt) {
   const { db } = call
   const replay = () => attempt && earlierReply(db, attempt)
   const prepared = route.prepare && !replay() ? await route.prepare(call) : undefined
   const followUps = []
 
-  const json = db.write(() => {
-    // Asked again under the lock: a slow request may outlive its caller's access, or a due date.
+  const json = await db.enqueueWrite(() => {
+    // Access and time are read again under the lock, because either can change during a request.
     const now = call.clock()
     const at = toIso(now)
     const caller = identify(db, route.access, call.tokenHash, at, call.workspaceId)
