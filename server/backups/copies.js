@@ -1,7 +1,9 @@
 // Copying a database and photos between the data folder and a backup.
+import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { link, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { Worker } from 'node:worker_threads'
 import Database from 'better-sqlite3'
 
 /** Runs `work` on a connection of its own. */
@@ -14,12 +16,11 @@ export async function withDatabase(file, work) {
   }
 }
 
-export const copyDatabase = (from, to) =>
-  withDatabase(from, (sqlite) => {
-    // An open read pins one snapshot. Without it, every write would start the copy again.
-    sqlite.exec('BEGIN; SELECT count(*) FROM sqlite_schema')
-    return sqlite.backup(to)
-  })
+/** Runs in a worker thread, because the copy ends with a blocking fsync of the whole file. */
+export async function copyDatabase(sourceFile, targetFile) {
+  const workerData = { sourceFile, targetFile }
+  await once(new Worker(new URL('./copyWorker.js', import.meta.url), { workerData }), 'exit')
+}
 
 /** Files that the folder `sharedWith` already holds are linked, and take no more space. */
 export async function copyPhotos(names, { from, to, sharedWith }) {
