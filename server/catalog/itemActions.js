@@ -5,7 +5,7 @@ import { ITEM_DEFAULTS } from '../../rules/schemas/catalog.js'
 import { FOREVER } from '../../rules/time.js'
 import { removeItemFromBackdrops } from '../backdrops/queries.js'
 import { newId } from '../db/newId.js'
-import { eventsHoldingItems } from '../events/holdQueries.js'
+import { listHoldingEvents } from '../events/holdQueries.js'
 import { requirePhotos } from '../photos/queries.js'
 import { leaveTombstone } from '../sync/queries.js'
 import { categories } from './categoryQueries.js'
@@ -30,7 +30,11 @@ export function moveItems(call) {
 }
 
 export function deleteItem(call, item) {
-  const holdingEvents = eventsHoldingItems(call, [item.id], { from: 0, until: FOREVER })
+  const holdingEvents = listHoldingEvents(call, [item.id], {
+    from: 0,
+    until: FOREVER,
+    checkedInAfter: call.now,
+  })
   const events = findDeletionBlockers(holdingEvents, item.id).map(({ id, name, status }) => ({
     id,
     name,

@@ -53,13 +53,10 @@ export function requireStockItems(call, ids) {
   return found
 }
 
-export const allStockItems = ({ db, workspaceId }) =>
-  byId(
-    db.all(
-      `SELECT ${STOCK_COLUMNS} FROM items i WHERE workspaceId = ? AND deletedAt IS NULL`,
-      workspaceId,
-    ),
-  )
+export const listItemIds = ({ db, workspaceId }) =>
+  db
+    .all('SELECT id FROM items WHERE workspaceId = ? AND deletedAt IS NULL', workspaceId)
+    .map((row) => row.id)
 
 /** Inserts or updates an item, stamping who changed it and the words that find it. */
 export function saveItem({ db, workspaceId, userId, at, nextRevision }, fields, categoryName) {

@@ -13,9 +13,10 @@ import { withStatus } from '../../rules/events/status.js'
 import { Refusal } from '../../rules/refusal.js'
 import { backdrops } from '../backdrops/queries.js'
 import { requireStockItems, stockItems } from '../catalog/itemQueries.js'
+import { mapInSlices } from '../timeSlicing.js'
 import { changeEvent, commitEvent } from './commit.js'
 import { pageOfHistory } from './historyQueries.js'
-import { findEvent, findEventDetails, pageOfEvents } from './queries.js'
+import { findEvent, findEventDetails, listEventDetails } from './queries.js'
 import { stockAround, withStanding } from './stock.js'
 
 const itemIdsOf = (lines) => lines.map((line) => line.itemId)
@@ -29,9 +30,11 @@ const present = (call, event) => withStanding(stockAround(call, event), event)
 
 export const showEvent = (call) => present(call, findEvent(call, call.params.id))
 
-export function listEvents(call) {
-  const { rows, next } = pageOfEvents(call)
-  return { rows: rows.map((event) => present(call, event)), next }
+/** A page can have thousands of lines, so each event is read in its own transaction. */
+export async function listEvents(call) {
+  const { rows, next } = listEventDetails(call)
+  const readEvent = ({ id }) => call.db.read(() => present(call, findEvent(call, id)))
+  return { rows: await mapInSlices(rows, readEvent), next }
 }
 
 export const listHistory = (call) => pageOfHistory(call, findEventDetails(call, call.params.id).id)

@@ -10,12 +10,17 @@ export const HOLDS_SQL = `
      FROM reservations
      WHERE eventId = e.id AND +itemId IN (SELECT value FROM json_each(@itemIds))) AS reservations
   FROM events e INDEXED BY eventsHolding
-  WHERE e.workspaceId = @workspaceId AND e.holdUntil > @from AND e.holdFrom < @until`
+  WHERE e.workspaceId = @workspaceId AND e.holdUntil > @from AND e.holdFrom < @until
+    AND (e.holdUntil > @checkedInAfter OR e.status NOT IN ('returned', 'closed'))`
 
-/** Each event comes with only what counting needs, and only its lines for `itemIds`. */
-export const eventsHoldingItems = ({ db, workspaceId }, itemIds, { from, until }) =>
+/**
+ * Each event has only the fields that counting needs, and only its lines for `itemIds`. A finished
+ * event that was not checked in after `checkedInAfter` is omitted, unless it has units missing or in
+ * repair.
+ */
+export const listHoldingEvents = ({ db, workspaceId }, itemIds, { from, until, checkedInAfter }) =>
   db
-    .all(HOLDS_SQL, { workspaceId, from, until, itemIds: JSON.stringify(itemIds) })
+    .all(HOLDS_SQL, { workspaceId, from, until, checkedInAfter, itemIds: JSON.stringify(itemIds) })
     .filter((row) => row.reservations !== '[]')
     .map((row) => ({ ...row, reservations: JSON.parse(row.reservations) }))
 

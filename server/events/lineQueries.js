@@ -54,9 +54,11 @@ export function saveLines(db, eventId, before, after) {
   let lastPosition = before.at(-1)?.position ?? 0
   return after.map((line) => {
     if (untouched.has(line)) return line
-    const identity = line.id ? {} : { id: randomUUID(), eventId, position: ++lastPosition }
-    const saved = { ...identity, ...line, backdropId: firstBackdropId(line.shares) }
-    upsertLine(db, saved)
-    return saved
+    const savedLine = line.id
+      ? { ...line }
+      : { id: randomUUID(), eventId, position: ++lastPosition, ...line }
+    savedLine.backdropId = firstBackdropId(line.shares)
+    upsertLine(db, savedLine)
+    return savedLine
   })
 }

@@ -27,10 +27,7 @@ export const findEventDetails = events.find
 
 export const findEvent = (call, id) => withLines(call.db, events.find(call, id))
 
-export function pageOfEvents(call) {
-  const { rows, next } = events.page(call)
-  return { rows: rows.map((event) => withLines(call.db, event)), next }
-}
+export const listEventDetails = events.page
 
 /** Long-finished events, which no turnaround can reach, travel with `reservations: null`. */
 export function changedEvents(call, after, upTo) {

@@ -22,9 +22,14 @@ export const eventRoutes = [
     method: 'get',
     path: '/availability',
     query: availabilityQuerySchema,
-    handle: listAvailability,
+    send: async (call, response) => response.json(await listAvailability(call)),
   },
-  { method: 'get', path: '/events', query: pageQuery, handle: actions.listEvents },
+  {
+    method: 'get',
+    path: '/events',
+    query: pageQuery,
+    send: async (call, response) => response.json(await actions.listEvents(call)),
+  },
   {
     method: 'post',
     path: '/events',

@@ -3,14 +3,23 @@ import { available, createStock } from '../../rules/availability.js'
 import { eventWindow, isLive } from '../../rules/holds.js'
 import { standingOf } from '../../rules/standing.js'
 import { HOUR } from '../../rules/time.js'
-import { allStockItems, requireStockItems, stockItems } from '../catalog/itemQueries.js'
-import { eventsHoldingItems, reusesStock } from './holdQueries.js'
+import { listItemIds, requireStockItems, stockItems } from '../catalog/itemQueries.js'
+import { mapInSlices } from '../timeSlicing.js'
+import { listHoldingEvents, reusesStock } from './holdQueries.js'
+
+const ITEM_BATCH_SIZE = 500
 
 function loadStock(call, items, { from, until }) {
-  let reach = 0
-  for (const item of items.values()) reach = Math.max(reach, item.turnaroundHours * HOUR)
-  const widened = { from: from - reach, until: until + reach }
-  const events = items.size > 0 ? eventsHoldingItems(call, [...items.keys()], widened) : []
+  let maxTurnaroundMs = 0
+  for (const item of items.values()) {
+    maxTurnaroundMs = Math.max(maxTurnaroundMs, item.turnaroundHours * HOUR)
+  }
+  const bounds = {
+    from: from - maxTurnaroundMs,
+    until: until + maxTurnaroundMs,
+    checkedInAfter: call.now - maxTurnaroundMs,
+  }
+  const events = items.size > 0 ? listHoldingEvents(call, [...items.keys()], bounds) : []
   return createStock({ items, events, reuseStock: reusesStock(call), now: call.now })
 }
 
@@ -32,19 +41,35 @@ export function withStanding(stock, event) {
         events: lateEvents,
       })
     }
-    return { ...line, shortBy }
+    return { shortBy, ...line }
   })
   return { ...event, reservations, warnings }
 }
 
-export function listAvailability(call) {
-  const { from, to, itemIds } = call.query
-  const window = { from: Date.parse(from), until: Date.parse(to) }
-  const items = itemIds ? requireStockItems(call, itemIds) : allStockItems(call)
+function countAvailableUnits(call, items, window) {
   const stock = loadStock(call, items, window)
-  const rows = [...items.keys()].map((itemId) => ({
+  return [...items.keys()].map((itemId) => ({
     itemId,
     available: available(stock, itemId, window),
   }))
+}
+
+/** Each batch is counted in its own transaction, so that a large catalog does not block writes. */
+async function countWholeCatalog(call, window) {
+  const itemIds = listItemIds(call)
+  const batches = []
+  while (itemIds.length > 0) batches.push(itemIds.splice(0, ITEM_BATCH_SIZE))
+  const rowsByBatch = await mapInSlices(batches, (batch) =>
+    call.db.read(() => countAvailableUnits(call, stockItems(call, batch), window)),
+  )
+  return rowsByBatch.flat()
+}
+
+export async function listAvailability(call) {
+  const { from, to, itemIds } = call.query
+  const window = { from: Date.parse(from), until: Date.parse(to) }
+  const rows = itemIds
+    ? call.db.read(() => countAvailableUnits(call, requireStockItems(call, itemIds), window))
+    : await countWholeCatalog(call, window)
   return { rows, next: null }
 }

@@ -29,9 +29,8 @@ const SHOWN_URLS = `
   SELECT logoUrl AS url FROM workspaces WHERE id = @workspaceId
   UNION ALL SELECT coverUrl FROM backdrops WHERE workspaceId = @workspaceId
   UNION ALL SELECT value FROM items, json_each(photoUrls) WHERE workspaceId = @workspaceId
-  UNION ALL SELECT logoUrl FROM receipts WHERE workspaceId = @workspaceId
-  UNION ALL SELECT atom FROM receipts, json_tree(lines)
-    WHERE workspaceId = @workspaceId AND instr(lines, '/photos/')
+  UNION ALL SELECT DISTINCT logoUrl FROM receipts INDEXED BY receiptsByLogo
+    WHERE workspaceId = @workspaceId AND logoUrl IS NOT NULL
   UNION ALL SELECT value ->> 'photoUrl'
     FROM events e CROSS JOIN reservations r INDEXED BY reservationsWithReports ON r.eventId = e.id,
       json_each(damageReports)

@@ -39,7 +39,7 @@ test('holds are found from the events that still hold stock, whatever the statis
     const plan = sqlite
       .exec(preparation)
       .prepare(`EXPLAIN QUERY PLAN ${HOLDS_SQL}`)
-      .all({ workspaceId: '', from: 0, until: 1, itemIds: '[]' })
+      .all({ workspaceId: '', from: 0, until: 1, checkedInAfter: 0, itemIds: '[]' })
       .map((step) => step.detail)
       .join('\n')
     assert.match(plan, /SEARCH e USING INDEX eventsHolding \(workspaceId=\? AND holdUntil>\?\)/)
