@@ -25,7 +25,7 @@ async function checkInUnits(item, qty, counts) {
 async function selectJuneRange(firstDayName, lastDayName) {
   await pressButton(/^Check a date/)
   fireEvent(await screen.findByLabelText('Several days'), 'valueChange', true)
-  await pressButton('Show June 2027')
+  await pressButton('Show Jun 2027')
   await pressButton(firstDayName)
   await pressButton(lastDayName)
 }
@@ -66,7 +66,7 @@ test('a range selected last day first includes its last day', async () => {
   await owner.book(await owner.addItem({ qtyOwned: 10 }), 7)
   await renderApp(owner, 'catalog')
   await selectJuneRange('Thursday 10 June', 'Monday 7 June')
-  expect(await findButton(/^Gold arch, 3 available/)).toBeOnTheScreen()
+  expect(await findButton(/^Gold arch, .*, 3 available/)).toBeOnTheScreen()
 })
 
 test('consecutive events in one range are not reported as a shortage', async () => {
@@ -75,7 +75,7 @@ test('consecutive events in one range are not reported as a shortage', async () 
   await owner.book(item, 7, { startAt: june(5), endAt: june(6) })
   await renderApp(owner, 'catalog')
   await selectJuneRange('Tuesday 1 June', 'Sunday 6 June')
-  expect(await findButton(/^Gold arch, 0 available/)).toBeOnTheScreen()
+  expect(await findButton(/^Gold arch, .*, 0 available/)).toBeOnTheScreen()
 })
 
 test('a long press starts a selection with that item', async () => {

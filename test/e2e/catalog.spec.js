@@ -12,7 +12,7 @@ async function bookChairsInAugust(owner) {
 
 async function selectAugustDate(page) {
   await pressButton(page, /^Check a date/)
-  await pressButton(page, 'Show August 2027')
+  await pressButton(page, 'Show Aug 2027')
   await pressButton(page, 'Saturday 14 August')
 }
 

@@ -30,7 +30,7 @@ function MonthChips({ selectedMonth, onSelectMonth }) {
           key={month.valueOf()}
           role="button"
           title={month.format(month.isSame(now, 'year') ? 'MMM' : 'MMM YYYY')}
-          label={month.format('[Show] MMMM YYYY')}
+          label={month.format('[Show] MMM YYYY')}
           isSelected={month.isSame(selectedMonth, 'month')}
           onPress={() => onSelectMonth(month.valueOf())}
         />

@@ -7,8 +7,8 @@ import { usePalette } from '../../hooks/usePalette.js'
 import { dismissToast, useToastStore } from '../../store/toastStore.js'
 import AppText from './AppText.js'
 
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 92
+// Clears the tab bar or a screen's footer, with the connection status bar below it.
+const BOTTOM_OFFSET = 132
 const BASE_DURATION_MS = 2500
 const DURATION_PER_CHARACTER_MS = 50
 

@@ -42,7 +42,7 @@ function ItemCell({
   const details = joinDetails(`${item.qtyOwned} owned`, pathOf(locations, item.locationId))
   const synonymNote = matchedSynonym && `Related word: ${matchedSynonym}`
   const pendingNote = item.isPending && 'Not sent yet'
-  const labelParts = [item.name, availability.text, details, price, synonymNote, pendingNote]
+  const labelParts = [item.name, details, synonymNote, pendingNote, availability.text, price]
 
   return (
     <Card
