@@ -2,7 +2,6 @@
 import { Image } from 'expo-image'
 import Flower from 'lucide-react-native/icons/flower-2'
 import { useState } from 'react'
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
 import { usePhotoUri } from '../../hooks/usePhotoUri.js'
@@ -22,7 +21,6 @@ export default function Photo({
   const palette = usePalette()
   const { uri, thumbnailUri, uploadProgress } = usePhotoUri(url, { isFullSize })
   const [failedUri, setFailedUri] = useState(null)
-  const [failedUri, setFailedUri] = useState(null)
   const squareStyle = size && { width: size, height: size, borderRadius: 10 }
   return (
     <View
@@ -30,7 +28,7 @@ export default function Photo({
       style={[styles.container, squareStyle, { backgroundColor: palette.raised }, style]}
     >
       {(!uri || uri === failedUri) && (
-        {(!uri || uri === failedUri) && <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />}
+        <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />
       )}
       {Boolean(uri) && (
         <Image
@@ -42,7 +40,6 @@ export default function Photo({
           contentFit={contentFit}
           cachePolicy="memory-disk"
           accessibilityLabel={label}
-          onError={() => setFailedUri(uri)}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
