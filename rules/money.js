@@ -17,7 +17,7 @@ export const fromCents = (cents) => toAmount(new Big(String(cents)).div(100))
 
 export const lineTotal = ({ qty, unitPrice }) => toAmount(new Big(unitPrice).times(qty))
 
-export const sumAmounts = (amounts) =>
+const sumAmounts = (amounts) =>
   toAmount(amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)))
 
 export const subtotalOf = (lines) => sumAmounts(lines.map(lineTotal))

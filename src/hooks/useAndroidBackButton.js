@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 export function useAndroidBackButton(isEnabled, onPress) {
-  const handlePress = useEffectEvent(onPress)
+  const handleBackPress = useEffectEvent(onPress)
   useEffect(() => {
     if (Platform.OS !== 'android' || !isEnabled) return undefined
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress()
+      handleBackPress()
       return true
     })
     return () => subscription.remove()

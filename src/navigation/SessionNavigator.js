@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { useDevice, useSession } from '../hooks/useDevice.js'
 import { ReplicaContext } from '../hooks/useReplica.js'
 import { closeAllSheets } from '../store/sheetStore.js'
-import AuthNavigator from './AuthNavigator.js'
+import AccountNavigator from './AccountNavigator.js'
 import { loadLazyScreens } from './lazyScreenStore.js'
 import WorkspaceNavigator from './WorkspaceNavigator.js'
 
@@ -24,7 +24,7 @@ export default function SessionNavigator() {
     [sessionStore],
   )
 
-  if (!replica) return <AuthNavigator />
+  if (!replica) return <AccountNavigator />
   return (
     <ReplicaContext key={replica.scope} value={replica}>
       <WorkspaceNavigator />

@@ -6,14 +6,14 @@ import { deviceStorage } from './deviceStorage.js'
 const TOKEN_KEY = 'session-token'
 
 const nativeTokenStorage = {
-  getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
-  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 }
 
 const webTokenStorage = {
-  getToken: () => deviceStorage.getValue(TOKEN_KEY),
-  setToken: (token) => deviceStorage.setValue(TOKEN_KEY, token),
+  readToken: () => deviceStorage.getValue(TOKEN_KEY),
+  writeToken: (token) => deviceStorage.setValue(TOKEN_KEY, token),
   deleteToken: () => deviceStorage.removeKeys([TOKEN_KEY]),
 }
 

@@ -70,7 +70,7 @@ export function createDevice(services) {
     sessionStore.setState({ ...SIGNED_OUT_STATE, expiredEmail: user.email })
     await replica?.closeReplica()
     // Another browser tab may have stored a newer token.
-    if ((await tokenStorage.getToken()) === token) await tokenStorage.deleteToken()
+    if ((await tokenStorage.readToken()) === token) await tokenStorage.deleteToken()
   }
 
   /** Fetches the account's current `workspaceId`. Pass `isNewMember` after creating or joining. */
@@ -88,7 +88,7 @@ export function createDevice(services) {
     // The iOS keychain survives an uninstall, so a token without a stored account is ignored.
     const user = await storage.getValue(ACCOUNT_KEY)
     if (!user) return
-    const token = await tokenStorage.getToken()
+    const token = await tokenStorage.readToken()
     if (token) await activateSession({ token, user })
     else sessionStore.setState({ expiredEmail: user.email })
     sweepLocalPhotos(ORPHAN_GRACE_PERIOD_MS)
@@ -103,7 +103,7 @@ export function createDevice(services) {
     // In this order, a restart never pairs one user's account with another user's token.
     await tokenStorage.deleteToken()
     await saveAccount(user)
-    await tokenStorage.setToken(token)
+    await tokenStorage.writeToken(token)
     await activateSession({ token, user })
   }
 

@@ -5,13 +5,13 @@ const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resol
 const TIME_FORMAT = hour12 ? 'h:mm\u00a0a' : 'HH:mm'
 const RELATIVE_DAY_LABELS = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' }
 
-export const formatTime = (time) => moment(time).format(TIME_FORMAT)
+export const formatTimeOfDay = (time) => moment(time).format(TIME_FORMAT)
 
 /** Returns "Sat 12 Jun". The year is appended when it differs from the current year. */
 export const formatDay = (time) =>
   moment(time).format(moment().isSame(time, 'year') ? 'ddd D MMM' : 'ddd D MMM YYYY')
 
-export const formatDateTime = (time) => `${formatDay(time)}, ${formatTime(time)}`
+export const formatDateTime = (time) => `${formatDay(time)}, ${formatTimeOfDay(time)}`
 
 export function formatRelativeDay(time, now) {
   const dayOffset = moment(time).startOf('day').diff(moment(now).startOf('day'), 'days')
@@ -22,7 +22,7 @@ export const formatDayRange = (start, end) =>
   moment(start).isSame(end, 'day') ? formatDay(start) : `${formatDay(start)} – ${formatDay(end)}`
 
 export function formatDateTimeRange(start, end) {
-  const endText = moment(start).isSame(end, 'day') ? formatTime(end) : formatDateTime(end)
+  const endText = moment(start).isSame(end, 'day') ? formatTimeOfDay(end) : formatDateTime(end)
   return `${formatDateTime(start)} – ${endText}`
 }
 

@@ -1,5 +1,5 @@
 // The text of a notification. It uses absolute dates, and must stay true if the replica is stale.
-import { formatDateTime, formatTime } from './dates.js'
+import { formatDateTime, formatTimeOfDay } from './dates.js'
 import { joinDetails } from './text.js'
 
 const formatEventDetails = (event) =>
@@ -12,7 +12,7 @@ const FORMATTERS_BY_KIND = {
   }),
   dayOf: (event) => ({
     title: `Today: ${event.name}`,
-    body: joinDetails(`Planned for ${formatTime(event.startAt)}`, formatEventDetails(event)),
+    body: joinDetails(`Planned for ${formatTimeOfDay(event.startAt)}`, formatEventDetails(event)),
   }),
   overdue: (event) => ({
     title: `Overdue return: ${event.name}`,

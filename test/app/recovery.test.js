@@ -26,7 +26,7 @@ async function causeRenderError() {
 
 async function startWithLockedKeychain() {
   const { tokenStorage } = createTestServices(server)
-  jest.spyOn(tokenStorage, 'getToken').mockRejectedValueOnce(new Error('Keychain is locked'))
+  jest.spyOn(tokenStorage, 'readToken').mockRejectedValueOnce(new Error('Keychain is locked'))
   await renderApp(await newOwner(server), '', {
     tokenStorage,
     crashReporter: createCrashReporter(),

@@ -95,9 +95,9 @@ test('removal from the workspace removes its records from the device', async (t)
 
 test('an expired browser tab does not delete the token of a newer session', async (t) => {
   const fixture = await createOfflineDevice(t)
-  await fixture.services.tokenStorage.setToken('newer-token')
+  await fixture.services.tokenStorage.writeToken('newer-token')
   await expireSession(fixture)
-  assert.equal(await fixture.services.tokenStorage.getToken(), 'newer-token')
+  assert.equal(await fixture.services.tokenStorage.readToken(), 'newer-token')
 })
 
 test('a token that outlived an uninstall is ignored', async (t) => {

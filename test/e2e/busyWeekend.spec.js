@@ -2,7 +2,7 @@ import { june } from '../support/dates.js'
 import { createEvent, fillFields, getEventTitle, getLineRow, reserveItem } from './bookingSteps.js'
 import { expect, getSheet, getText, pressButton, test } from './fixtures.js'
 
-async function openEvent(page, name) {
+async function openEventScreen(page, name) {
   await page.goto('/events')
   await pressButton(page, new RegExp(`^${name}`))
   await expect(getEventTitle(page, name)).toBeVisible()
@@ -49,7 +49,7 @@ test('three events on one weekend share 200 chairs', async ({ page, server, owne
   })
 
   await test.step('Saturday is postponed by one week', async () => {
-    await openEvent(page, 'Wedding')
+    await openEventScreen(page, 'Wedding')
     await pressButton(page, 'Edit event')
     await fillFields(page, { Starts: '2027-06-19T14:00' })
     await pressButton(page, 'Save')
@@ -59,7 +59,7 @@ test('three events on one weekend share 200 chairs', async ({ page, server, owne
   await test.step('Friday returns with 5 missing, which leaves the wedding 5 short', async () => {
     server.setTime(june(10, 14))
     await page.clock.setSystemTime(june(10, 14))
-    await openEvent(page, 'Gala')
+    await openEventScreen(page, 'Gala')
     await pressButton(page, 'Mark out')
     await pressButton(page, 'Check in returns')
     await fillFields(page, {

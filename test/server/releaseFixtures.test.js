@@ -31,7 +31,7 @@ async function startFixtureServer(testContext, version) {
 async function openFixtureReplica(server, version) {
   const { token, valuesByKey, base64ByPhotoName } = readFixtureJson(version, 'device.json')
   const services = createTestServices(server)
-  await services.tokenStorage.setToken(token)
+  await services.tokenStorage.writeToken(token)
   for (const [key, value] of Object.entries(valuesByKey))
     await services.storage.setValue(key, value)
   for (const [name, base64] of Object.entries(base64ByPhotoName)) {

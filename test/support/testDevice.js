@@ -66,8 +66,8 @@ function createMemoryPhotoStorage() {
 function createMemoryTokenStorage() {
   let storedToken = null
   return {
-    getToken: async () => storedToken,
-    async setToken(token) {
+    readToken: async () => storedToken,
+    async writeToken(token) {
       storedToken = token
     },
     async deleteToken() {

@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useReplica, useTable } from '../../hooks/useReplica.js'
 import { formatCount } from '../../utils/text.js'
 import { submitDeployment } from '../booking/submitBooking.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import ListRow from '../common/ListRow.js'
 import Sheet from '../common/Sheet.js'
@@ -56,7 +56,7 @@ export default function BackdropPickerSheet({ event, onClose }) {
         keyExtractor={(backdrop) => backdrop.id}
         renderItem={renderBackdrop}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={Theater}
             title="No backdrops yet"
             message="Group items into a set on the Backdrops tab, then deploy it here in one tap."

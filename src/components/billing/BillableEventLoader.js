@@ -1,8 +1,7 @@
 // Loads an event with its lines, then renders `<Content event refreshEvent />`.
-import ErrorBanner from '../common/ErrorBanner.js'
 import NotFoundScreen from '../common/NotFoundScreen.js'
+import QueryPlaceholder from '../common/QueryPlaceholder.js'
 import Screen from '../common/Screen.js'
-import Skeleton from '../common/Skeleton.js'
 import { useBillableEvent } from './useBillableEvent.js'
 
 export default function BillableEventLoader({ eventId, title, as: Content }) {
@@ -10,7 +9,9 @@ export default function BillableEventLoader({ eventId, title, as: Content }) {
   if (!event) return <NotFoundScreen recordName="event" />
   if (!event.reservations) {
     return (
-      <Screen title={title}>{query.error ? <ErrorBanner source={query} /> : <Skeleton />}</Screen>
+      <Screen title={title}>
+        <QueryPlaceholder query={query} />
+      </Screen>
     )
   }
   return <Content key={eventId} event={event} refreshEvent={refreshEvent} />

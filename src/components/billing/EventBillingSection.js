@@ -6,7 +6,7 @@ import { countDamageAndLoss } from '../../../rules/receipts/charges.js'
 import { joinDetails } from '../../utils/text.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
-import Section from '../common/Section.js'
+import TitledSection from '../common/TitledSection.js'
 import AdjustmentsRow from './AdjustmentsRow.js'
 import ReceiptRow from './ReceiptRow.js'
 import ServiceLines from './ServiceLines.js'
@@ -20,10 +20,10 @@ export default function EventBillingSection({ event }) {
 
   return (
     <>
-      <Section title="Services">
+      <TitledSection title="Services">
         <ServiceLines event={event} />
-      </Section>
-      <Section title="Billing">
+      </TitledSection>
+      <TitledSection title="Billing">
         <RowGroup>
           {event.reservations && <AdjustmentsRow event={event} />}
           <ListRow
@@ -47,7 +47,7 @@ export default function EventBillingSection({ event }) {
             <ReceiptRow key={receipt.id} receipt={receipt} />
           ))}
         </RowGroup>
-      </Section>
+      </TitledSection>
     </>
   )
 }

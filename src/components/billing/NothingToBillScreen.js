@@ -2,14 +2,14 @@
 import { useNavigation } from '@react-navigation/native'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import ActionButton from '../common/ActionButton.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import Screen from '../common/Screen.js'
 
 export default function NothingToBillScreen({ title, event }) {
   const navigation = useNavigation()
   return (
     <Screen title={title} subtitle={event.name}>
-      <EmptyState
+      <EmptyView
         icon={ReceiptText}
         title="Nothing to price yet"
         message="Add items or a service to this event first."
@@ -18,7 +18,7 @@ export default function NothingToBillScreen({ title, event }) {
           title="Open the event"
           onPress={() => navigation.popTo('Event', { eventId: event.id })}
         />
-      </EmptyState>
+      </EmptyView>
     </Screen>
   )
 }

@@ -2,7 +2,7 @@
 import moment from 'moment'
 import pluralize from 'pluralize'
 import { isAmountGreater } from '../../../rules/money.js'
-import { formatTime } from '../../utils/dates.js'
+import { formatTimeOfDay } from '../../utils/dates.js'
 import { formatMoney } from '../../utils/text.js'
 import { formatTotal } from '../../utils/totalText.js'
 
@@ -25,7 +25,7 @@ export const formatIssueDate = (issuedAt, utcOffset) =>
 
 function formatFrozenTime(heading, fieldName) {
   const time = moment(heading[fieldName]).utcOffset(heading.utcOffsets[fieldName])
-  return `${time.format('ddd D MMM YYYY')}, ${formatTime(time)}`
+  return `${time.format('ddd D MMM YYYY')}, ${formatTimeOfDay(time)}`
 }
 
 function formatSummaryRows({ kind, currency, subtotal, discount, taxPct, tax, deposit }) {

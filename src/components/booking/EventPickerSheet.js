@@ -14,7 +14,7 @@ import { searchTimeline } from '../../utils/agenda.js'
 import { formatDayRange } from '../../utils/dates.js'
 import { joinDetails } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import ListRow from '../common/ListRow.js'
 import SearchField from '../common/SearchField.js'
@@ -97,7 +97,7 @@ export default function EventPickerSheet({
         keyExtractor={(event) => event.id}
         renderItem={renderEvent}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={query ? SearchX : CalendarDays}
             title={query ? 'No events match' : 'No open events'}
           />

@@ -4,6 +4,7 @@ import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { getFreeQuantity } from '../../../rules/events/freeQuantity.js'
 import { lineForItem } from '../../../rules/events/lines.js'
+import { isRetired } from '../../../rules/items.js'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useStock } from '../../hooks/useStock.js'
@@ -15,7 +16,7 @@ import Photo from '../common/Photo.js'
 import Stepper from '../common/Stepper.js'
 
 function describeStock(stock, event, item, qty = 0) {
-  if (item.qtyOwned === 0) return { text: 'Retired', color: 'subtle' }
+  if (isRetired(item)) return { text: 'Retired', color: 'subtle' }
   if (!event) return { text: `${item.qtyOwned} owned`, color: 'muted' }
   const freeQty = getFreeQuantity(stock, event, item)
   if (qty > freeQty) return { text: `${freeQty} free, ${qty - freeQty} short`, color: 'danger' }
@@ -36,7 +37,7 @@ function ItemPickerRow({ item, matchedSynonym, event, qty, onChangeQty }) {
       <IconButton
         icon={Plus}
         label={`Add ${item.name}`}
-        disabled={item.qtyOwned === 0}
+        disabled={isRetired(item)}
         onPress={() => onChangeQty(item.id, 1)}
       />
     ) : (

@@ -12,7 +12,7 @@ import { formatCount } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
 import Chip from '../common/Chip.js'
 import ChipRow from '../common/ChipRow.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import SearchField from '../common/SearchField.js'
 import Sheet from '../common/Sheet.js'
@@ -102,7 +102,7 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
         data={results}
         extraData={quantities}
         keyExtractor={({ item }) => item.id}
-        ListEmptyComponent={<EmptyState {...(query || categoryId ? NO_MATCHES : NO_ITEMS)} />}
+        ListEmptyComponent={<EmptyView {...(query || categoryId ? NO_MATCHES : NO_ITEMS)} />}
         renderItem={({ item: result }) => (
           <ItemPickerRow
             {...result}

@@ -92,10 +92,15 @@ const PlatformPicker = { ios: IosPicker, android: AndroidPicker, web: WebPicker 
 
 export default function DateTimeField({ label, value, onChange, error, hint, fill }) {
   const inputStyle = useInputStyle(error)
-  const handleSelect = (date) => onChange(moment(date).startOf('minute').toISOString())
+  const handleSelectDate = (date) => onChange(moment(date).startOf('minute').toISOString())
   return (
     <FieldContainer label={label} error={error} hint={hint} fill={fill}>
-      <PlatformPicker label={label} value={value} onSelect={handleSelect} inputStyle={inputStyle} />
+      <PlatformPicker
+        label={label}
+        value={value}
+        onSelect={handleSelectDate}
+        inputStyle={inputStyle}
+      />
     </FieldContainer>
   )
 }

@@ -8,17 +8,10 @@ import Screen from './Screen.js'
 import Stack from './Stack.js'
 
 /** `action` comes from useSchemaForm. `secondaryButtonProps` adds an ActionButton next to Save. */
-export default function FormScreen({
-  action,
-  onSubmit,
-  submitTitle = 'Save',
-  secondaryButtonProps,
-  headerActions,
-  ...screenProps
-}) {
+export default function FormScreen({ action, onSubmit, secondaryButtonProps, ...screenProps }) {
   // While the keyboard is visible, Save moves to the header so that the fields keep the space.
   const isSaveInHeader = useIsKeyboardVisible() && !action.error
-  const submitProps = { title: submitTitle, isPending: action.isPending, onPress: onSubmit }
+  const submitProps = { title: 'Save', isPending: action.isPending, onPress: onSubmit }
   const footer = (
     <>
       <ErrorBanner source={action} onRetry={onSubmit} />
@@ -38,7 +31,7 @@ export default function FormScreen({
     <Screen
       contentWidth="form"
       padding={FORM_PADDING}
-      headerActions={isSaveInHeader ? <ActionButton small {...submitProps} /> : headerActions}
+      headerActions={isSaveInHeader && <ActionButton small {...submitProps} />}
       footer={!isSaveInHeader && footer}
       {...screenProps}
     />

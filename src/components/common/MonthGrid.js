@@ -40,7 +40,6 @@ export default function MonthGrid({
   selectedRange,
   onSelectDay,
   getDayMarker,
-  headerActions,
 }) {
   const palette = usePalette()
   const today = getStartOfDay(useNow())
@@ -92,7 +91,6 @@ export default function MonthGrid({
         <AppText variant="section" role="heading" aria-level={2} style={styles.monthTitle}>
           {moment(month).format('MMMM YYYY')}
         </AppText>
-        {headerActions}
         <IconButton
           variant="plain"
           icon={ChevronLeft}

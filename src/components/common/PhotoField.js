@@ -13,7 +13,7 @@ export default function PhotoField({ label, value, onChange, contentFit, error, 
   const pickAction = useAsyncAction()
   const photoName = label.toLowerCase()
 
-  async function pickPhoto() {
+  async function replacePhoto() {
     const [fileName] = await pickPhotos(services, 1)
     if (fileName) onChange(fileName)
   }
@@ -33,7 +33,7 @@ export default function PhotoField({ label, value, onChange, contentFit, error, 
           small
           title={`${value ? 'Change' : 'Add'} ${photoName}`}
           isPending={pickAction.isPending}
-          onPress={() => pickAction.runAction(pickPhoto)}
+          onPress={() => pickAction.runAction(replacePhoto)}
         />
         {Boolean(value) && (
           <ActionButton

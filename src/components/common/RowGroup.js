@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
 import AppText from './AppText.js'
 import Card from './Card.js'
+import GroupHeading from './GroupHeading.js'
 import Stack from './Stack.js'
 
 export default function RowGroup({ label, footnote, children }) {
@@ -11,17 +12,7 @@ export default function RowGroup({ label, footnote, children }) {
   const separatorStyle = { borderTopWidth: 1, borderColor: palette.separator }
   return (
     <Stack gap={8}>
-      {Boolean(label) && (
-        <AppText
-          variant="label"
-          color="subtle"
-          role="heading"
-          aria-level={2}
-          style={styles.caption}
-        >
-          {label}
-        </AppText>
-      )}
+      {Boolean(label) && <GroupHeading style={styles.caption}>{label}</GroupHeading>}
       <Card noPadding>
         {Children.toArray(children).map((row, index) => (
           <View key={row.key} style={index > 0 && separatorStyle}>

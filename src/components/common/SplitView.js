@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native'
 import { LIST_PANE_WIDTH } from '../../constants/sizes.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
-import EmptyState from './EmptyState.js'
+import EmptyView from './EmptyView.js'
 import { DetailPaneContext } from './Screen.js'
 
-/** `emptyStateProps` fill the pane while `detail` is falsy. Without them `list` takes the full width. */
-export default function SplitView({ list, detail, emptyStateProps }) {
+/** `emptyViewProps` fill the pane while `detail` is falsy. Without them `list` takes the full width. */
+export default function SplitView({ list, detail, emptyViewProps }) {
   const palette = usePalette()
-  const hasDetailPane = useLayout().isSplitView && Boolean(detail || emptyStateProps)
+  const hasDetailPane = useLayout().isSplitView && Boolean(detail || emptyViewProps)
   const listStyle = hasDetailPane
     ? [styles.listPane, { borderColor: palette.separator }]
     : styles.fill
@@ -18,9 +18,7 @@ export default function SplitView({ list, detail, emptyStateProps }) {
       <View style={listStyle}>{list}</View>
       {hasDetailPane && (
         <View style={[styles.fill, styles.detailPane]}>
-          <DetailPaneContext value>
-            {detail || <EmptyState {...emptyStateProps} />}
-          </DetailPaneContext>
+          <DetailPaneContext value>{detail || <EmptyView {...emptyViewProps} />}</DetailPaneContext>
         </View>
       )}
     </View>

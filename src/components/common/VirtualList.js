@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
-import Skeleton from './Skeleton.js'
+import PlaceholderCards from './PlaceholderCards.js'
 
 // When enabled, a row inserted at index 0 is rendered above the viewport.
 const SCROLL_ANCHORING = { disabled: true }
@@ -35,14 +35,14 @@ function ListCell({ ref, onLayout, style, children }) {
 function PendingRows() {
   return (
     <View style={styles.pendingRows}>
-      <Skeleton />
+      <PlaceholderCards />
     </View>
   )
 }
 
 /**
- * A null `data` renders a skeleton. A new `scrollKey` scrolls to the top; unlike a new `key`, it
- * recycles the mounted rows.
+ * A null `data` renders PlaceholderCards. A new `scrollKey` scrolls to the top; unlike a new `key`,
+ * it recycles the mounted rows.
  */
 export default function VirtualList({ data, scrollKey, ListEmptyComponent, ...props }) {
   const listRef = useRef(null)

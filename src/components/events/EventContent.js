@@ -12,8 +12,8 @@ import { showMenu } from '../common/dialogs.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import IconButton from '../common/IconButton.js'
 import Screen from '../common/Screen.js'
-import Section from '../common/Section.js'
 import Stack from '../common/Stack.js'
+import TitledSection from '../common/TitledSection.js'
 import EventWarehouseSection from '../warehouse/EventWarehouseSection.js'
 import EventAlerts from './EventAlerts.js'
 import EventLineList from './EventLineList.js'
@@ -55,7 +55,7 @@ export default function EventContent({ event }) {
       <EventSummary event={event}>
         <EventAlerts event={event} />
       </EventSummary>
-      <Section title="Decor" count={event.reservations.length}>
+      <TitledSection title="Decor" count={event.reservations.length}>
         {isLive(event) && (
           <Stack row>
             {lineActions.map((lineAction) => (
@@ -63,7 +63,7 @@ export default function EventContent({ event }) {
             ))}
           </Stack>
         )}
-      </Section>
+      </TitledSection>
     </Stack>
   )
 

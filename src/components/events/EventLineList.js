@@ -7,6 +7,7 @@ import { GAP, GUTTER, MIN_TOUCH_SIZE } from '../../constants/sizes.js'
 import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
+import GroupHeading from '../common/GroupHeading.js'
 import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 import SyncRefreshControl from '../sync/SyncRefreshControl.js'
@@ -32,15 +33,9 @@ export default function EventLineList({ event, header, footer, onRemoveBackdrop 
 
   const renderGroupHeader = (group) => (
     <Stack row style={styles.groupHeader}>
-      <AppText
-        variant="label"
-        color="subtle"
-        role="heading"
-        aria-level={3}
-        style={styles.groupTitle}
-      >
+      <GroupHeading level={3} style={styles.groupTitle}>
         {group.name ?? 'Other items'}
-      </AppText>
+      </GroupHeading>
       {group.backdropId && canLowerLines(event) && (
         <ActionButton
           variant="link"

@@ -1,9 +1,8 @@
 // Loads an event and renders its details, as a screen or as the detail pane of the Events tab.
 import { useEvent } from '../../hooks/useEvent.js'
-import ErrorBanner from '../common/ErrorBanner.js'
 import NotFoundScreen from '../common/NotFoundScreen.js'
+import QueryPlaceholder from '../common/QueryPlaceholder.js'
 import Screen from '../common/Screen.js'
-import Skeleton from '../common/Skeleton.js'
 import EventContent from './EventContent.js'
 import EventSummary from './EventSummary.js'
 
@@ -14,7 +13,7 @@ export default function EventView({ eventId }) {
   return (
     <Screen title="Event">
       <EventSummary event={event} />
-      {linesQuery.error ? <ErrorBanner source={linesQuery} /> : <Skeleton />}
+      <QueryPlaceholder query={linesQuery} />
     </Screen>
   )
 }

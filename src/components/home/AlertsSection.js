@@ -8,11 +8,11 @@ import { useIsOwner } from '../../hooks/useReplica.js'
 import { formatDateTime, formatDay } from '../../utils/dates.js'
 import { formatShortLines } from '../../utils/eventText.js'
 import { formatCount, joinDetails } from '../../utils/text.js'
-import ActionButton from '../common/ActionButton.js'
 import Icon from '../common/Icon.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
-import Section from '../common/Section.js'
+import TitledSection from '../common/TitledSection.js'
+import ShowMoreButton from './ShowMoreButton.js'
 
 const PAGE_SIZE = 5
 
@@ -57,11 +57,10 @@ export default function AlertsSection({ dashboard }) {
     ...(missingCount > 0 ? [createMissingAlert(missingCount, isOwner)] : []),
     ...notMarkedOutEvents.map(createNotMarkedOutAlert).reverse(),
   ]
-  const hiddenCount = alerts.length - visibleCount
   if (alerts.length === 0) return null
 
   return (
-    <Section title="Needs attention" count={alerts.length} badgeColor="caution">
+    <TitledSection title="Needs attention" count={alerts.length} badgeColor="caution">
       <RowGroup>
         {alerts
           .slice(0, visibleCount)
@@ -75,13 +74,11 @@ export default function AlertsSection({ dashboard }) {
             />
           ))}
       </RowGroup>
-      {hiddenCount > 0 && (
-        <ActionButton
-          variant="link"
-          title={`Show more (${hiddenCount})`}
-          onPress={() => setVisibleCount(visibleCount * 3)}
-        />
-      )}
-    </Section>
+      <ShowMoreButton
+        totalCount={alerts.length}
+        visibleCount={visibleCount}
+        onChangeVisibleCount={setVisibleCount}
+      />
+    </TitledSection>
   )
 }

@@ -5,7 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import Wrench from 'lucide-react-native/icons/wrench'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
-import Section from '../common/Section.js'
+import TitledSection from '../common/TitledSection.js'
 
 const LINKS = [
   { screen: 'Receipts', title: 'Receipts', icon: ReceiptText },
@@ -16,7 +16,7 @@ const LINKS = [
 export default function BusinessLinks() {
   const navigation = useNavigation()
   return (
-    <Section title="Your business">
+    <TitledSection title="Your business">
       <RowGroup>
         {LINKS.map(({ screen, title, icon }) => (
           <ListRow
@@ -27,6 +27,6 @@ export default function BusinessLinks() {
           />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   )
 }

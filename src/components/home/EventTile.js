@@ -10,7 +10,7 @@ import { useHasUnsubmittedTally } from '../../hooks/useHasUnsubmittedTally.js'
 import { useNow } from '../../hooks/useNow.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
-import { formatRelativeDay, formatTime } from '../../utils/dates.js'
+import { formatRelativeDay, formatTimeOfDay } from '../../utils/dates.js'
 import { joinDetails } from '../../utils/text.js'
 import { formatEventTotal } from '../../utils/totalText.js'
 import ActionButton from '../common/ActionButton.js'
@@ -39,7 +39,7 @@ const SHORTCUTS_BY_STATUS = {
 }
 
 function formatKeyTime(event, now) {
-  const formatRelativeTime = (time) => `${formatRelativeDay(time, now)}, ${formatTime(time)}`
+  const formatRelativeTime = (time) => `${formatRelativeDay(time, now)}, ${formatTimeOfDay(time)}`
   const isAwaitingReturn = event.status === 'out' && Date.parse(event.endAt) <= now
   if (isAwaitingReturn) return `Due back: ${formatRelativeTime(event.returnDueAt)}`
   const isAwaitingSetUp = event.status === 'booked' && event.leavesAt !== null

@@ -1,20 +1,19 @@
 // A section of Home with one tile per event. Without `emptyMessage` it is hidden when empty.
 import { useState } from 'react'
-import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
 import CardGrid from '../common/CardGrid.js'
-import Section from '../common/Section.js'
+import TitledSection from '../common/TitledSection.js'
 import EventTile from './EventTile.js'
+import ShowMoreButton from './ShowMoreButton.js'
 
 const PAGE_SIZE = 6
 
 export default function EventTileSection({ title, events, badgeColor, emptyMessage, onPressAll }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
-  const hiddenCount = events.length - visibleCount
   if (events.length === 0 && !emptyMessage) return null
   return (
-    <Section
+    <TitledSection
       title={title}
       count={events.length}
       badgeColor={badgeColor}
@@ -31,13 +30,11 @@ export default function EventTileSection({ title, events, badgeColor, emptyMessa
           ))}
         </CardGrid>
       )}
-      {hiddenCount > 0 && (
-        <ActionButton
-          variant="link"
-          title={`Show more (${hiddenCount})`}
-          onPress={() => setVisibleCount(visibleCount * 3)}
-        />
-      )}
-    </Section>
+      <ShowMoreButton
+        totalCount={events.length}
+        visibleCount={visibleCount}
+        onChangeVisibleCount={setVisibleCount}
+      />
+    </TitledSection>
   )
 }

@@ -4,7 +4,7 @@ import { isOverdue } from '../../../rules/holds.js'
 import { useNow } from '../../hooks/useNow.js'
 import { useTable } from '../../hooks/useReplica.js'
 import { formatDateTime } from '../../utils/dates.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
 import Sheet from '../common/Sheet.js'
@@ -19,7 +19,7 @@ export default function ReturnsSheet({ onClose }) {
   return (
     <Sheet title="Check in a return">
       {outEvents.length === 0 ? (
-        <EmptyState
+        <EmptyView
           icon={PackageCheck}
           title="Nothing is out"
           message="Mark an event out when its decor leaves the warehouse, and it is listed here."

@@ -7,7 +7,7 @@ import { FORM_PADDING } from '../../constants/sizes.js'
 import { useItemSearch } from '../../hooks/useItemSearch.js'
 import { useTable } from '../../hooks/useReplica.js'
 import { formatCount, joinDetails } from '../../utils/text.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
 import SearchField from '../common/SearchField.js'
@@ -47,7 +47,7 @@ export default function PhotoTargetSheet({ photo, onClose }) {
         renderItem={renderResult}
         keyExtractor={({ item }) => item.id}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={SearchX}
             title="No items match"
             message="Try another word, or make this photo a new item."

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet } from 'react-native'
 import { IMPORT_FIELDS } from '../../../rules/imports/fields.js'
+import { isRetired } from '../../../rules/items.js'
 import { RADIUS } from '../../constants/sizes.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { usePalette } from '../../hooks/usePalette.js'
@@ -37,12 +38,12 @@ function describeMerge(rowNumbers) {
   return `Same ID as ${rowNumbers.length > 1 ? 'rows' : 'row'} ${list}${suffix}, so they are one item.`
 }
 
-const describeItem = ({ qtyOwned, rentalPrice, category, location }, formatMoney) =>
+const describeItem = (item, formatMoney) =>
   joinDetails(
-    qtyOwned === 0 ? 'Retired' : `${qtyOwned} owned`,
-    formatMoney(rentalPrice),
-    category,
-    location,
+    isRetired(item) ? 'Retired' : `${item.qtyOwned} owned`,
+    formatMoney(item.rentalPrice),
+    item.category,
+    item.location,
   )
 
 export default function PreviewRowCard({ row, status, isConfirmed, onToggleQuantity }) {

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useConnection } from '../../hooks/useReplica.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ProgressBar from '../common/ProgressBar.js'
 import Screen from '../common/Screen.js'
 import { IMPORT_TITLE } from './importText.js'
@@ -31,10 +31,10 @@ export default function ProgressStep({ flow }) {
       : COMMIT_END_PROGRESS + pageProgress * (1 - COMMIT_END_PROGRESS)
   return (
     <Screen title={IMPORT_TITLE} subtitle={flow.preview.fileName} contentWidth="form">
-      <EmptyState icon={Import} {...TEXTS_BY_STEP[flow.step]}>
+      <EmptyView icon={Import} {...TEXTS_BY_STEP[flow.step]}>
         <ProgressBar progress={progress} label="Importing" />
         <ActivityIndicator aria-hidden color={palette.subtle} />
-      </EmptyState>
+      </EmptyView>
     </Screen>
   )
 }

@@ -19,8 +19,12 @@ export const ROW_FILTERS = [
   ...['new', 'updated', 'unchanged'].map(createStatusFilter),
 ]
 
+function getRank(row) {
+  if (needsAttention(row)) return 0
+  return row.status === 'unchanged' ? 2 : 1
+}
+
 /** Returns the rows that need attention, then those that change something, then the rest. */
 export function sortRowsForReview(rows) {
-  const getRank = (row) => (needsAttention(row) ? 0 : 1 + Number(row.status === 'unchanged'))
   return [...rows].sort((a, b) => getRank(a) - getRank(b) || a.rowNumber - b.rowNumber)
 }

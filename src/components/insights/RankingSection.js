@@ -3,7 +3,7 @@ import { useState } from 'react'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
 import RowGroup from '../common/RowGroup.js'
-import Section from '../common/Section.js'
+import TitledSection from '../common/TitledSection.js'
 import RankingRow from './RankingRow.js'
 
 const COLLAPSED_ROW_COUNT = 5
@@ -21,15 +21,15 @@ export default function RankingSection({ title, summary, emptyMessage, color, ro
 
   if (rows.length === 0) {
     return (
-      <Section title={title}>
+      <TitledSection title={title}>
         <Card>
           <AppText color="muted">{emptyMessage}</AppText>
         </Card>
-      </Section>
+      </TitledSection>
     )
   }
   return (
-    <Section title={title} linkProps={linkProps}>
+    <TitledSection title={title} linkProps={linkProps}>
       <AppText variant="small" color="muted">
         {summary}
       </AppText>
@@ -43,6 +43,6 @@ export default function RankingSection({ title, summary, emptyMessage, color, ro
           />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   )
 }

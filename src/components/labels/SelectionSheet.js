@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import ActionButton from '../common/ActionButton.js'
 import CheckIndicator from '../common/CheckIndicator.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
 import SearchField from '../common/SearchField.js'
@@ -72,7 +72,7 @@ export default function SelectionSheet({ pluralNoun, options, initialIds, onSear
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={SearchX}
             title={`No ${pluralNoun} match`}
             message="Try another word, or add them in the Catalog first."

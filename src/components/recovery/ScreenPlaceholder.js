@@ -1,23 +1,23 @@
 // Shown while a screen's code downloads, and with Retry when the download has failed.
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import ActionButton from '../common/ActionButton.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
+import PlaceholderCards from '../common/PlaceholderCards.js'
 import Screen from '../common/Screen.js'
-import Skeleton from '../common/Skeleton.js'
 
 export default function ScreenPlaceholder({ title, isTabRoot, hasFailed, onRetry }) {
   return (
     <Screen title={title} isTabRoot={isTabRoot}>
       {hasFailed ? (
-        <EmptyState
+        <EmptyView
           icon={CloudOff}
           title="This screen didn’t load"
           message="Check your connection, then try again."
         >
           <ActionButton title="Retry" onPress={onRetry} />
-        </EmptyState>
+        </EmptyView>
       ) : (
-        <Skeleton />
+        <PlaceholderCards />
       )}
     </Screen>
   )

@@ -28,7 +28,7 @@ export default function SynonymGroupSheet({ groupId, initialText, onClose }) {
     onClose()
   })
 
-  async function handleDelete() {
+  async function deleteGroup() {
     const isConfirmed = await confirmAction({
       title: 'Delete this group?',
       message: 'These words will no longer find each other, for anyone on your team.',
@@ -53,7 +53,7 @@ export default function SynonymGroupSheet({ groupId, initialText, onClose }) {
             variant="destructive"
             title="Delete"
             isPending={deleteAction.isPending}
-            onPress={handleDelete}
+            onPress={deleteGroup}
           />
         )}
         <ActionButton fill title="Save" isPending={action.isPending} onPress={handleSave} />

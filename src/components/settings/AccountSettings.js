@@ -20,7 +20,7 @@ export default function AccountSettings() {
   const isOwner = useIsOwner()
   const unsentCount = useOutbox((state) => state.entries.length)
 
-  async function handleSignOut() {
+  async function requestSignOut() {
     await confirmSignOut(device)
     if (!device.sessionStore.getState().user) resetBrowserPath()
   }
@@ -29,7 +29,7 @@ export default function AccountSettings() {
     <>
       <RowGroup label="Account">
         <ListRow icon={KeyRound} title="Change password" onPress={changePassword} />
-        <ListRow icon={LogOut} title="Sign out" hasChevron={false} onPress={handleSignOut} />
+        <ListRow icon={LogOut} title="Sign out" hasChevron={false} onPress={requestSignOut} />
       </RowGroup>
       <RowGroup
         footnote={isOwner && 'To leave this workspace, first make another member its Owner.'}

@@ -7,7 +7,7 @@ import { CURRENCY_NAMES } from '../../../rules/currencies.js'
 import { searchCurrencies } from '../../../rules/currencySearch.js'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Icon from '../common/Icon.js'
 import ListRow from '../common/ListRow.js'
@@ -52,7 +52,7 @@ export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClos
         renderItem={renderCurrency}
         keyExtractor={(code) => code}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={SearchX}
             title="No currencies match"
             message="Try its three-letter code, such as EUR."

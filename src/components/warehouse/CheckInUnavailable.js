@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useHasUnsubmittedTally } from '../../hooks/useHasUnsubmittedTally.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import Banner from '../common/Banner.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Screen from '../common/Screen.js'
 import DiscardTallyButton from './DiscardTallyButton.js'
@@ -37,7 +37,7 @@ export default function CheckInUnavailable({ event }) {
           message="The event has changed since you counted, so your count can’t be saved now."
         />
       )}
-      <EmptyState icon={PackageCheck} {...TEXT_BY_STATUS[event.status]}>
+      <EmptyView icon={PackageCheck} {...TEXT_BY_STATUS[event.status]}>
         {event.status === 'out' ? (
           <LargeButton
             title="Mark returned"
@@ -48,7 +48,7 @@ export default function CheckInUnavailable({ event }) {
           <OpenEventButton eventId={event.id} />
         )}
         {hasTally && <DiscardTallyButton eventId={event.id} />}
-      </EmptyState>
+      </EmptyView>
     </Screen>
   )
 }

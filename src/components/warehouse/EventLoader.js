@@ -1,9 +1,8 @@
 // Renders `Content` with an event once its lines are available, or a loading or not-found screen.
 import { useEvent } from '../../hooks/useEvent.js'
-import ErrorBanner from '../common/ErrorBanner.js'
 import NotFoundScreen from '../common/NotFoundScreen.js'
+import QueryPlaceholder from '../common/QueryPlaceholder.js'
 import Screen from '../common/Screen.js'
-import Skeleton from '../common/Skeleton.js'
 
 export default function EventLoader({ eventId, title, isLoading, content: Content }) {
   const { event, linesQuery } = useEvent(eventId)
@@ -11,7 +10,7 @@ export default function EventLoader({ eventId, title, isLoading, content: Conten
   if (event.reservations && !isLoading) return <Content key={event.id} event={event} />
   return (
     <Screen title={title} subtitle={event.name}>
-      {linesQuery.error ? <ErrorBanner source={linesQuery} /> : <Skeleton />}
+      <QueryPlaceholder query={linesQuery} />
     </Screen>
   )
 }

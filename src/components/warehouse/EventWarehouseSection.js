@@ -16,8 +16,8 @@ import { joinDetails } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
-import Section from '../common/Section.js'
 import Tag from '../common/Tag.js'
+import TitledSection from '../common/TitledSection.js'
 import { formatCounts } from './countFields.js'
 import { INCIDENT_KINDS } from './incidentActions.js'
 import { formatPullDifferences } from './warehouseText.js'
@@ -47,7 +47,7 @@ export default function EventWarehouseSection({ event }) {
 
   if (!hasPullList && !hasCheckIn && !hasPutAway && incidents.length === 0) return null
   return (
-    <Section title="Warehouse">
+    <TitledSection title="Warehouse">
       <RowGroup>
         {hasPullList && (
           <ListRow
@@ -93,6 +93,6 @@ export default function EventWarehouseSection({ event }) {
           />
         )}
       </RowGroup>
-    </Section>
+    </TitledSection>
   )
 }

@@ -1,13 +1,13 @@
 // A virtualized list of cards, with a heading above each run of rows that share a group title.
 import { StyleSheet, View } from 'react-native'
 import { GUTTER } from '../../constants/sizes.js'
-import AppText from '../common/AppText.js'
+import GroupHeading from '../common/GroupHeading.js'
 import VirtualList from '../common/VirtualList.js'
 import SyncRefreshControl from '../sync/SyncRefreshControl.js'
 
 const getItemId = (row) => row.itemId
 
-export function getAisleTitle({ aisleName }) {
+function getAisleTitle({ aisleName }) {
   if (!aisleName) return 'No location'
   return /aisle/i.test(aisleName) ? aisleName : `Aisle ${aisleName}`
 }
@@ -27,15 +27,7 @@ export default function GroupedList({
     return (
       <View style={styles.row}>
         {(!previousRow || getGroupTitle(previousRow) !== title) && (
-          <AppText
-            variant="label"
-            color="subtle"
-            role="heading"
-            aria-level={2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <GroupHeading style={styles.title}>{title}</GroupHeading>
         )}
         {renderRow(row)}
       </View>

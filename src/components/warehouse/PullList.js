@@ -2,6 +2,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Printer from 'lucide-react-native/icons/printer'
 import { useState } from 'react'
+import { plannedStart } from '../../../rules/holds.js'
 import { isPulled } from '../../../rules/warehouse/pullList.js'
 import { findScannedRow } from '../../../rules/warehouse/scans.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
@@ -14,7 +15,7 @@ import { formatDateTime } from '../../utils/dates.js'
 import { getPaperSize } from '../../utils/paperSize.js'
 import AppText from '../common/AppText.js'
 import Banner from '../common/Banner.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import IconButton from '../common/IconButton.js'
 import Screen from '../common/Screen.js'
@@ -58,9 +59,9 @@ export default function PullList({ event }) {
       event.status === 'cancelled' ? 'This event was cancelled.' : 'Add items to the event first.'
     return (
       <Screen title="Pull list" subtitle={event.name}>
-        <EmptyState icon={ClipboardList} title="Nothing to pull" message={message}>
+        <EmptyView icon={ClipboardList} title="Nothing to pull" message={message}>
           <OpenEventButton eventId={event.id} />
-        </EmptyState>
+        </EmptyView>
       </Screen>
     )
   }
@@ -98,7 +99,7 @@ export default function PullList({ event }) {
           <Tag title="This event is out" color="positive" />
         ) : (
           <AppText variant="small" color="muted">
-            Needed {formatDateTime(event.leavesAt ?? event.startAt)}
+            Needed {formatDateTime(plannedStart(event))}
           </AppText>
         )}
       </ProgressSummary>

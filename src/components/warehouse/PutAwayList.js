@@ -8,7 +8,7 @@ import { useTable } from '../../hooks/useReplica.js'
 import { useStoredState } from '../../hooks/useStoredState.js'
 import { useWalkingOrder } from '../../hooks/useWalkingOrder.js'
 import AppText from '../common/AppText.js'
-import EmptyState from '../common/EmptyState.js'
+import EmptyView from '../common/EmptyView.js'
 import Screen from '../common/Screen.js'
 import Tag from '../common/Tag.js'
 import ChecklistCard from './ChecklistCard.js'
@@ -62,13 +62,13 @@ export default function PutAwayList({ event }) {
       footer={rows.length > 0 && <LargeButton title="Done" onPress={navigation.popToTop} />}
     >
       {rows.length === 0 ? (
-        <EmptyState
+        <EmptyView
           icon={Warehouse}
           title="Nothing to put away"
           message="Items show here once they are checked in."
         >
           <OpenEventButton eventId={event.id} />
-        </EmptyState>
+        </EmptyView>
       ) : (
         <>
           <ProgressSummary

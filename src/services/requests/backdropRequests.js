@@ -1,11 +1,7 @@
 // Request builders for backdrops.
+import { createRequestBuilder } from './requestBuilder.js'
 
-const buildRequest = (method, path, body) => ({
-  method,
-  path: `/backdrops${path}`,
-  body,
-  kind: 'backdrops',
-})
+const buildRequest = createRequestBuilder('backdrops')
 
 export const backdropRequests = {
   addBackdrop: (body) => buildRequest('post', '', body),

@@ -1,11 +1,7 @@
 // Request builders for categories.
+import { createRequestBuilder } from './requestBuilder.js'
 
-const buildRequest = (method, path, body) => ({
-  method,
-  path: `/categories${path}`,
-  body,
-  kind: 'categories',
-})
+const buildRequest = createRequestBuilder('categories')
 
 export const categoryRequests = {
   addCategory: (body) => buildRequest('post', '', body),

@@ -1,11 +1,7 @@
-// Request builders for events. `kind` names the table that receives the response record.
+// Request builders for events.
+import { createRequestBuilder } from './requestBuilder.js'
 
-const buildRequest = (method, path, body) => ({
-  method,
-  path: `/events${path}`,
-  body,
-  kind: 'events',
-})
+const buildRequest = createRequestBuilder('events')
 
 export const eventRequests = {
   addEvent: (body) => buildRequest('post', '', body),

@@ -1,12 +1,15 @@
 // Outbox edits and direct requests for items. Pass an edit to `replica.enqueueEdits`.
 import { ITEM_DEFAULTS } from '../../../rules/schemas/catalog.js'
+import { createRequestBuilder } from './requestBuilder.js'
+
+const buildRequest = createRequestBuilder('items')
 
 export const itemEdits = {
   /** `id` is generated on the device. `fields.photoUrls` may contain local photo names. */
   createItem: (id, fields) => ({
     orderingKey: id,
     label: fields.name,
-    request: { method: 'post', path: '/items', body: { ...fields, id }, kind: 'items' },
+    request: buildRequest('post', '', { ...fields, id }),
     optimisticUpdate: {
       kind: 'items',
       id,
@@ -19,13 +22,13 @@ export const itemEdits = {
   patchItem: (item, changes) => ({
     orderingKey: item.id,
     label: changes.name ?? item.name,
-    request: { method: 'patch', path: `/items/${item.id}`, body: changes, kind: 'items' },
+    request: buildRequest('patch', `/${item.id}`, changes),
     optimisticUpdate: { kind: 'items', id: item.id, fields: changes },
   }),
 }
 
 export const itemRequests = {
-  deleteItem: (itemId) => ({ method: 'delete', path: `/items/${itemId}`, kind: 'items' }),
+  deleteItem: (itemId) => buildRequest('delete', `/${itemId}`),
   moveItems: (itemIds, locationId) => ({
     method: 'post',
     path: '/items/move',

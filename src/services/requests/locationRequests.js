@@ -1,11 +1,7 @@
 // Request builders for aisles, shelves and bins.
+import { createRequestBuilder } from './requestBuilder.js'
 
-const buildRequest = (method, path, body) => ({
-  method,
-  path: `/locations${path}`,
-  body,
-  kind: 'locations',
-})
+const buildRequest = createRequestBuilder('locations')
 
 export const locationRequests = {
   addLocation: (body) => buildRequest('post', '', body),

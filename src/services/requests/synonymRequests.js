@@ -1,11 +1,7 @@
 // Request builders for the workspace's own synonym groups.
+import { createRequestBuilder } from './requestBuilder.js'
 
-const buildRequest = (method, path, body) => ({
-  method,
-  path: `/synonyms${path}`,
-  body,
-  kind: 'synonyms',
-})
+const buildRequest = createRequestBuilder('synonyms')
 
 export const synonymRequests = {
   addGroup: (body) => buildRequest('post', '', body),

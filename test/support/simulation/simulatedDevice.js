@@ -6,7 +6,7 @@ import { createFaultyNetwork } from './faultyNetwork.js'
 const INTERRUPTIBLE_METHODS = {
   backendClient: ['sendRequest'],
   storage: ['getValue', 'setValue', 'removeKeys', 'listKeys'],
-  tokenStorage: ['getToken', 'setToken', 'deleteToken'],
+  tokenStorage: ['readToken', 'writeToken', 'deleteToken'],
   localPhotoStorage: ['getUploadFile', 'listFileNames', 'deletePhoto'],
 }
 

@@ -68,5 +68,4 @@ export default function ItemGallery({ item }) {
 const styles = StyleSheet.create({
   pager: { borderRadius: RADIUS.card, overflow: 'hidden' },
   thumbnail: { padding: 2, borderWidth: 2, borderRadius: RADIUS.card, borderColor: 'transparent' },
-  fullPhoto: { flex: 1 },
 })

@@ -14,7 +14,7 @@ import AppText from '../../common/AppText.js'
 import ListRow from '../../common/ListRow.js'
 import MonthGrid from '../../common/MonthGrid.js'
 import RowGroup from '../../common/RowGroup.js'
-import Section from '../../common/Section.js'
+import TitledSection from '../../common/TitledSection.js'
 import { describeAvailability } from '../describeAvailability.js'
 
 // Missing and in-repair units are held indefinitely, so they are listed apart from the calendar.
@@ -74,7 +74,7 @@ export default function ReservationCalendar({ item, initialDay }) {
     })
 
   return (
-    <Section title="Reservations">
+    <TitledSection title="Reservations">
       <MonthGrid
         month={month}
         onMonthChange={setMonth}
@@ -121,6 +121,6 @@ export default function ReservationCalendar({ item, initialDay }) {
           />
         )}
       </RowGroup>
-    </Section>
+    </TitledSection>
   )
 }

@@ -73,7 +73,7 @@ export default function DeleteItemButton({ item, onDeleted }) {
     onDeleted()
   }
 
-  async function handlePress() {
+  async function requestDeletion() {
     const { events, backdrops } = recordsStore.getState()
     const blockingEvents = findDeletionBlockers([...events.values()], item.id)
     if (blockingEvents.length > 0) {
@@ -92,7 +92,7 @@ export default function DeleteItemButton({ item, onDeleted }) {
         title="Delete item"
         icon={Trash}
         isPending={deleteAction.isPending}
-        onPress={handlePress}
+        onPress={requestDeletion}
       />
     </>
   )

@@ -51,7 +51,7 @@ export default function OptionDropdown({
     ref.current.close()
   }
 
-  function handleClose() {
+  function handleListClose() {
     changeQuery('')
     onOpenChange(false)
   }
@@ -107,7 +107,7 @@ export default function OptionDropdown({
       renderRightIcon={() => null}
       onChange={onSelect}
       onFocus={() => onOpenChange(true)}
-      onBlur={handleClose}
+      onBlur={handleListClose}
       activeColor={palette.raised}
       backgroundColor={palette.scrim}
       style={[StyleSheet.absoluteFill, styles.anchor]}

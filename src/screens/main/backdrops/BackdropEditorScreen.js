@@ -54,7 +54,7 @@ export default function BackdropEditorScreen({ navigation, route }) {
     else navigation.replace('Backdrop', { backdropId: savedBackdrop.id })
   })
 
-  async function handleDelete() {
+  async function deleteBackdrop() {
     const isConfirmed = await confirmAction({
       title: `Delete ${backdrop.name}?`,
       message: 'Its items stay in the catalog, and on the events that it was deployed to.',
@@ -87,7 +87,7 @@ export default function BackdropEditorScreen({ navigation, route }) {
           icon={Trash}
           title="Delete backdrop"
           isPending={deleteAction.isPending}
-          onPress={handleDelete}
+          onPress={deleteBackdrop}
         />
       )}
     </FormScreen>

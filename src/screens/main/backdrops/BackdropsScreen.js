@@ -13,7 +13,7 @@ import DateRangeChip from '../../../components/catalog/DateRangeChip.js'
 import ActionButton from '../../../components/common/ActionButton.js'
 import Chip from '../../../components/common/Chip.js'
 import ChipRow from '../../../components/common/ChipRow.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import IconButton from '../../../components/common/IconButton.js'
 import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
@@ -51,13 +51,13 @@ export default function BackdropsScreen({ navigation }) {
   }, [backdrops, query, selectedType])
 
   const emptyState = (
-    <EmptyState
+    <EmptyView
       icon={Theater}
       title="No backdrops yet"
       message="Group the pieces of an arch, a stage or a theme, then book them all in one tap."
     >
       <ActionButton title="Create first backdrop" onPress={openEditor} />
-    </EmptyState>
+    </EmptyView>
   )
 
   const grid = (
@@ -86,7 +86,7 @@ export default function BackdropsScreen({ navigation }) {
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={SearchX}
             title="No backdrops match"
             message="Try another name or type."

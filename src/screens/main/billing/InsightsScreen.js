@@ -4,8 +4,8 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { REPORT_MONTH_COUNT } from '../../../../rules/schemas/insights.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
+import PlaceholderCards from '../../../components/common/PlaceholderCards.js'
 import Screen from '../../../components/common/Screen.js'
-import Skeleton from '../../../components/common/Skeleton.js'
 import BillingSummary from '../../../components/insights/BillingSummary.js'
 import {
   formatBuyNext,
@@ -57,7 +57,7 @@ function Reports({ billingReports, stockQuery }) {
         ))}
       </View>
       <ErrorBanner source={stockQuery} />
-      {!stockReport && !stockQuery.error && <Skeleton />}
+      {!stockReport && !stockQuery.error && <PlaceholderCards />}
     </>
   )
 }
@@ -72,7 +72,7 @@ export default function InsightsScreen() {
   return (
     <Screen title="Insights" subtitle="The last 12 months">
       <ErrorBanner source={billingQuery} />
-      {!billingQuery.data && !billingQuery.error && <Skeleton height={160} />}
+      {!billingQuery.data && !billingQuery.error && <PlaceholderCards height={160} />}
       {billingQuery.data && (
         <Reports billingReports={billingQuery.data.currencies} stockQuery={stockQuery} />
       )}

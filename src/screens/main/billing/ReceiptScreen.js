@@ -8,9 +8,9 @@ import Banner from '../../../components/common/Banner.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import ListRow from '../../../components/common/ListRow.js'
 import NotFoundScreen from '../../../components/common/NotFoundScreen.js'
+import QueryPlaceholder from '../../../components/common/QueryPlaceholder.js'
 import RowGroup from '../../../components/common/RowGroup.js'
 import Screen from '../../../components/common/Screen.js'
-import Skeleton from '../../../components/common/Skeleton.js'
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
 import { useIsOwner, useRecord } from '../../../hooks/useReplica.js'
 import { useServerQuery } from '../../../hooks/useServerQuery.js'
@@ -36,7 +36,9 @@ export default function ReceiptScreen({ navigation, route }) {
   if (query.error?.code === 'not_found') return <NotFoundScreen recordName="receipt" />
   if (!receipt) {
     return (
-      <Screen title="Receipt">{query.error ? <ErrorBanner source={query} /> : <Skeleton />}</Screen>
+      <Screen title="Receipt">
+        <QueryPlaceholder query={query} />
+      </Screen>
     )
   }
 

@@ -9,7 +9,7 @@ import ActionButton from '../../../components/common/ActionButton.js'
 import Card from '../../../components/common/Card.js'
 import Chip from '../../../components/common/Chip.js'
 import ChipRow from '../../../components/common/ChipRow.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
 import Stack from '../../../components/common/Stack.js'
@@ -24,8 +24,6 @@ const FILTERS = [
   { title: 'Damage', predicate: (receipt) => receipt.kind === 'damage' },
   { title: 'Void or replaced', predicate: (receipt) => receipt.status !== 'issued' },
 ]
-
-const SCROLL_ANCHORING = { disabled: true }
 
 const renderReceipt = ({ item }) => (
   <Card noPadding style={styles.card}>
@@ -45,7 +43,7 @@ export default function ReceiptsScreen({ navigation }) {
   if (receipts.size === 0) {
     return (
       <Screen title="Receipts">
-        <EmptyState
+        <EmptyView
           icon={ReceiptText}
           title="No receipts yet"
           message="Open an event and generate its receipt. Every one you save is kept here."
@@ -54,7 +52,7 @@ export default function ReceiptsScreen({ navigation }) {
             title="Go to events"
             onPress={() => navigation.popTo('Tabs', { screen: 'Events' })}
           />
-        </EmptyState>
+        </EmptyView>
       </Screen>
     )
   }
@@ -85,15 +83,13 @@ export default function ReceiptsScreen({ navigation }) {
         keyExtractor={(receipt) => receipt.id}
         renderItem={renderReceipt}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={SearchX}
             title="No receipts match"
             message="Try another name, number or filter."
           />
         }
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={<SyncRefreshControl />}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -11,7 +11,7 @@ import ItemList from '../../../components/catalog/list/ItemList.js'
 import ResultCountBar from '../../../components/catalog/list/ResultCountBar.js'
 import SelectableScreen from '../../../components/catalog/list/SelectableScreen.js'
 import ActionButton from '../../../components/common/ActionButton.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import SearchField from '../../../components/common/SearchField.js'
 import SplitView from '../../../components/common/SplitView.js'
 import Stack from '../../../components/common/Stack.js'
@@ -32,7 +32,7 @@ const NO_SELECTION_PROPS = {
 function EmptyCatalog({ navigation }) {
   return (
     <ScrollView>
-      <EmptyState
+      <EmptyView
         icon={Armchair}
         title="Your catalog is empty"
         message="Add your decor with photos, prices and where it is stored, or bring in the spreadsheet you already keep."
@@ -43,7 +43,7 @@ function EmptyCatalog({ navigation }) {
           title="Import a spreadsheet"
           onPress={() => navigation.navigate('Import')}
         />
-      </EmptyState>
+      </EmptyView>
     </ScrollView>
   )
 }
@@ -78,7 +78,7 @@ function CatalogResults(listProps) {
           )
         }
         emptyState={
-          <EmptyState
+          <EmptyView
             icon={SearchX}
             title="No items match"
             message={
@@ -137,7 +137,7 @@ export default function CatalogScreen({ navigation }) {
     <SplitView
       list={list}
       detail={activeItemId && <ItemDetail key={activeItemId} itemId={activeItemId} />}
-      emptyStateProps={hasItems && !isGrid ? NO_SELECTION_PROPS : undefined}
+      emptyViewProps={hasItems && !isGrid ? NO_SELECTION_PROPS : undefined}
     />
   )
 }

@@ -8,7 +8,7 @@ import { promptForName } from '../../../components/catalog/promptForName.js'
 import ActionButton from '../../../components/common/ActionButton.js'
 import Card from '../../../components/common/Card.js'
 import { confirmAction } from '../../../components/common/dialogs.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import IconButton from '../../../components/common/IconButton.js'
 import ListRow from '../../../components/common/ListRow.js'
@@ -106,13 +106,13 @@ export default function CategoriesScreen() {
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={Shapes}
             title="No categories yet"
             message="Group your decor, such as Arches, Linens or Lighting, and filter the Catalog by it."
           >
             <ActionButton title="Add first category" onPress={promptForNewCategory} />
-          </EmptyState>
+          </EmptyView>
         }
       />
     </Screen>

@@ -11,7 +11,7 @@ import SelectableScreen from '../../../components/catalog/list/SelectableScreen.
 import ActionButton from '../../../components/common/ActionButton.js'
 import Chip from '../../../components/common/Chip.js'
 import ChipRow from '../../../components/common/ChipRow.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import IconButton from '../../../components/common/IconButton.js'
 import NotFoundScreen from '../../../components/common/NotFoundScreen.js'
@@ -69,13 +69,13 @@ export default function LocationScreen({ navigation, route }) {
     </Stack>
   )
   const emptyState = (
-    <EmptyState
+    <EmptyView
       icon={PackageOpen}
       title="Nothing is stored here"
       message="Add an item, or select items in the Catalog and move them here."
     >
       <ActionButton variant="outlined" title="Add an item here" onPress={addItem} />
-    </EmptyState>
+    </EmptyView>
   )
 
   return (

@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { listDescendants, pathOf } from '../../../../rules/locations.js'
 import ActionButton from '../../../components/common/ActionButton.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import IconButton from '../../../components/common/IconButton.js'
 import Screen from '../../../components/common/Screen.js'
@@ -75,13 +75,13 @@ export default function LocationsScreen({ navigation }) {
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={Warehouse}
             title="Map your warehouse"
             message="Aisles hold shelves, and shelves hold bins. You can also type A1-S2-B3 as an item’s location to create all three."
           >
             <ActionButton title="Add first aisle" onPress={promptForNewLocation} />
-          </EmptyState>
+          </EmptyView>
         }
       />
     </Screen>

@@ -1,8 +1,7 @@
 // Edits `eventId`, duplicates `sourceEventId`, or creates an event from the other route params.
-import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import NotFoundScreen from '../../../components/common/NotFoundScreen.js'
+import QueryPlaceholder from '../../../components/common/QueryPlaceholder.js'
 import Screen from '../../../components/common/Screen.js'
-import Skeleton from '../../../components/common/Skeleton.js'
 import DuplicateEventForm from '../../../components/eventEditor/DuplicateEventForm.js'
 import ExistingEventForm from '../../../components/eventEditor/ExistingEventForm.js'
 import NewEventForm from '../../../components/eventEditor/NewEventForm.js'
@@ -17,7 +16,7 @@ export default function EventEditorScreen({ route }) {
   if (event.reservations) return <DuplicateEventForm sourceEvent={event} />
   return (
     <Screen title="Duplicate event">
-      {linesQuery.error ? <ErrorBanner source={linesQuery} /> : <Skeleton />}
+      <QueryPlaceholder query={linesQuery} />
     </Screen>
   )
 }

@@ -6,8 +6,8 @@ import AppText from '../../../components/common/AppText.js'
 import Card from '../../../components/common/Card.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import NotFoundScreen from '../../../components/common/NotFoundScreen.js'
+import PlaceholderCards from '../../../components/common/PlaceholderCards.js'
 import Screen from '../../../components/common/Screen.js'
-import Skeleton from '../../../components/common/Skeleton.js'
 import VirtualList from '../../../components/common/VirtualList.js'
 import { GUTTER } from '../../../constants/sizes.js'
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter.js'
@@ -62,7 +62,7 @@ export default function EventHistoryScreen({ route }) {
         renderItem={renderEntry}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
-          query.error ? <ErrorBanner source={query} /> : !query.data && <Skeleton />
+          query.error ? <ErrorBanner source={query} /> : !query.data && <PlaceholderCards />
         }
         ListFooterComponent={pageButtons}
       />

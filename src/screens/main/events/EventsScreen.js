@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ActionButton from '../../../components/common/ActionButton.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import IconButton from '../../../components/common/IconButton.js'
 import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
@@ -50,14 +50,11 @@ export default function EventsScreen({ navigation }) {
   }
 
   const emptyState = isSearching ? (
-    <EmptyState icon={SearchX} title="No events match" message="Try its name, client or venue." />
+    <EmptyView icon={SearchX} title="No events match" message="Try its name, client or venue." />
   ) : (
-    <EmptyState
-      icon={CalendarDays}
-      title={timeline.length > 0 ? 'Nothing booked' : 'No events yet'}
-    >
+    <EmptyView icon={CalendarDays} title={timeline.length > 0 ? 'Nothing booked' : 'No events yet'}>
       <ActionButton title="Add an event" onPress={openEditor} />
-    </EmptyState>
+    </EmptyView>
   )
 
   const list = (
@@ -105,7 +102,7 @@ export default function EventsScreen({ navigation }) {
     <SplitView
       list={list}
       detail={selectedId && <EventView key={selectedId} eventId={selectedId} />}
-      emptyStateProps={NO_SELECTION}
+      emptyViewProps={NO_SELECTION}
     />
   )
 }

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images'
 import { StyleSheet } from 'react-native'
 import ActionButton from '../../../components/common/ActionButton.js'
 import AppText from '../../../components/common/AppText.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import IconButton from '../../../components/common/IconButton.js'
 import ProgressBar from '../../../components/common/ProgressBar.js'
@@ -95,7 +95,7 @@ export default function BulkPhotosScreen({ navigation }) {
           </Stack>
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={Images}
             title="Choose many photos at once"
             message="A photo called “gold-arch.jpg” goes to your Gold arch. You can give the rest to any item, or make them new items."

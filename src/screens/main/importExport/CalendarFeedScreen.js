@@ -2,10 +2,10 @@
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import { useState } from 'react'
 import ActionButton from '../../../components/common/ActionButton.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
+import QueryPlaceholder from '../../../components/common/QueryPlaceholder.js'
 import Screen from '../../../components/common/Screen.js'
-import Skeleton from '../../../components/common/Skeleton.js'
 import CalendarFeedDetails from '../../../components/importExport/CalendarFeedDetails.js'
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
 import { useDevice } from '../../../hooks/useDevice.js'
@@ -23,11 +23,11 @@ export default function CalendarFeedScreen() {
     setChangedFeed(await sendRequest(calendarFeedRequests.renewFeed()))
 
   function renderContent() {
-    if (!feed) return query.error ? <ErrorBanner source={query} /> : <Skeleton />
+    if (!feed) return <QueryPlaceholder query={query} />
     if (feed.path)
       return <CalendarFeedDetails url={serverUrl + feed.path} onChange={setChangedFeed} />
     return (
-      <EmptyState
+      <EmptyView
         icon={CalendarSync}
         title="See events in your own calendar"
         message="A private link keeps every event and return date in Apple Calendar, Google Calendar or Outlook."
@@ -37,7 +37,7 @@ export default function CalendarFeedScreen() {
           isPending={action.isPending}
           onPress={() => action.runAction(createFeed)}
         />
-      </EmptyState>
+      </EmptyView>
     )
   }
 

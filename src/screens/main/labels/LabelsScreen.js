@@ -8,12 +8,12 @@ import { LABEL_TEMPLATES, paginateLabels } from '../../../../rules/warehouse/lab
 import ActionButton from '../../../components/common/ActionButton.js'
 import AppText from '../../../components/common/AppText.js'
 import { showMenu } from '../../../components/common/dialogs.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import ListRow from '../../../components/common/ListRow.js'
 import RowGroup from '../../../components/common/RowGroup.js'
 import Screen from '../../../components/common/Screen.js'
-import Section from '../../../components/common/Section.js'
 import Stepper from '../../../components/common/Stepper.js'
+import TitledSection from '../../../components/common/TitledSection.js'
 import ItemSelectionSheet from '../../../components/labels/ItemSelectionSheet.js'
 import { buildLabels } from '../../../components/labels/labelContent.js'
 import LabelPrintActions from '../../../components/labels/LabelPrintActions.js'
@@ -78,13 +78,13 @@ export default function LabelsScreen({ navigation, route: { params } }) {
   if (items.size === 0 && locations.size === 0) {
     return (
       <Screen title="Labels">
-        <EmptyState
+        <EmptyView
           icon={QrCode}
           title="Nothing to label yet"
           message="Add items or locations, then print QR labels for them here."
         >
           <ActionButton title="Add first item" onPress={() => navigation.navigate('ItemEditor')} />
-        </EmptyState>
+        </EmptyView>
       </Screen>
     )
   }
@@ -118,7 +118,7 @@ export default function LabelsScreen({ navigation, route: { params } }) {
           onPress={chooseTemplate}
         />
       </RowGroup>
-      <Section title="First sheet">
+      <TitledSection title="First sheet">
         <AppText color="muted">
           On a part-used sheet, tap the first label that is still free.
         </AppText>
@@ -128,7 +128,7 @@ export default function LabelsScreen({ navigation, route: { params } }) {
           startPosition={startPosition}
           onChange={setStartPosition}
         />
-      </Section>
+      </TitledSection>
     </Screen>
   )
 }

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native'
 import ActionButton from '../../../components/common/ActionButton.js'
 import AppText from '../../../components/common/AppText.js'
 import Card from '../../../components/common/Card.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
+import GroupHeading from '../../../components/common/GroupHeading.js'
 import IconButton from '../../../components/common/IconButton.js'
 import Screen from '../../../components/common/Screen.js'
 import SearchField from '../../../components/common/SearchField.js'
@@ -20,11 +21,7 @@ import { openSheet } from '../../../store/sheetStore.js'
 
 function renderRow({ item: row }) {
   if (row.type === 'group') return <SynonymGroupCard groupId={row.groupId} terms={row.terms} />
-  return (
-    <AppText variant="label" color="subtle" role="heading" aria-level={2} style={styles.heading}>
-      {row.title}
-    </AppText>
-  )
+  return <GroupHeading style={styles.heading}>{row.title}</GroupHeading>
 }
 
 export default function RelatedWordsScreen() {
@@ -46,13 +43,13 @@ export default function RelatedWordsScreen() {
     </Card>
   )
   const emptyState = (
-    <EmptyState
+    <EmptyView
       icon={SearchX}
       title="No group has that word"
       message="Add it with the words that mean the same."
     >
       <ActionButton title="Add a group" onPress={openNewGroupSheet} />
-    </EmptyState>
+    </EmptyView>
   )
 
   return (

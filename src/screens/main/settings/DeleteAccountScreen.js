@@ -2,7 +2,7 @@
 import Users from 'lucide-react-native/icons/users'
 import AccountDeletionForm from '../../../components/account/AccountDeletionForm.js'
 import ActionButton from '../../../components/common/ActionButton.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import Screen from '../../../components/common/Screen.js'
 import { useSession } from '../../../hooks/useDevice.js'
 import { useIsOwner, useRecords } from '../../../hooks/useReplica.js'
@@ -14,13 +14,13 @@ export default function DeleteAccountScreen({ navigation }) {
   return (
     <Screen title="Delete your account" subtitle={email} contentWidth="form">
       {isOwner && hasOtherMembers ? (
-        <EmptyState
+        <EmptyView
           icon={Users}
           title="Your team needs an Owner"
           message="Make another member the Owner, or delete the workspace in Settings. Then you can delete your account."
         >
           <ActionButton title="Choose a new Owner" onPress={() => navigation.navigate('Team')} />
-        </EmptyState>
+        </EmptyView>
       ) : (
         <AccountDeletionForm />
       )}

@@ -3,7 +3,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import { StyleSheet, View } from 'react-native'
 import Banner from '../../../components/common/Banner.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import Screen from '../../../components/common/Screen.js'
 import VirtualList from '../../../components/common/VirtualList.js'
 import PendingEditCard from '../../../components/sync/PendingEditCard.js'
@@ -53,7 +53,7 @@ export default function PendingEditsScreen() {
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={isBlocked ? banner : null}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={CloudCheck}
             title="Everything is sent"
             message="Edits that you make without signal wait here until you’re connected again."

@@ -7,7 +7,7 @@ import {
   sumIncidentQty,
 } from '../../../../rules/warehouse/incidents.js'
 import AppText from '../../../components/common/AppText.js'
-import EmptyState from '../../../components/common/EmptyState.js'
+import EmptyView from '../../../components/common/EmptyView.js'
 import Screen from '../../../components/common/Screen.js'
 import StatsCard from '../../../components/common/StatsCard.js'
 import GroupedList from '../../../components/warehouse/GroupedList.js'
@@ -47,7 +47,7 @@ export default function RepairsScreen({ route }) {
       scrollable={incidents.length === 0}
     >
       {incidents.length === 0 ? (
-        <EmptyState
+        <EmptyView
           icon={Wrench}
           title="Nothing is missing or in repair"
           message="Units show here when a check-in counts them missing or holds them for repair."

@@ -40,7 +40,7 @@ const LINKING = {
   getStateFromPath: () => undefined,
 }
 
-export default function AuthNavigator() {
+export default function AccountNavigator() {
   const isSignedIn = useSession((session) => Boolean(session.user))
   const screens = isSignedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS
   const initialScreen = getBrowserPath() === '/delete-account' ? DELETION_SCREEN : screens[0]

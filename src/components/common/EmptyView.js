@@ -5,7 +5,7 @@ import AppText from './AppText.js'
 import Icon from './Icon.js'
 import Stack from './Stack.js'
 
-export default function EmptyState({ icon, title, message, children }) {
+export default function EmptyView({ icon, title, message, children }) {
   const palette = usePalette()
   return (
     <Stack gap={8} style={styles.container}>

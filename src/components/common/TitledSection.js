@@ -6,7 +6,7 @@ import AppText from './AppText.js'
 import Stack from './Stack.js'
 
 /** `linkProps` are ActionButton props. */
-export default function Section({ title, count, badgeColor = 'muted', linkProps, children }) {
+export default function TitledSection({ title, count, badgeColor = 'muted', linkProps, children }) {
   const palette = usePalette()
   return (
     <Stack gap={10}>

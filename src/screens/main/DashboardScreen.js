@@ -20,7 +20,7 @@ import { useWorkspace } from '../../hooks/useReplica.js'
 import { getHintTargetRef } from '../../store/hintTargetStore.js'
 import { openSheet } from '../../store/sheetStore.js'
 
-export default function HomeScreen({ navigation }) {
+export default function DashboardScreen({ navigation }) {
   const workspace = useWorkspace()
   const dashboard = useDashboard()
   const { isTablet } = useLayout()
