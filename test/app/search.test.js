@@ -1,18 +1,24 @@
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native'
+import { useFixOptions } from '../../src/hooks/useFixOptions.js'
 import { useItemSearch } from '../../src/hooks/useItemSearch.js'
 import { ReplicaContext } from '../../src/hooks/useReplica.js'
 import { itemEdits } from '../../src/services/requests/itemRequests.js'
 import { newOwner } from '../support/apiUser.js'
 import { createTables } from '../support/catalogSearch.js'
+import { createConflict, createEvent, createItem } from '../support/conflicts.js'
 import { createSignedInDevice } from '../support/testDevice.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
 const TERMS_LABEL = 'Words that mean the same'
 
-function renderItemSearch(replica, query) {
-  const wrapper = ({ children }) => <ReplicaContext value={replica}>{children}</ReplicaContext>
-  return renderHook(() => useItemSearch(query), { wrapper }).result
+function renderWithReplica(replica, useHook) {
+  const ReplicaProvider = ({ children }) => (
+    <ReplicaContext value={replica}>{children}</ReplicaContext>
+  )
+  return renderHook(useHook, { wrapper: ReplicaProvider }).result
 }
+
+const renderItemSearch = (replica, query) => renderWithReplica(replica, () => useItemSearch(query))
 
 async function createReplicaWithItem() {
   const owner = await newOwner(server)
@@ -62,6 +68,17 @@ describe('useItemSearch', () => {
   test('shares the sorted list between components', async () => {
     const { replica } = await createReplicaWithItem()
     expect(renderItemSearch(replica, '').current).toBe(renderItemSearch(replica, '').current)
+  })
+})
+
+describe('useFixOptions', () => {
+  test('returns the quantity fixes while a large catalog is being indexed', async () => {
+    const replica = await createReplicaWithLargeCatalog()
+    const chair = createItem('chair', 80)
+    const proposedEvent = createEvent('wedding', 12, chair, 100)
+    const conflict = createConflict({ items: [chair], events: [], proposedEvent })
+    const options = renderWithReplica(replica, () => useFixOptions(conflict, conflict.shortage))
+    expect(options.current.reduceFix).toMatchObject({ qty: 80 })
   })
 })
 
