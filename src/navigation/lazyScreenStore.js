@@ -15,7 +15,8 @@ export async function loadLazyScreens() {
       componentsByName: await import('../screens/main/lazyScreens.js'),
     })
   } catch (error) {
-    console.error(error)
     useLazyScreenStore.setState({ hasFailed: true })
+    const isDownloadError = error.name === 'AsyncRequireError'
+    if (!isDownloadError) throw error
   }
 }
