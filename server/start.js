@@ -1,6 +1,6 @@
 // Opens the data folder and listens. The release and dev entries both start here.
 import { once } from 'node:events'
-import { mkdirSync } from 'node:fs'
+import { accessSync, constants, mkdirSync } from 'node:fs'
 import { createApp } from './app.js'
 import { backUp } from './backups/backUp.js'
 import { startChores } from './chores.js'
@@ -12,8 +12,16 @@ import { createPhotoFiles } from './photos/files.js'
 // Longer than a proxy's own 60 seconds, and than the 10 between a device's polls.
 const KEEP_ALIVE = 65_000
 
+function ensureWritableDirectory(settingName, path) {
+  try {
+    mkdirSync(path, { recursive: true, mode: 0o700 })
+    accessSync(path, constants.W_OK)
+  } catch (cause) {
+    throw new Error(`${settingName} must be a writable directory (${cause.message})`, { cause })
+  }
+}
+
 async function openDatabase(settings, now) {
-  mkdirSync(settings.dataFolder, { recursive: true, mode: 0o700 })
   const db = connect(settings.databaseFile)
   try {
     const { applied, pending } = migrationState(db.sqlite)
@@ -34,6 +42,8 @@ export async function startServer({
   clock = Date.now,
   wrap = (app) => app,
 }) {
+  ensureWritableDirectory('DATA_DIR', settings.dataFolder)
+  if (settings.backupsKept > 0) ensureWritableDirectory('BACKUP_DIR', settings.backupFolder)
   const db = await openDatabase(settings, clock())
   const files = createPhotoFiles(settings.photoFolder)
   const services = { db, files, mailer, clock, log, settings }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { readdirSync, readFileSync } from 'node:fs'
 import { test } from 'node:test'
+import { fileURLToPath } from 'node:url'
 import { withDatabase } from '../../server/backups/copies.js'
 import { listBackups } from '../../server/backups/shelf.js'
 import { connect } from '../../server/db/connection.js'
@@ -76,3 +77,14 @@ test('a wrong setting is named at the start', () => {
     /PORT must be a port.*TRUST_PROXY must be the number.*BACKUP_KEEP must be the number/s,
   )
 })
+
+for (const settingName of ['DATA_DIR', 'BACKUP_DIR']) {
+  test(`a ${settingName} that is not a directory is named at the start`, async (t) => {
+    const filePath = fileURLToPath(import.meta.url)
+    const environment = scratchEnvironment({ BACKUP_KEEP: '1', [settingName]: filePath })
+    await assert.rejects(
+      startDiskServer(t, { environment }),
+      new RegExp(`${settingName} must be a writable directory`),
+    )
+  })
+}
