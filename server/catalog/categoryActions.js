@@ -5,7 +5,8 @@ import { categoryIdNamed, saveCategory } from './categoryQueries.js'
 import { itemsInCategory, saveItem } from './itemQueries.js'
 import { requireUniqueName } from './uniqueName.js'
 
-export function renameCategory(call, { id }, { name }) {
+export function renameCategory(call, category, changes) {
+  const { id, name } = { ...category, ...changes }
   requireUniqueName({ id, name }, categoryIdNamed(call, name))
   for (const item of itemsInCategory(call, id)) saveItem(call, item, name)
   return saveCategory(call, { id, name })

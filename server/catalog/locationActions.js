@@ -6,7 +6,7 @@ import { deleteRecord } from '../sync/queries.js'
 import { isLocationInUse, locationIdNamed, locations, saveLocation } from './locationQueries.js'
 import { requireUniqueName } from './uniqueName.js'
 
-export function renameLocation(call, location, { name }) {
+export function renameLocation(call, location, { name = location.name }) {
   const renamed = { ...location, name }
   requireUniqueName(renamed, locationIdNamed(call, location.parentId, name))
   return saveLocation(call, renamed)

@@ -6,11 +6,21 @@ import { toIso } from '../../rules/time.js'
 import { bearerTokenHash, identify } from './caller.js'
 import { parseInput } from './input.js'
 import { limiterFor, limiterPerUser } from './rateLimit.js'
-import { attemptOf } from './replies.js'
+import { attemptOf, earlierReply } from './replies.js'
 import { readUpload } from './upload.js'
 import { runWrite } from './write.js'
 
 const readJson = express.json({ limit: LIMITS.requestBytes, type: () => true })
+
+// The caller is no longer a member, so a retry would fail the route's access check.
+const replayMembershipEnd = (services) => (request, response, next) => {
+  const { db, clock } = services
+  const caller = identify(db, 'user', bearerTokenHash(request), toIso(clock()))
+  const attempt = attemptOf(request, caller)
+  const json = attempt && earlierReply(db, attempt)
+  if (json) response.type('json').send(json)
+  else next()
+}
 
 // The caller is known before the body is read, so a stranger can't make the server hold an upload.
 const beginCall = (route, services) => (request, response, next) => {
@@ -55,6 +65,7 @@ export function createRouter(routes, services) {
     const readBody = route.upload ? readUpload : route.body && readJson
     router[route.method](
       route.path,
+      route.endsMembership ? replayMembershipEnd(services) : [],
       beginCall(route, services),
       route.access === 'public' ? [] : perUser,
       readBody ?? [],

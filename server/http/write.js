@@ -6,6 +6,8 @@ import { takeRevision } from '../sync/queries.js'
 import { identify } from './caller.js'
 import { earlierReply, rememberReply } from './replies.js'
 
+const pickTombstone = ({ id, revision, deleted }) => ({ id, revision, deleted })
+
 /** Returns the response as JSON text. Slow work belongs in the route's `prepare`, outside the lock. */
 export async function runWrite(route, call, attempt) {
   const { db } = call
@@ -20,7 +22,7 @@ export async function runWrite(route, call, attempt) {
     const caller = identify(db, route.access, call.tokenHash, at, call.workspaceId)
     const earlier = replay()
     if (earlier) return earlier
-    const reply = JSON.stringify(
+    const result =
       route.handle({
         ...call,
         ...caller,
@@ -29,9 +31,11 @@ export async function runWrite(route, call, attempt) {
         prepared,
         nextRevision: (workspaceId = caller.workspaceId) => takeRevision(db, workspaceId),
         afterCommit: (work) => followUps.push(work),
-      }) ?? {},
-    )
-    if (attempt) rememberReply(db, attempt, reply, at)
+      }) ?? {}
+    const reply = JSON.stringify(result)
+    // A response that is stored after the membership ends must hold none of the workspace's data.
+    const storedReply = route.endsMembership ? JSON.stringify(pickTombstone(result)) : reply
+    if (attempt) rememberReply(db, attempt, storedReply, at)
     return reply
   })
 

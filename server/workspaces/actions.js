@@ -53,8 +53,9 @@ export function changeWorkspace(call) {
 export const renewInviteCode = (call) => updateWorkspace(call, { inviteCode: generateCode() })
 
 export function deleteWorkspace(call) {
+  const workspace = findWorkspace(call)
   markMembersOfDeletedWorkspace(call)
   markWorkspaceDeleted(call)
   startWorkspacePurge(call)
-  return { id: call.workspaceId, deleted: true }
+  return { ...workspace, deleted: true }
 }

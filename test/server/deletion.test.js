@@ -38,6 +38,26 @@ function isTextOnDisk({ services: { settings } }, text) {
   return paths.some((path) => readFileSync(path).includes(text))
 }
 
+test('deleting a workspace returns it', async (t) => {
+  const { owner } = await openBusiness(t)
+  const workspace = await owner.get('/workspace')
+  assert.deepEqual(await owner.delete('/workspace'), { ...workspace, deleted: true })
+})
+
+test('a retried workspace deletion succeeds with only the tombstone', async (t) => {
+  const { owner } = await openBusiness(t)
+  const sendDeletion = () => owner.delete('/workspace', undefined, { 'Idempotency-Key': 'delete' })
+  const { id, revision } = await sendDeletion()
+  assert.deepEqual(await sendDeletion(), { id, revision, deleted: true })
+})
+
+test('a retried request to leave a workspace returns its first response', async (t) => {
+  const { member } = await setUpTeam(t)
+  const sendLeave = () => member.post('/workspace/leave', undefined, { 'Idempotency-Key': 'leave' })
+  const expected = await sendLeave()
+  assert.deepEqual(await sendLeave(), expected)
+})
+
 test('deleting a workspace leaves only the account’s rows', async (t) => {
   const { server, owner } = await openBusiness(t)
   await createLinkedRecords(owner)

@@ -11,9 +11,6 @@ after(stopHarness)
 const workspaceRoutes = routes.filter(({ access }) => access === 'member' || access === 'owner')
 const workspaceWriteRoutes = workspaceRoutes.filter(({ method }) => method !== 'get')
 
-const endsMembership = (route) =>
-  ['DELETE /workspace', 'POST /workspace/leave'].includes(formatRoute(route))
-
 /** Matches the tenant's name and the id of any of its records. */
 function buildTenantPattern({ name, owner, member, idsBySegment, valuesByField }) {
   const ids = [
@@ -122,7 +119,7 @@ describe('a stored response is not replayed to another user', () => {
 })
 
 describe('a stored response is not replayed after the user moves to another workspace', () => {
-  for (const route of workspaceWriteRoutes.filter((route) => !endsMembership(route))) {
+  for (const route of workspaceWriteRoutes.filter((route) => !route.endsMembership)) {
     test(formatRoute(route), () =>
       runWithRoute(route, async ({ send, request }) => {
         await storeMarkedResponse({ send, request })
@@ -135,7 +132,7 @@ describe('a stored response is not replayed after the user moves to another work
 })
 
 describe('a retried request that ended a membership does not end the next one', () => {
-  for (const route of workspaceWriteRoutes.filter(endsMembership)) {
+  for (const route of workspaceWriteRoutes.filter((route) => route.endsMembership)) {
     test(formatRoute(route), () =>
       runWithRoute(route, async ({ send, request, user }) => {
         await send(addIdempotencyKey(request))
@@ -148,7 +145,8 @@ describe('a retried request that ended a membership does not end the next one', 
 })
 
 describe('a stored response of an Owner route is not replayed to a former Owner', () => {
-  for (const route of workspaceWriteRoutes.filter(({ access }) => access === 'owner')) {
+  const ownerRoutes = workspaceWriteRoutes.filter(({ access }) => access === 'owner')
+  for (const route of ownerRoutes.filter((route) => !route.endsMembership)) {
     test(formatRoute(route), () =>
       runWithRoute(route, async ({ send, request }) => {
         await storeMarkedResponse({ send, request })
