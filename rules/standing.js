@@ -1,5 +1,6 @@
 // How a saved line stands: facts such as a loss or a late return can leave it short.
 import { eventsHolding, holdsDuring, overlaps, peakHeld, totalHeld } from './availability.js'
+import { refreshLineName } from './events/itemNames.js'
 import { eventWindow, isLive, isOverdue, ownUnits, withTurnaround } from './holds.js'
 import { FOREVER } from './time.js'
 
@@ -36,6 +37,7 @@ export const shortLinesOf = (stock, event) =>
   (event.reservations ?? [])
     .map((line) => ({ line, shortBy: standingOf(stock, event, line).shortBy }))
     .filter(({ shortBy }) => shortBy > 0)
+    .map(({ line, shortBy }) => ({ line: refreshLineName(line, stock.items), shortBy }))
 
 /** The events still to finish that have short lines, soonest first, each as `{ event, lines }`. */
 export const shortEventsOf = (stock, events) =>

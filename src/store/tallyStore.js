@@ -10,7 +10,7 @@ import { warehouseRequests } from '../services/requests/warehouseRequests.js'
 import { readEntries } from '../services/storageOperations.js'
 
 const SAVED_ELSEWHERE_MESSAGE =
-  'Part of this count was saved from another window. Check it before you save again.'
+  'This count was already saved from another window. Check the totals and add what is left.'
 
 const hasCounts = (tally) => Object.keys(tally.counts).length > 0
 
@@ -20,7 +20,13 @@ export const needsReconciliation = (tally, event) =>
 
 export function createTallyStore({ storage, generateId, showToast }, replica) {
   const keyPrefix = `tallies/${replica.scope}/`
-  const store = createStore(() => ({ tallies: new Map(), isLoaded: false, isPersisted: true }))
+  const store = createStore(() => ({
+    tallies: new Map(),
+    isLoaded: false,
+    isPersisted: true,
+    // `{ eventId }` of the latest tally that the server has saved in full.
+    lastSavedTally: null,
+  }))
 
   const getEvent = (eventId) => replica.recordsStore.getState().events.get(eventId)
   const createTally = (counts) => ({ counts, idempotencyKey: generateId(), attempts: [] })
@@ -48,7 +54,9 @@ export function createTallyStore({ storage, generateId, showToast }, replica) {
   async function completeAttempt(eventId, idempotencyKey, savedLines) {
     const tally = getTally(eventId)
     if (tally.idempotencyKey !== idempotencyKey) return
-    await saveTally(eventId, createTally(subtractSavedLines(tally.counts, savedLines)))
+    const remainingTally = createTally(subtractSavedLines(tally.counts, savedLines))
+    await saveTally(eventId, remainingTally)
+    if (!hasCounts(remainingTally)) store.setState({ lastSavedTally: { eventId } })
   }
 
   /** Returns false when the server committed a different request under `idempotencyKey`. */
@@ -70,7 +78,12 @@ export function createTallyStore({ storage, generateId, showToast }, replica) {
     for (const lines of attempts) {
       if (await sendAttempt(eventId, idempotencyKey, lines)) return
     }
-    await completeAttempt(eventId, idempotencyKey, [])
+    // Another window committed an unknown part of these counts, so none can be submitted again.
+    if (getTally(eventId).idempotencyKey === idempotencyKey) {
+      await saveTally(eventId, createTally({}))
+    }
+    replica.syncChanges()
+    showToast(SAVED_ELSEWHERE_MESSAGE)
     throw new Refusal('saved_elsewhere', SAVED_ELSEWHERE_MESSAGE)
   }
 

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { printAsync } from 'expo-print'
-import { DeviceEventEmitter } from 'react-native'
+import { AppState, DeviceEventEmitter } from 'react-native'
 import { newMember, newOwner } from '../support/apiUser.js'
-import { createTestNetwork } from '../support/testNetwork.js'
+import { createTestNetwork, rejectAsOffline } from '../support/testNetwork.js'
 import { bookGala, getEventTimes, markGalaOut, recordPull } from '../support/warehouse.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
@@ -15,6 +15,14 @@ async function checkInGala(chairCounts) {
   await owner.checkIn(gala.event, { returnedQty: 1 }, chairCounts, { returnedQty: 12 })
   return { owner, ...gala, checkInPath: `events/${gala.event.id}/check-in` }
 }
+
+/** Returning to the foreground starts a sync. */
+function resumeApp() {
+  const listenerCalls = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change')
+  act(() => listenerCalls.forEach(([, listener]) => listener('active')))
+}
+
+beforeEach(() => AppState.addEventListener.mockClear())
 
 test('a negative count corrects a saved count', async () => {
   const { owner, checkInPath } = await checkInGala({ returnedQty: 30 })
@@ -41,6 +49,41 @@ test('a count that overlaps another user’s count is flagged on its line', asyn
   await owner.checkIn(event, {}, { returnedQty: 30 })
   await pressButton('Save')
   expect(await screen.findByText('30 too many')).toBeOnTheScreen()
+})
+
+test('a check-in that is confirmed after a lost response lists the short events', async () => {
+  const { owner, chair, checkInPath } = await checkInGala({ returnedQty: 115 })
+  await owner.book(chair, 200, { name: 'Wedding', ...getEventTimes(4) })
+  const network = createTestNetwork(server)
+  await renderApp(owner, checkInPath, { backendClient: network })
+  await fillField('Missing, Chair', '5')
+  network.interceptRequests((request, forwardRequest) =>
+    forwardRequest(request).then(rejectAsOffline),
+  )
+  await pressButton('Save')
+  await screen.findByRole('button', { name: 'Retry' })
+  network.connect()
+  resumeApp()
+  expect(await screen.findByRole('button', { name: 'Fix Wedding' })).toBeOnTheScreen()
+})
+
+test('a pull list shows a sub-hired line under its item’s new name', async () => {
+  const owner = await newOwner(server)
+  const item = await owner.addItem()
+  const event = await owner.addEvent({ lines: [{ itemId: item.id, qty: 1, subHiredQty: 1 }] })
+  await renderApp(owner, `events/${event.id}/pull-list`)
+  await owner.patch(`/items/${item.id}`, { name: 'Moon gate' })
+  resumeApp()
+  expect(await screen.findByText('Moon gate')).toBeOnTheScreen()
+})
+
+test('a short alert on Home shows the item’s new name', async () => {
+  const owner = await newOwner(server)
+  const { chair } = await bookGala(owner, 2)
+  await renderApp(owner)
+  await owner.patch(`/items/${chair.id}`, { name: 'Stool', qtyOwned: 100 })
+  resumeApp()
+  expect(await screen.findByText(/Stool: 20 short/)).toBeOnTheScreen()
 })
 
 test('the damage bill is one tap away after a loss', async () => {

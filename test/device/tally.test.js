@@ -141,6 +141,16 @@ test('a tally that another window submitted is not added again after an edit', a
   assert.equal((await fetchChairLine()).returnedQty, 30)
 })
 
+test('retrying a tally that another window submitted adds nothing', async (t) => {
+  const { app, startApp, fetchChairLine } = await setUpTally(t)
+  await app.setCount({ returnedQty: 30 })
+  await (await startApp()).submitTally()
+  await app.setCount({ returnedQty: 31 })
+  await assert.rejects(app.submitTally(), { code: 'saved_elsewhere' })
+  await app.submitTally()
+  assert.equal((await fetchChairLine()).returnedQty, 30)
+})
+
 test('a tally can be submitted when storage is full', async (t) => {
   const { app, services, fetchChairLine } = await setUpTally(t)
   t.mock.method(services.storage, 'setValue', () => Promise.reject(new Error('SQLITE_FULL')))

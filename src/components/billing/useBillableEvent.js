@@ -1,21 +1,10 @@
 // An event with its lines under the items' current names, as the server would bill it.
 import { useMemo, useState } from 'react'
+import { refreshLineNames } from '../../../rules/events/itemNames.js'
 import { useRecord, useReplica, useTable } from '../../hooks/useReplica.js'
 import { useServerQuery } from '../../hooks/useServerQuery.js'
 
-function applyCatalogNames(event, items) {
-  if (!event?.reservations) return event
-  const reservations = event.reservations.map((line) => ({
-    ...line,
-    itemName: items.get(line.itemId)?.name ?? line.itemName,
-  }))
-  return { ...event, reservations }
-}
-
-/**
- * Renaming an item does not change its events' revisions, so the replica's line names can be stale.
- * The server's copy is preferred; the replica is used while it loads and when offline.
- */
+/** The server's copy is preferred. The replica is used while it loads and when offline. */
 export function useBillableEvent(eventId) {
   const { syncChanges } = useReplica()
   const localEvent = useRecord('events', eventId)
@@ -30,7 +19,7 @@ export function useBillableEvent(eventId) {
     () =>
       serverEvent?.revision >= localEvent?.revision
         ? serverEvent
-        : applyCatalogNames(localEvent, items),
+        : refreshLineNames(localEvent, items),
     [serverEvent, localEvent, items],
   )
 

@@ -2,13 +2,10 @@
 import { useNavigation } from '@react-navigation/native'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import { AccessibilityInfo, Keyboard } from 'react-native'
-import { listWithheldItemIds } from '../../../rules/warehouse/incidents.js'
 import { countAllAsReturned } from '../../../rules/warehouse/tally.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js'
-import { useReplica } from '../../hooks/useReplica.js'
 import { useTallyStore } from '../../hooks/useTally.js'
-import { showAffectedEvents } from '../booking/showAffectedEvents.js'
 import Banner from '../common/Banner.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Stack from '../common/Stack.js'
@@ -18,7 +15,6 @@ import TallyWarning from './TallyWarning.js'
 /** `totals` is the result of getCheckInTotals, including the unsubmitted counts. */
 export default function CheckInFooter({ event, totals, hasTally }) {
   const navigation = useNavigation()
-  const replica = useReplica()
   const { updateCounts, submitTally } = useTallyStore()
   const saveAction = useAsyncAction()
   const isCounting = hasTally || totals.remainingQty > 0
@@ -35,8 +31,6 @@ export default function CheckInFooter({ event, totals, hasTally }) {
     Keyboard.dismiss()
     await submitTally(event.id)
     AccessibilityInfo.announceForAccessibility('Check-in saved')
-    const { events, items } = replica.recordsStore.getState()
-    await showAffectedEvents(replica, listWithheldItemIds(events.get(event.id), items))
   }
 
   return (

@@ -21,6 +21,7 @@ import GroupedList from './GroupedList.js'
 import LargeButton from './LargeButton.js'
 import ProgressSummary from './ProgressSummary.js'
 import SearchableList from './SearchableList.js'
+import { useAffectedEventsSheet } from './useAffectedEventsSheet.js'
 
 export default function CheckInForm({ event }) {
   const { recordsStore } = useReplica()
@@ -32,6 +33,7 @@ export default function CheckInForm({ event }) {
   const [scannedItemId, setScannedItemId] = useState(null)
   const scannedLine = lines.find((line) => line.itemId === scannedItemId)
   const totals = getCheckInTotals(lines, counts)
+  useAffectedEventsSheet(event.id)
 
   const changeCount = useCallback(
     (line, changes) =>
