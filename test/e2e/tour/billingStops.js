@@ -1,0 +1,19 @@
+// The tour's stops in billing.
+import { openSheetWith } from './steps.js'
+
+export const BILLING_STOPS = [
+  { screen: 'Quote', path: '/events/{Lumen press dinner}/quote' },
+  { screen: 'ReceiptPreview', path: '/events/{Symphony patrons’ gala}/receipt' },
+  {
+    screen: 'DamageReceipt',
+    path: '/events/{Symphony patrons’ gala}/damage-receipt',
+    views: { ChargeSheet: [openSheetWith(/, damaged/)] },
+  },
+  { screen: 'Receipts', path: '/receipts' },
+  {
+    screen: 'Receipt',
+    path: '/receipts/{Receipt 1}',
+    views: { 'receipt status menu': [openSheetWith('Void or replace')] },
+  },
+  { screen: 'Insights', path: '/insights' },
+]
