@@ -1,6 +1,7 @@
 // Dims the window except for one round target, which stays pressable, and shows `children` below it.
 import { useEffect, useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Circle, Mask, Rect } from 'react-native-svg'
 import { FOCUS_SCOPES } from '../../constants/focusScopes.js'
 import { FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
@@ -45,6 +46,7 @@ const getSurroundingRectangles = ({ left, top, width, height }) => [
 export default function HintOverlay({ label, targetName, children }) {
   const palette = usePalette()
   const windowSize = useWindowDimensions()
+  const insets = useSafeAreaInsets()
   const measuredCutout = useCutout(targetName)
   const cutout = measuredCutout ?? {
     left: windowSize.width / 2,
@@ -58,6 +60,7 @@ export default function HintOverlay({ label, targetName, children }) {
   const maxCardLeft = windowSize.width - GUTTER / 2 - cardWidth
   const cardLeft = Math.max(GUTTER / 2, Math.min(maxCardLeft, targetCenterX - cardWidth / 2))
   const cardTop = cutout.top + cutout.height + ARROW_SIZE
+  const maxHeight = windowSize.height - cardTop - insets.bottom - GUTTER
 
   const circle = { cx: targetCenterX, cy: cutout.top + cutout.height / 2, r: cutout.height / 2 }
 
@@ -96,7 +99,9 @@ export default function HintOverlay({ label, targetName, children }) {
           { left: cardLeft, top: cardTop, width: cardWidth, backgroundColor: palette.raised },
         ]}
       >
-        {children}
+        <ScrollView style={{ maxHeight }} contentContainerStyle={styles.cardContent}>
+          {children}
+        </ScrollView>
       </View>
     </View>
   )
@@ -107,5 +112,6 @@ const styles = StyleSheet.create({
   touchBlocker: { position: 'absolute' },
   decoration: { position: 'absolute', pointerEvents: 'none' },
   arrow: { width: ARROW_SIZE, height: ARROW_SIZE, transform: [{ rotate: '45deg' }] },
-  card: { position: 'absolute', gap: GUTTER, padding: FORM_PADDING, borderRadius: RADIUS.card },
+  card: { position: 'absolute', borderRadius: RADIUS.card },
+  cardContent: { gap: GUTTER, padding: FORM_PADDING },
 })
