@@ -5,7 +5,7 @@ import { join } from 'node:path'
 const SOURCE_DIRECTORY = join(import.meta.dirname, '../../../src')
 const SCREEN_LIST_FILE = /^navigation.\w+(Screens|Navigator)\.js$/
 const SCREEN_ENTRY = /\bname: '(\w+)'(?:[^}]*\btitle: '([^']+)')?/g
-const SHEET_REFERENCE = /[(,]\s*([A-Z]\w+Sheet)[,)]/g
+const SHEET_REFERENCE = /[(,]\s*(?!StyleSheet)([A-Z]\w+Sheet)[,)]/g
 
 const findInSources = (filePattern, textPattern) =>
   readdirSync(SOURCE_DIRECTORY, { recursive: true })
