@@ -37,8 +37,6 @@ export function connect(path) {
   sqlite.pragma('secure_delete = ON')
   // The log grows during a backup or an import, and would otherwise keep that size.
   sqlite.pragma(`journal_size_limit = ${LOG_BYTES_KEPT}`)
-  // A savepoint's journal would otherwise spill to a temporary file.
-  sqlite.pragma('temp_store = MEMORY')
 
   const getStatement = memoizeBySql((sql) => sqlite.prepare(sql))
   const getRowReader = memoizeBySql((sql) => createRowReader(sqlite.prepare(sql)))

@@ -18,6 +18,8 @@ export function createGroupCommit(db) {
 
   function runInTransaction(writes) {
     try {
+      // A single write needs no savepoint, which would journal every page that it changes.
+      if (writes.length === 1) return [{ result: db.write(writes[0].work) }]
       return db.write(() => writes.map(runInSavepoint))
     } catch (error) {
       return writes.map(() => ({ error }))

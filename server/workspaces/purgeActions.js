@@ -9,6 +9,8 @@ import {
 } from './purgeQueries.js'
 
 const BATCH_INTERVAL_MS = 10
+// Shutdown waits for a background job, so a resumed purge pauses until the job's next run.
+const RESUME_TIMEOUT_MS = 10_000
 
 /** Call it in a write transaction. Returns `{ isComplete, photoIds? }`. */
 function purgeBatch({ db, workspaceId }) {
@@ -20,12 +22,12 @@ function purgeBatch({ db, workspaceId }) {
   return { isComplete: true, photoIds }
 }
 
-async function completePurge({ db, files, workspaceId }, firstResult = { isComplete: false }) {
+async function completePurge({ db, files, workspaceId }, { firstResult, signal }) {
   let result = firstResult
-  while (!result.isComplete) {
+  while (!result?.isComplete) {
     await delay(BATCH_INTERVAL_MS)
-    // The server has stopped. resumeWorkspacePurges continues at its next start.
-    if (!db.sqlite.open) return
+    // resumeWorkspacePurges continues from here.
+    if (!db.sqlite.open || signal?.aborted) return
     result = db.write(() => purgeBatch({ db, workspaceId }))
   }
   truncateWriteAheadLog(db)
@@ -36,11 +38,12 @@ async function completePurge({ db, files, workspaceId }, firstResult = { isCompl
 /** The first batch runs in the caller's transaction, and is enough for a small workspace. */
 export function startWorkspacePurge(call) {
   const firstResult = purgeBatch(call)
-  call.afterCommit(() => completePurge(call, firstResult))
+  call.afterCommit(() => completePurge(call, { firstResult }))
 }
 
 export async function resumeWorkspacePurges(services) {
+  const signal = AbortSignal.timeout(RESUME_TIMEOUT_MS)
   for (const workspaceId of listDeletedWorkspaceIds(services.db)) {
-    await completePurge({ ...services, workspaceId })
+    await completePurge({ ...services, workspaceId }, { signal })
   }
 }

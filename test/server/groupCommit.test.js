@@ -73,3 +73,9 @@ test('an error that aborts the transaction rejects every write of its group', as
   assert.deepEqual(outcomes, Array(3).fill('SQLITE_CONSTRAINT_PRIMARYKEY'))
   assert.deepEqual(listCommittedNames(), [])
 })
+
+// In memory, the cost of a savepoint's journal is quadratic in the number of statements.
+test('savepoint journals are not forced into memory', (t) => {
+  const { db } = setUpDatabase(t)
+  assert.equal(db.sqlite.pragma('temp_store', { simple: true }), 0)
+})
