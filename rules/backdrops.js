@@ -7,6 +7,10 @@ export const joinLineItems = (lines, items) =>
     .filter(({ itemId }) => items.has(itemId))
     .map(({ itemId, qty }) => ({ item: items.get(itemId), qty }))
 
+/** `backdrops` is a Map by id. */
+export const listBackdropsWithItem = (backdrops, itemId) =>
+  [...backdrops.values()].filter(({ lines }) => lines.some((line) => line.itemId === itemId))
+
 /** `itemLines` is the result of `joinLineItems`. */
 export const calculateRentalValue = (itemLines) =>
   subtotalOf(itemLines.map(({ item, qty }) => ({ qty, unitPrice: item.rentalPrice })))

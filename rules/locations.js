@@ -1,4 +1,5 @@
 // The warehouse tree: aisles hold shelves, and shelves hold bins.
+import { groupByKey } from './collections.js'
 import { LIMITS } from './limits.js'
 import { byName, nameKey } from './names.js'
 
@@ -19,12 +20,8 @@ export const pathOf = (locations, id) =>
 
 /** Returns a Map from parentId (null for aisles) to its children, in natural name order. */
 export function groupLocationsByParent(locations) {
-  const childrenByParentId = new Map()
-  for (const location of [...locations.values()].sort(byName)) {
-    if (!childrenByParentId.has(location.parentId)) childrenByParentId.set(location.parentId, [])
-    childrenByParentId.get(location.parentId).push(location)
-  }
-  return childrenByParentId
+  const sortedLocations = [...locations.values()].sort(byName)
+  return groupByKey(sortedLocations, (location) => location.parentId)
 }
 
 /** Returns the descendants of `parentId` in depth-first order, skipping the subtrees of `collapsedIds`. */
@@ -56,9 +53,13 @@ const TRAILING_SEPARATOR = /[-–—/>›]$/
 // Matches the gaps in "Aisle 3 Shelf B Bin 4" and "Garage, shelf 2", but not in "Top shelf left".
 const GAP_BEFORE_KIND = /(?:(\d| [a-z]) |, ?)(?=(?:shelf|bin) )/gi
 const MAX_PATH_LENGTH = LOCATION_KINDS.length * (LIMITS.name + ' > '.length)
+const SEPARATORS_AND_SPACES = /[\s\-–—/>›]+/g
 
 const PATH_SHAPE_PROBLEM = 'Write a location as aisle, shelf and bin, such as A1-S2-B3.'
 const NAME_LENGTH_PROBLEM = `Use at most ${LIMITS.name} characters for an aisle, shelf or bin.`
+
+/** Replaces each run of path separators and whitespace in `path` with one space. */
+export const normalizeSeparators = (path) => path.replace(SEPARATORS_AND_SPACES, ' ')
 
 const getIndexKey = (parentId, name) => `${parentId ?? ''}/${nameKey(name)}`
 

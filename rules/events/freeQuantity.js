@@ -9,6 +9,15 @@ export function getFreeQuantity(stock, event, item) {
   return Math.max(0, available(stock, item.id, window, event.id) - totalHeld(ownHolds))
 }
 
+/**
+ * Returns the units of `item` that are free during `window`. A window that ends after `todayEnd` is
+ * checked in order to book it, so it includes the turnaround that the booking would hold.
+ */
+export function getFreeQuantityInWindow(stock, item, window, todayEnd) {
+  const heldWindow = window.until > todayEnd ? withTurnaround(window, item) : window
+  return Math.max(0, available(stock, item.id, heldWindow))
+}
+
 /** Returns how many of `lines`, each `{ item, qty }`, would be short if added to `event`. */
 export const countShortLines = (stock, event, lines) =>
   lines.filter(({ item, qty }) => qty > getFreeQuantity(stock, event, item)).length

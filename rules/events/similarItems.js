@@ -1,4 +1,4 @@
-// Ranks the items that could stand in for another, by category and by the words in their names.
+// Ranks the items that could substitute for another, by category and by the words in their names.
 import { stemWord, tokenizeText } from '../search/tokens.js'
 
 const MAX_CANDIDATES = 200
@@ -10,7 +10,7 @@ const PACKAGING_NOUNS = new Set(['set', 'pair', 'duo', 'trio', 'pack', 'bundle',
 
 const getStems = (text) => tokenizeText(text).map(stemWord)
 
-/** Returns the word that names the thing: "chair" in "Gold chairs", "vase" in "Vase, tall, gold". */
+/** Returns the head noun of `itemName`: "chair" in "Gold chairs", "vase" in "Vase, tall, gold". */
 export function getHeadNoun(itemName) {
   const [mainPhrase] = itemName.split(QUALIFIER_SEPARATOR)
   // Words of up to 2 characters are usually units, such as "cm" or "ft".

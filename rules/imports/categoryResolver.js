@@ -1,9 +1,10 @@
 // Finds the category that a row names, and plans it when it does not exist.
+import { indexById } from '../collections.js'
 import { LIMITS } from '../limits.js'
 import { getTextKey, truncateText } from './cellText.js'
 
 export function createCategoryResolver(categories, generateId) {
-  const categoriesById = new Map(categories.map((category) => [category.id, category]))
+  const categoriesById = indexById(categories)
   const idsByKey = new Map(categories.map(({ id, name }) => [getTextKey(name), id]))
 
   /** Returns `{ id, problem? }`. */

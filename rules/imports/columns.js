@@ -6,17 +6,17 @@ import { GLOBAL_STOP_WORDS, HEADER_NAMES } from './headerNames.js'
 const MAX_HEADER_LENGTH = 60
 // A lower rank is a better match.
 const KEYWORD_RANK = 100
-const VAGUE_NAME_RANK = 200
+const GENERIC_NAME_RANK = 200
 const LEVEL_FIELDS = ['aisle', 'shelf', 'bin']
 
 const parseList = (list = '') => list.replace(/\s/g, '').split(',').filter(Boolean)
 
 const HEADER_PATTERNS = HEADER_NAMES.map(
-  ({ field, names, keywords, vagueNames, stopWords, onlyWith }) => ({
+  ({ field, names, keywords, genericNames, stopWords, onlyWith }) => ({
     field,
     names: parseList(names),
     keywords: parseList(keywords),
-    vagueNames: parseList(vagueNames),
+    genericNames: parseList(genericNames),
     stopWords: [...parseList(stopWords), ...parseList(GLOBAL_STOP_WORDS)],
     onlyWith: parseList(onlyWith),
   }),
@@ -40,10 +40,10 @@ function matchHeader(header, patterns) {
   const words = tokenizeHeader(header)
   const key = words.join('')
   const matches = []
-  for (const { field, names, vagueNames } of patterns) {
+  for (const { field, names, genericNames } of patterns) {
     if (names.includes(key)) matches.push({ field, key, rank: names.indexOf(key) })
-    if (vagueNames.includes(key)) {
-      matches.push({ field, key, rank: VAGUE_NAME_RANK + vagueNames.indexOf(key) })
+    if (genericNames.includes(key)) {
+      matches.push({ field, key, rank: GENERIC_NAME_RANK + genericNames.indexOf(key) })
     }
   }
   if (matches.length > 0) return matches
@@ -56,7 +56,11 @@ function matchHeader(header, patterns) {
 }
 
 // Ties are broken by header text, so the result does not depend on the column order.
-const compareMatches = (a, b) => a.rank - b.rank || Number(a.key > b.key) - Number(a.key < b.key)
+function compareMatches(a, b) {
+  if (a.rank !== b.rank) return a.rank - b.rank
+  if (a.key === b.key) return 0
+  return a.key < b.key ? -1 : 1
+}
 
 /** Gives `targetField` to the first `sourceField` column, unless a column already has it. */
 function promoteField(fields, sourceField, targetField) {

@@ -1,9 +1,9 @@
-// Header names from hand-kept sheets and from Rentman, Sortly, Booqable, Goodshuffle, Shelf and
+// Header names from custom spreadsheets and from Rentman, Sortly, Booqable, Goodshuffle, Shelf and
 // Homebox. Matching ignores case, accents, spacing and punctuation.
 //
 // names         whole headers, best first
 // keywords      single words that identify an unknown header; the first entry that matches wins
-// vagueNames    whole headers that are used only when no other column matches the field
+// genericNames  whole headers that are used only when no other column matches the field
 // stopWords     words that cancel a keyword match for this entry
 // onlyWith      whole headers, one of which the sheet must also have for this entry to apply
 
@@ -15,18 +15,18 @@ export const HEADER_NAMES = [
       hb asset id, sku, item code, product code, stock code, item number, item no, stock number,
       stock no, inventory number, product number, artikelnummer`,
     keywords: 'sku',
-    vagueNames: 'code, ref, reference',
+    genericNames: 'code, ref, reference',
   },
   {
     field: 'replacementCost',
     names: `replacement cost, replacement value, replacement price, list price, valuation,
       purchase price, hb purchase price, cost price, unit cost`,
     keywords: 'replacement, replace, purchase, paid, neuwert, einkaufspreis',
-    vagueNames: 'retail price, retail value, rrp, msrp, unit value, value each, cost each, cost',
+    genericNames: 'retail price, retail value, rrp, msrp, unit value, value each, cost each, cost',
     stopWords: 'total, from, time, order, year, quantity, qty',
   },
   // Elsewhere "Value" is the price multiplied by the quantity.
-  { field: 'replacementCost', vagueNames: 'value', onlyWith: 'total value, custody' },
+  { field: 'replacementCost', genericNames: 'value', onlyWith: 'total value, custody' },
   { field: 'fallbackPrice', names: 'flat fee price' },
   {
     field: 'rentalPrice',
@@ -34,38 +34,42 @@ export const HEADER_NAMES = [
       base price, day rate, daily rate, rental rate, rental cost, hire cost, hire fee,
       rental fee, hire charge, rental, rent, hire, client price, customer price, price, unit price`,
     keywords: 'price, prices, rate, fee, charge, preis, mietpreis, prix, tarif, precio, prijs',
-    vagueNames: 'per day, rent per day, rental per day, hire per day, rents for',
+    genericNames: 'per day, rent per day, rental per day, hire per day, rents for',
     stopWords: `total, type, period, structure, tax, delivery, late, sale, sell, selling, resale,
       retail, wholesale, buy, bought, cleaning, laundry, damage, deposit, setup, install`,
   },
   { field: 'turnaroundHours', names: 'turnaround hours' },
   { field: 'aisle', names: 'aisle, aisle number, aisle no, primary folder', keywords: 'aisle' },
-  { field: 'shelf', names: 'shelf, shelf number, shelf no, subfolder level 1', vagueNames: 'rack' },
+  {
+    field: 'shelf',
+    names: 'shelf, shelf number, shelf no, subfolder level 1',
+    genericNames: 'rack',
+  },
   {
     field: 'bin',
     names: 'bin, bin number, bin no, subfolder level 2, subfolder level 3, subfolder level 4',
-    vagueNames: 'box, box number, box no, tote, tote number, tub, tub number',
+    genericNames: 'box, box number, box no, tote, tote number, tub, tub number',
   },
   {
     field: 'location',
     names: 'location, storage location, location in warehouse, attr location, hb location, where',
     keywords: `location, where, storage, stored, kept, warehouse, shelf, bin, lagerort, standort,
       emplacement, ubicacion, locatie`,
-    vagueNames: 'place, room',
+    genericNames: 'place, room',
     stopWords: 'quantity, qty, count, bought, purchased',
   },
   {
     field: 'category',
     names: 'category, primary category, folder folder, folder',
     keywords: 'category, categories, kategorie, categorie, categoria',
-    vagueNames: 'type, item type, product type, group, kind, collection',
+    genericNames: 'type, item type, product type, group, kind, collection',
   },
   {
     field: 'tags',
     names: `tags, tag list, keywords, labels, hb tags, hb labels, sub category, style, theme,
       style theme`,
     keywords: 'tags, keywords',
-    vagueNames: 'tag',
+    genericNames: 'tag',
   },
   {
     field: 'description',
@@ -80,7 +84,7 @@ export const HEADER_NAMES = [
       diameter, shape, material, fabric, finish, condition`,
   },
   // Elsewhere "Total" is an amount of money.
-  { field: 'qtyOwned', vagueNames: 'total', onlyWith: 'out, on hire, rented, booked, reserved' },
+  { field: 'qtyOwned', genericNames: 'total', onlyWith: 'out, on hire, rented, booked, reserved' },
   {
     field: 'qtyOwned',
     names: `quantity owned, qty owned, total quantity, total qty, quantity, qty, qty posted,
@@ -88,7 +92,7 @@ export const HEADER_NAMES = [
       number of items, no of items`,
     keywords: `quantity, qty, owned, stock, count, pcs, pieces, menge, anzahl, bestand, quantite,
       cantidad, aantal`,
-    vagueNames: 'units, sets, available, amount',
+    genericNames: 'units, sets, available, amount',
     stopWords: `booked, reserved, rented, out, damaged, broken, missing, needed, order, ordered, per, box,
       value, type, item, list`,
   },
@@ -96,7 +100,7 @@ export const HEADER_NAMES = [
   {
     field: 'rowType',
     names: 'entry type, hb url',
-    vagueNames: 'type, item type, product type, status',
+    genericNames: 'type, item type, product type, status',
   },
   {
     field: 'name',

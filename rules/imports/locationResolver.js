@@ -1,6 +1,13 @@
 // Finds the location that a row names, and plans the aisle, shelf and bin that do not exist.
 import { LIMITS } from '../limits.js'
-import { indexLocations, LOCATION_KINDS, parseLocationPath, pathOf, trailOf } from '../locations.js'
+import {
+  indexLocations,
+  LOCATION_KINDS,
+  normalizeSeparators,
+  parseLocationPath,
+  pathOf,
+  trailOf,
+} from '../locations.js'
 import { getCodeKey, getTextKey, quoteCell, truncateText } from './cellText.js'
 
 const BIN_INDEX = LOCATION_KINDS.indexOf('bin')
@@ -74,18 +81,18 @@ export function createLocationResolver(locations, generateId) {
 
   /** Returns the planned locations that `usedIds` need, parents first. */
   function listNewLocations(usedIds) {
-    const trails = [...usedIds].flatMap((id) => trailOf(locationsById, id))
-    return [...new Set(trails)].filter((location) => location.isNew)
+    const pathNodes = [...usedIds].flatMap((id) => trailOf(locationsById, id))
+    return [...new Set(pathNodes)].filter((location) => location.isNew)
   }
 
   // "Walk-in" may be one aisle or an aisle and a shelf, depending on the locations that exist.
-  const getLocationKey = (id) => getTextKey(getLocationPath(id)).replace(/[ \-–—/>›]+/g, ' ')
+  const getLocationKey = (id) => normalizeSeparators(getTextKey(getLocationPath(id)))
 
   /** True when each non-blank name in `levels` is the name that the location `id` has at that level. */
   function matchesLevels(id, levels) {
-    const trail = trailOf(locationsById, id)
+    const pathNodes = trailOf(locationsById, id)
     return levels.every(
-      (name, index) => !name || getCodeKey(name) === getCodeKey(trail[index]?.name),
+      (name, index) => !name || getCodeKey(name) === getCodeKey(pathNodes[index]?.name),
     )
   }
 

@@ -1,26 +1,26 @@
 // Matches rows to existing items: on the Festoon id, then the source id, then name and location.
 // Each item matches at most one row.
+import { appendToKey } from '../collections.js'
 import { tokenizeText } from '../search/tokens.js'
 import { getTextKey } from './cellText.js'
 
 const isUnmatched = (candidate) => !candidate.match
 
-function groupByKey(candidates, getKey) {
+/** A candidate with an empty key is omitted. */
+function groupUnmatchedCandidates(candidates, getKey) {
   const groups = new Map()
-  for (const candidate of candidates) {
+  for (const candidate of candidates.filter(isUnmatched)) {
     const key = getKey(candidate)
-    if (!key) continue
-    if (!groups.has(key)) groups.set(key, [])
-    groups.get(key).push(candidate)
+    if (key) appendToKey(groups, key, candidate)
   }
   return groups
 }
 
 /** Returns `[rowGroup, itemGroup]` for each key that unmatched rows and unmatched items share. */
 function joinByKey(rows, items, getKey) {
-  const rowGroups = groupByKey(rows.filter(isUnmatched), getKey)
+  const rowGroups = groupUnmatchedCandidates(rows, getKey)
   if (rowGroups.size === 0) return []
-  const itemGroups = groupByKey(items.filter(isUnmatched), getKey)
+  const itemGroups = groupUnmatchedCandidates(items, getKey)
   return [...rowGroups]
     .filter(([key]) => itemGroups.has(key))
     .map(([key, rowGroup]) => [rowGroup, itemGroups.get(key)])
@@ -100,8 +100,8 @@ function matchByName(rows, items, areIdsComparable) {
 
 /**
  * `rowFields` and `items` have item fields, and a row's `id` is its Festoon id. Returns
- * `{ matches, areIdsComparable }` with `{ item?, isAmbiguous?, namesake? }` for each row, where
- * `namesake` is an item with the row's name.
+ * `{ matches, areIdsComparable }` with `{ item?, isAmbiguous?, sameNameItem? }` for each row, where
+ * `sameNameItem` is an item with the row's name.
  */
 export function matchItems(rowFields, items, getLocationKey) {
   const toCandidate = (fields) => ({
@@ -128,7 +128,7 @@ export function matchItems(rowFields, items, getLocationKey) {
   const matches = rowCandidates.map(({ name, match, isAmbiguous }) => ({
     item: match?.fields,
     isAmbiguous,
-    namesake: itemsByName.get(name),
+    sameNameItem: itemsByName.get(name),
   }))
   return { matches, areIdsComparable }
 }

@@ -2,9 +2,11 @@
 //
 // A photo is `{ photoName, fileName, target, matchCount?, isLeftOut? }`. `target` is null, `{ id }` for
 // an existing item, or `{ id, newItem }` for an item that the batch creates with the fields `newItem`.
+import { groupByKey } from '../collections.js'
 import { LIMITS } from '../limits.js'
 import { compareNames } from '../names.js'
 import { tokenizeText } from '../search/tokens.js'
+import { capitalizeText } from '../text.js'
 import { cleanLine, truncateText } from './cellText.js'
 
 const FILE_EXTENSION = /\.[a-z]{3,4}$/i
@@ -27,20 +29,17 @@ function getFileKeys(fileName) {
 
 /** Returns `findItems(fileName)`, which returns every item that is named like the file. */
 export function createFileNameMatcher(items) {
-  const itemsByKey = new Map()
-  for (const item of items) {
-    const key = getMatchKey(item.name)
-    if (!itemsByKey.has(key)) itemsByKey.set(key, [])
-    itemsByKey.get(key).push(item)
+  const itemsByKey = groupByKey(items, (item) => getMatchKey(item.name))
+  return function findItems(fileName) {
+    const matchingKey = getFileKeys(fileName).find((key) => itemsByKey.has(key))
+    return itemsByKey.get(matchingKey) ?? []
   }
-  return (fileName) =>
-    itemsByKey.get(getFileKeys(fileName).find((key) => itemsByKey.has(key))) ?? []
 }
 
 /** Turns "gold_moon-arch.jpg" into "Gold moon arch". */
 export function suggestItemName(fileName) {
   const name = cleanLine(getBaseName(fileName).replace(/[_-]/g, ' ')) || 'New item'
-  return truncateText(name[0].toUpperCase() + name.slice(1), LIMITS.name)
+  return truncateText(capitalizeText(name), LIMITS.name)
 }
 
 const isUnassigned = (photo) => !photo.target && !photo.isLeftOut

@@ -35,10 +35,10 @@ function planRow(row, fields, { item, isAmbiguous }, context) {
   return planNewItem(row, fields, context)
 }
 
-function describeRepeatedName(earlierRowNumber, namesake, { getLocationPath }) {
+function describeRepeatedName(earlierRowNumber, sameNameItem, { getLocationPath }) {
   if (earlierRowNumber) return [`Row ${earlierRowNumber} has the same name. Both are kept.`]
-  if (!namesake) return []
-  const path = getLocationPath(namesake.locationId)
+  if (!sameNameItem) return []
+  const path = getLocationPath(sameNameItem.locationId)
   return [`An item with this name is already in ${path || 'the catalog'}. Both are kept.`]
 }
 
@@ -73,7 +73,7 @@ export function planImport(parsedRows, catalog, generateId) {
     const earlierRowNumber = firstRowNumbersByName.get(nameKey)
     if (!earlierRowNumber) firstRowNumbersByName.set(nameKey, rowNumber)
     if (outcome.status === 'new') {
-      problems.push(...describeRepeatedName(earlierRowNumber, matches[index].namesake, context))
+      problems.push(...describeRepeatedName(earlierRowNumber, matches[index].sameNameItem, context))
     }
     return Object.assign(outcome, { rowNumber, name, mergedRowNumbers, problems })
   })

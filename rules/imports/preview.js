@@ -1,5 +1,6 @@
 // Describes a planned import for the user: its columns, its rows and whatever is not imported.
 import { LIMITS } from '../limits.js'
+import { formatTruncatedList } from '../text.js'
 import { cleanLine, formatTags, getTextKey, quoteCell, truncateText } from './cellText.js'
 import { IMPORT_FIELDS } from './fields.js'
 import { countRows } from './rowStatus.js'
@@ -50,11 +51,7 @@ function describeRow(row, plan) {
   }
 }
 
-function formatNames(names) {
-  const unlistedCount = names.length - MAX_LISTED_NAMES
-  const list = names.slice(0, MAX_LISTED_NAMES).join(', ')
-  return unlistedCount > 0 ? `${list} and ${unlistedCount} more` : list
-}
+const formatNames = (names) => formatTruncatedList(names, MAX_LISTED_NAMES)
 
 const formatColumn = ({ header, letter }) => (header ? quoteCell(header) : `column ${letter}`)
 

@@ -1,11 +1,6 @@
 // Charges are `{ name, qty, unitPrice }` lines that hold no stock: services, losses and repairs.
 import { invalid, Refusal } from '../refusal.js'
 
-export const countDamageAndLoss = (reservations) => ({
-  missingQty: reservations.reduce((sum, line) => sum + line.missingQty, 0),
-  damagedQty: reservations.reduce((sum, line) => sum + line.damagedQty, 0),
-})
-
 /** Prices lost and damaged units at replacement cost, or 0.00 without one. `items` is a Map by id. */
 export function draftDamageCharges(event, items) {
   return event.reservations
@@ -38,5 +33,8 @@ export function applyChargeEdit(charges, { previous, next }, maxCount) {
       'Someone has just changed this line. Close it and look again.',
     )
   }
-  return [...charges.slice(0, index), ...(next ? [next] : []), ...charges.slice(index + 1)]
+  const editedCharges = [...charges]
+  if (next) editedCharges[index] = next
+  else editedCharges.splice(index, 1)
+  return editedCharges
 }

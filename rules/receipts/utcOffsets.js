@@ -1,6 +1,7 @@
 // The UTC offsets that a receipt stores, so that its times read the same in every time zone.
 
-const getLocalUtcOffset = (time) => -new Date(time).getTimezoneOffset()
+/** Returns the runtime's offset from UTC at `time`, in minutes. */
+export const getLocalUtcOffset = (time) => -new Date(time).getTimezoneOffset()
 
 /** Returns one offset in minutes per time, because a daylight saving change can fall between them. */
 export const getUtcOffsets = (event, issuedAt) => ({

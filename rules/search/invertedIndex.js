@@ -1,5 +1,5 @@
 // An inverted index over documents. Each has a list of field texts, and a key of any type.
-import { intersectSets } from './collections.js'
+import { intersectSets } from './setOperations.js'
 import { createVocabulary } from './vocabulary.js'
 
 function containsSequence(terms, sequence) {

@@ -1,7 +1,7 @@
 // Finds the documents that match every query word, as buckets `{ keys, cost, synonym }` in rank order.
 // The documents in one bucket matched each word through the same matcher.
-import { extractIntersection } from './collections.js'
 import { buildFuzzyMatchers, buildMatchers } from './matchers.js'
+import { extractIntersection } from './setOperations.js'
 
 // Typos are matched only when a query has fewer results than this.
 const MIN_RESULT_COUNT = 3

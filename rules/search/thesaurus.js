@@ -1,6 +1,6 @@
 // Finds the synonyms of the words and phrases in a query. Synonymy is not transitive across groups.
+import { appendToKey } from '../collections.js'
 import { BUILT_IN_GROUPS } from './builtInGroups.js'
-import { appendToKey } from './collections.js'
 import { stemWord, tokenizeText } from './tokens.js'
 import { createWordList } from './wordList.js'
 

@@ -1,6 +1,6 @@
 // A set of words with lookup by prefix and by single-character typo.
 import { distance } from 'fastest-levenshtein'
-import { appendToKey } from './collections.js'
+import { appendToKey } from '../collections.js'
 
 const AFFIX_LENGTH = 2
 

@@ -1,12 +1,5 @@
 // The geometry of common label sheets, in points, and the placement of labels on them.
-
-const INCH = 72
-const MM = INCH / 25.4
-
-const PAPER_SIZES = {
-  letter: { name: 'Letter', width: 8.5 * INCH, height: 11 * INCH },
-  a4: { name: 'A4', width: 210 * MM, height: 297 * MM },
-}
+import { INCH, MM, PAPER_SIZES } from '../paperSizes.js'
 
 const defineTemplate = (paper, unit, { width, height, columnGap, ...details }) => ({
   ...details,

@@ -1,4 +1,5 @@
 // Where an event's checked-in units go: to another event, the shelf, repair or the supplier.
+import { appendToKey } from '../collections.js'
 import { ownQty, ownUnits, plannedStart } from '../holds.js'
 import { DAY, toIso } from '../time.js'
 
@@ -17,10 +18,8 @@ function getDemandsByItemId(events, now) {
   for (const event of departingEvents) {
     const departureTime = plannedStart(event)
     for (const line of event.reservations) {
-      if (!demandsByItemId.has(line.itemId)) demandsByItemId.set(line.itemId, [])
-      demandsByItemId
-        .get(line.itemId)
-        .push({ event, departureTime, requiredQty: ownQty(line), allocatedQty: 0 })
+      const demand = { event, departureTime, requiredQty: ownQty(line), allocatedQty: 0 }
+      appendToKey(demandsByItemId, line.itemId, demand)
     }
   }
   return demandsByItemId
@@ -82,7 +81,10 @@ function buildPutAwayRow(line, demands) {
     supplier: line.supplier,
     qty,
     allocations,
-    shelfQty: allocations.reduce((remainingQty, kept) => remainingQty - kept.qty, usableQty),
+    shelfQty: allocations.reduce(
+      (remainingQty, allocation) => remainingQty - allocation.qty,
+      usableQty,
+    ),
     repairQty,
     supplierQty: qty - usableQty - repairQty,
   }

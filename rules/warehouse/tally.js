@@ -96,6 +96,9 @@ export function buildCheckInLines(lines, counts) {
   })
 }
 
+/** True when submitting `counts` would change one of `lines`. */
+export const hasUnsavedCounts = (lines, counts) => buildCheckInLines(lines, counts).length > 0
+
 function subtractCount(count, savedLine) {
   const damagedQty = count.damagedQty - savedLine.damagedQty
   const isHoldSaved = savedLine.repairQty > 0 && damagedQty <= 0

@@ -2,8 +2,7 @@
 import multer from 'multer'
 import { LIMITS } from '../../rules/limits.js'
 import { invalid, Refusal } from '../../rules/refusal.js'
-
-const BYTES_PER_MEGABYTE = 1024 * 1024
+import { formatMegabytes } from '../../rules/text.js'
 
 const parseMultipart = multer({
   defParamCharset: 'utf8',
@@ -15,7 +14,7 @@ function convertUploadError(error) {
   if (error.code !== 'LIMIT_FILE_SIZE') {
     return invalid('file', 'The upload could not be read. Send one file, in a part named "file".')
   }
-  const message = `That file is over ${LIMITS.uploadBytes / BYTES_PER_MEGABYTE} MB.`
+  const message = `That file is over ${formatMegabytes(LIMITS.uploadBytes)}.`
   return new Refusal('too_large', message, { fields: { file: message } })
 }
 

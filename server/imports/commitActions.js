@@ -59,8 +59,8 @@ function getCurrentPlan(call) {
   return { plan, writes }
 }
 
-// A tick confirms the quantity that the preview showed, not one written off since.
-function assertTicksAreCurrent(updates, previewRevision) {
+// A confirmation covers the quantity that the preview showed, not one written off since.
+function assertConfirmationsAreCurrent(updates, previewRevision) {
   const staleUpdate = updates.find(
     ({ item, previousItem }) =>
       item.qtyOwned !== previousItem.qtyOwned && previousItem.revision > previewRevision,
@@ -75,7 +75,7 @@ export function commitImport(call) {
   const { plan, writes } = getCurrentPlan(call)
   const inserts = writes.filter((write) => !write.previousItem)
   const updates = writes.filter((write) => write.previousItem)
-  assertTicksAreCurrent(updates, previewRevision)
+  assertConfirmationsAreCurrent(updates, previewRevision)
 
   const revisionRange = writeInBulk(call, (bulkCall) => {
     for (const category of plan.newCategories) saveCategory(bulkCall, category)

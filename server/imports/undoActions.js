@@ -55,7 +55,7 @@ export async function prepareUndo(call) {
   return { ...undoLog, restores }
 }
 
-function assertUntouched(call, { revisionRange, createdItemIds, previousItems }) {
+function assertItemsUnmodified(call, { revisionRange, createdItemIds, previousItems }) {
   const itemIds = [...createdItemIds, ...previousItems.map((item) => item.id)]
   const changedItem = findChangedItem(call, itemIds, revisionRange.lastRevision)
   const usedItem = !changedItem && findUsedItem(call, createdItemIds)
@@ -79,7 +79,7 @@ function deleteUnusedGroups(call, revisionRange) {
 export function undoImport(call) {
   const { id } = findCommittedImport(call)
   const { revisionRange, createdItemIds, previousItems, restores } = call.prepared
-  assertUntouched(call, call.prepared)
+  assertItemsUnmodified(call, call.prepared)
 
   const references = loadReferences(call)
   writeInBulk(call, (bulkCall) => {

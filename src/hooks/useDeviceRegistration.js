@@ -1,6 +1,6 @@
 // Sends the device's time zone and token to the server. Both are best effort, and retry on reconnect.
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
+import { subscribeToResume } from '../services/deviceEvents.js'
 import { reminderRequests } from '../services/requests/reminderRequests.js'
 import { findMemberByUserId } from '../store/reminderStore.js'
 import { getDeviceTimeZone } from '../utils/timeZone.js'
@@ -29,10 +29,7 @@ export function useDeviceRegistration() {
   useEffect(() => {
     if (!isOnline) return undefined
     Promise.allSettled([sendTimeZone(replica)])
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') Promise.allSettled([sendTimeZone(replica)])
-    })
-    return () => subscription.remove()
+    return subscribeToResume(() => Promise.allSettled([sendTimeZone(replica)]))
   }, [replica, isOnline])
 
   useEffect(() => {

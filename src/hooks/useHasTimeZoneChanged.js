@@ -1,7 +1,8 @@
 // Whether a phone's time zone differs from the one that `Date` uses. Hermes caches UTC offsets until
 // the JavaScript runtime restarts, while Intl reads the system's current zone.
 import { useEffect, useState } from 'react'
-import { AppState, Platform } from 'react-native'
+import { Platform } from 'react-native'
+import { subscribeToResume } from '../services/deviceEvents.js'
 import { getDeviceTimeZone } from '../utils/timeZone.js'
 
 const STARTUP_TIME_ZONE = Platform.OS === 'web' ? null : getDeviceTimeZone()
@@ -11,10 +12,7 @@ export function useHasTimeZoneChanged() {
 
   useEffect(() => {
     if (Platform.OS === 'web') return undefined
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') setHasChanged(getDeviceTimeZone() !== STARTUP_TIME_ZONE)
-    })
-    return () => subscription.remove()
+    return subscribeToResume(() => setHasChanged(getDeviceTimeZone() !== STARTUP_TIME_ZONE))
   }, [])
 
   return hasChanged

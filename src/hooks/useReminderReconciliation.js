@@ -1,6 +1,6 @@
 // Reconciles reminders on launch, on resume, when a sync changes their inputs, and once a minute.
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
+import { subscribeToResume } from '../services/deviceEvents.js'
 import { useClockStore } from '../store/clockStore.js'
 import { getReminderStore } from '../store/reminderStore.js'
 import { useDevice } from './useDevice.js'
@@ -17,10 +17,5 @@ export function useReminderReconciliation() {
 
   useEffect(() => useClockStore.subscribe(reconcileReminders), [reconcileReminders])
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') reconcileReminders()
-    })
-    return () => subscription.remove()
-  }, [reconcileReminders])
+  useEffect(() => subscribeToResume(reconcileReminders), [reconcileReminders])
 }

@@ -1,7 +1,7 @@
 // Syncs every POLL_INTERVAL_MS in the foreground, on resume and on reconnect, with exponential backoff.
-import NetInfo from '@react-native-community/netinfo'
 import { useEffect } from 'react'
 import { AppState, Platform } from 'react-native'
+import { subscribeToNetwork, subscribeToResume } from '../services/deviceEvents.js'
 import { updateClock } from '../store/clockStore.js'
 import { useReplica } from './useReplica.js'
 
@@ -9,21 +9,9 @@ const POLL_INTERVAL_MS = 10_000
 const INITIAL_BACKOFF_MS = 2000
 const MAX_BACKOFF_MS = 30_000
 
-// The default reachability check calls Google. Only our own server's responses set `isOnline`.
-NetInfo.configure({ reachabilityShouldRun: () => false })
-
 function getPollDelay(failureCount) {
   if (failureCount === 0) return POLL_INTERVAL_MS
   return Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS)
-}
-
-/** Returns an unsubscribe function. In Chromium, NetInfo does not listen to `online` and `offline`. */
-function subscribeToNetwork(listener) {
-  if (Platform.OS !== 'web') return NetInfo.addEventListener(listener)
-  const controller = new AbortController()
-  window.addEventListener('online', listener, { signal: controller.signal })
-  window.addEventListener('offline', listener, { signal: controller.signal })
-  return () => controller.abort()
 }
 
 export function useSyncLoop() {
@@ -58,20 +46,19 @@ export function useSyncLoop() {
       scheduleSync(getPollDelay(failureCount))
     }
 
-    async function handleAppStateChange(appState) {
-      if (appState !== 'active') return
+    async function handleResume() {
       // A browser tab that has since been closed may have added entries.
       if (Platform.OS === 'web') await Promise.allSettled([replica.loadOutbox()])
       await runSync()
     }
 
     runSync()
-    const appStateSubscription = AppState.addEventListener('change', handleAppStateChange)
+    const unsubscribeFromResume = subscribeToResume(handleResume)
     const unsubscribeFromNetwork = subscribeToNetwork(runSync)
     return () => {
       isStopped = true
       clearTimeout(timerId)
-      appStateSubscription.remove()
+      unsubscribeFromResume()
       unsubscribeFromNetwork()
     }
   }, [replica])

@@ -3,8 +3,9 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { Platform } from 'react-native'
 import { LIMITS } from '../../rules/limits.js'
 import { Refusal } from '../../rules/refusal.js'
+import { formatMegabytes } from '../../rules/text.js'
 
-const SIZE_LIMIT_MESSAGE = `That file is over ${LIMITS.uploadBytes / 1024 / 1024} MB. Split it, or save it as CSV.`
+const SIZE_LIMIT_MESSAGE = `That file is over ${formatMegabytes(LIMITS.uploadBytes)}. Split it, or save it as CSV.`
 
 /** Returns a FormData value, or null when the user cancels. */
 export async function selectSpreadsheet() {

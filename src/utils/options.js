@@ -1,12 +1,10 @@
 // Search over picker options. An option is `{ id, title, subtitle? }`, or has `createRecord` in
 // place of `id`: an async function that creates the record and returns its id.
+import { normalizeSeparators } from '../../rules/locations.js'
 import { normalizeText } from '../../rules/search/tokens.js'
 
 // Separators are interchangeable, so "a1 s2" finds "A1-S2".
-const getSearchKey = (text) =>
-  normalizeText(text)
-    .replace(/[\s\-–—/>›]+/g, ' ')
-    .trim()
+const getSearchKey = (text) => normalizeSeparators(normalizeText(text)).trim()
 
 /** Returns the `options` whose title contains `query`, with an exact match first. */
 export function filterOptions(options, query) {

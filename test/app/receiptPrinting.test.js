@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import * as Print from 'expo-print'
 import * as Sharing from 'expo-sharing'
+import { getPageSize } from '../../rules/paperSizes.js'
 import { getPaperSize } from '../../src/utils/paperSize.js'
 import { newOwner } from '../support/apiUser.js'
 import { bookArchesAndVases, listReceipts, saveReceipt } from '../support/billing.js'
@@ -42,7 +43,7 @@ async function pressPrint() {
 test('Print passes the receipt and the page layout to the system dialog', async () => {
   await openSavedReceipt()
   await pressPrint()
-  const { width, height } = getPaperSize()
+  const { width, height } = getPageSize(getPaperSize())
   expect(Print.printAsync).toHaveBeenCalledWith({
     html: expect.stringContaining('<h1>Receipt #1</h1>'),
     width,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
+import { indexById } from '../../rules/collections.js'
 import { encodeLabelCode } from '../../rules/warehouse/labelCodes.js'
 import { findScannedRow } from '../../rules/warehouse/scans.js'
 import {
@@ -12,13 +13,11 @@ const aisle = { id: randomUUID(), name: 'A1', parentId: null }
 const chair = { id: randomUUID(), name: 'Chair', locationId: aisle.id }
 const vase = { id: randomUUID(), name: 'Vase', locationId: aisle.id }
 
-const createTable = (...records) => new Map(records.map((record) => [record.id, record]))
-
 function scanCode(code, eventItems) {
   const rows = eventItems.map((item) => ({ itemId: item.id }))
   return findScannedRow(code, rows, {
-    items: createTable(chair, vase),
-    locations: createTable(aisle),
+    items: indexById([chair, vase]),
+    locations: indexById([aisle]),
   })
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { indexById } from '../../rules/collections.js'
 import { getHeadNoun, rankSimilarItems } from '../../rules/events/similarItems.js'
-import { indexById } from '../support/conflicts.js'
 
 const createItem = (name, categoryId, fields) => ({
   id: name,

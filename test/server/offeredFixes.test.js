@@ -1,6 +1,7 @@
 // The server accepts each fix that the Conflict sheet offers, for each request that can be short.
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { indexById } from '../../rules/collections.js'
 import { buildRequestConflict } from '../../rules/events/conflicts.js'
 import { withDetails } from '../../rules/events/dates.js'
 import { findFixOptions, getShortQuantity } from '../../rules/events/fixOptions.js'
@@ -8,7 +9,6 @@ import { withAdded, withLineChanged } from '../../rules/events/lines.js'
 import { copyOfEvent, newEvent } from '../../rules/events/newEvent.js'
 import { eventRequests } from '../../src/services/requests/eventRequests.js'
 import { openBusiness } from '../support/business.js'
-import { indexById } from '../support/conflicts.js'
 import { june, TEST_NOW } from '../support/dates.js'
 
 const FRIDAY = { startAt: june(11, 14), endAt: june(11, 22) }

@@ -1,7 +1,6 @@
 // Builds catalog tables and searches them, for the search tests.
+import { indexById } from '../../rules/collections.js'
 import { createCatalogSearch } from '../../rules/search/catalogSearch.js'
-
-const createTable = (records) => new Map(records.map((record) => [record.id, record]))
 
 /** `fields` is an item's name, or its fields. */
 export const createItem = (fields, index) => ({
@@ -13,9 +12,9 @@ export const createItem = (fields, index) => ({
 })
 
 export const createTables = (items, { categories = [], synonymGroups = [] } = {}) => ({
-  items: createTable(items.map(createItem)),
-  categories: createTable(categories),
-  synonyms: createTable(synonymGroups.map((terms, id) => ({ id, terms }))),
+  items: indexById(items.map(createItem)),
+  categories: indexById(categories),
+  synonyms: indexById(synonymGroups.map((terms, id) => ({ id, terms }))),
 })
 
 export function createIndexedSearch(tables) {

@@ -1,11 +1,10 @@
 // Builds items, events and conflicts in memory, for the tests of the fix rules.
+import { indexById } from '../../rules/collections.js'
 import { buildRequestConflict } from '../../rules/events/conflicts.js'
 import { withAdded } from '../../rules/events/lines.js'
 import { newEvent } from '../../rules/events/newEvent.js'
 import { shortagesOf } from '../../rules/promises.js'
 import { june, TEST_NOW } from './dates.js'
-
-export const indexById = (records) => new Map(records.map((record) => [record.id, record]))
 
 export const createItem = (id, qtyOwned, turnaroundHours = 0) => ({
   id,

@@ -4,5 +4,3 @@ import { invalid, Refusal } from '../../../rules/refusal.js'
 export const createFileError = (message) => invalid('file', message)
 
 export const createSizeError = (message) => new Refusal('too_large', message)
-
-export const formatMegabytes = (byteCount) => `${byteCount / 1024 / 1024} MB`

@@ -1,6 +1,7 @@
 // Parses an uploaded spreadsheet. The format comes from the file's signature, never from its name.
 import { LIMITS } from '../../../rules/limits.js'
-import { createFileError, createSizeError, formatMegabytes } from './errors.js'
+import { formatMegabytes } from '../../../rules/text.js'
+import { createFileError, createSizeError } from './errors.js'
 
 const ZIP_SIGNATURE = '504b0304'
 const PICTURE_MESSAGE = 'This is a picture, not a spreadsheet. Choose a CSV or XLSX file.'

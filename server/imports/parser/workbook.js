@@ -3,7 +3,8 @@ import { unzipSync, zipSync } from 'fflate'
 import readExcelFile from 'read-excel-file/universal'
 import { LIMITS } from '../../../rules/limits.js'
 import { Refusal } from '../../../rules/refusal.js'
-import { createFileError, createSizeError, formatMegabytes } from './errors.js'
+import { formatMegabytes } from '../../../rules/text.js'
+import { createFileError, createSizeError } from './errors.js'
 import { createSheetBuilder } from './sheetRows.js'
 
 /**

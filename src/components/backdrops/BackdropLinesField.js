@@ -19,7 +19,7 @@ import RowGroup from '../common/RowGroup.js'
 import Stack from '../common/Stack.js'
 import Stepper from '../common/Stepper.js'
 
-// The remaining lines are below the fold, so they mount in a background render.
+// The remaining lines are outside the viewport, so they mount in a background render.
 const INITIAL_LINE_COUNT = 4
 
 /** Sums the quantities of lines with the same `itemId`, keeping the order of first appearance. */

@@ -2,14 +2,12 @@
 import { chargeFormSchema } from '../../../rules/schemas/receiptForms.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
-import ActionButton from '../common/ActionButton.js'
 import Chip from '../common/Chip.js'
 import ChipRow from '../common/ChipRow.js'
-import ErrorBanner from '../common/ErrorBanner.js'
+import EditorFooter from '../common/EditorFooter.js'
 import FieldRow from '../common/FieldRow.js'
 import FormField from '../common/FormField.js'
 import Sheet from '../common/Sheet.js'
-import Stack from '../common/Stack.js'
 
 /** `suggestions` are `{ name, unitPrice }` presets for a new charge. */
 export default function ChargeSheet({ title, charge, suggestions = [], onEdit, onClose }) {
@@ -37,26 +35,13 @@ export default function ChargeSheet({ title, charge, suggestions = [], onEdit, o
   const fieldProps = { control, enterKeyHint: 'done', onSubmitEditing: handleSubmit }
   const numberProps = { ...fieldProps, fill: true, selectTextOnFocus: true }
   const footer = (
-    <>
-      <ErrorBanner source={action} onRetry={handleSubmit} />
-      <ErrorBanner source={removeAction} />
-      <Stack row>
-        {charge && (
-          <ActionButton
-            variant="destructive"
-            title="Remove"
-            isPending={removeAction.isPending}
-            onPress={handleRemove}
-          />
-        )}
-        <ActionButton
-          fill
-          title={charge ? 'Update' : 'Add'}
-          isPending={action.isPending}
-          onPress={handleSubmit}
-        />
-      </Stack>
-    </>
+    <EditorFooter
+      action={action}
+      onSubmit={handleSubmit}
+      submitTitle={charge ? 'Update' : 'Add'}
+      deleteAction={removeAction}
+      deleteButtonProps={charge && { title: 'Remove', onPress: handleRemove }}
+    />
   )
 
   return (

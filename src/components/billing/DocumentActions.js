@@ -2,6 +2,7 @@
 import Printer from 'lucide-react-native/icons/printer'
 import Share from 'lucide-react-native/icons/share'
 import { StyleSheet } from 'react-native'
+import { getPageSize } from '../../../rules/paperSizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useDevice } from '../../hooks/useDevice.js'
 import { printDocument, sharePdf } from '../../services/printing.js'
@@ -26,8 +27,7 @@ function buildPrintOptions(receipt, serverUrl) {
   const paperSize = getPaperSize()
   return {
     html: renderReceiptHtml(receipt, { paperSize, serverUrl }),
-    width: paperSize.width,
-    height: paperSize.height,
+    ...getPageSize(paperSize),
     margins: PAGE_MARGINS,
   }
 }

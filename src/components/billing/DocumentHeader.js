@@ -4,26 +4,26 @@ import { PALETTES } from '../../constants/palettes.js'
 import { BORDER_WIDTH, FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
-import PaperRow from './PaperRow.js'
-import { paperStyles } from './paperStyles.js'
-import PaperText from './PaperText.js'
+import DocumentRow from './DocumentRow.js'
+import DocumentText from './DocumentText.js'
+import { documentStyles } from './documentStyles.js'
 
 function Detail({ children }) {
   if (!children) return null
   return (
-    <PaperText variant="small" color="muted">
+    <DocumentText variant="small" color="muted">
       {children}
-    </PaperText>
+    </DocumentText>
   )
 }
 
 function Party({ label, name, detail }) {
   return (
     <Stack gap={2} style={styles.party}>
-      <PaperText variant="label" color="accent">
+      <DocumentText variant="label" color="accent">
         {label}
-      </PaperText>
-      <PaperText variant="strong">{name}</PaperText>
+      </DocumentText>
+      <DocumentText variant="strong">{name}</DocumentText>
       <Detail>{detail}</Detail>
     </Stack>
   )
@@ -32,30 +32,30 @@ function Party({ label, name, detail }) {
 export default function DocumentHeader({ text, status }) {
   const statusColor = status === 'draft' ? 'muted' : 'danger'
   return (
-    <Stack gap={GUTTER} style={[paperStyles.surface, styles.header]}>
+    <Stack gap={GUTTER} style={[documentStyles.surface, styles.header]}>
       <Stack row style={styles.business}>
         {Boolean(text.logoUrl) && (
           <Photo url={text.logoUrl} size={56} contentFit="contain" style={styles.logo} />
         )}
         <Stack fill gap={0}>
-          <PaperText variant="section">{text.businessName}</PaperText>
+          <DocumentText variant="section">{text.businessName}</DocumentText>
           <Detail>{text.businessAddress}</Detail>
           <Detail>{text.businessContact}</Detail>
         </Stack>
       </Stack>
       <Stack row>
         <Stack fill gap={0}>
-          <PaperText variant="headline">{text.title}</PaperText>
+          <DocumentText variant="headline">{text.title}</DocumentText>
           <Detail>{text.issueDate}</Detail>
         </Stack>
         {Boolean(text.statusLabel) && (
-          <PaperText
+          <DocumentText
             variant="label"
             color={statusColor}
             style={[styles.status, { borderColor: PALETTES.light[statusColor] }]}
           >
             {text.statusLabel}
-          </PaperText>
+          </DocumentText>
         )}
       </Stack>
       <Stack row wrap style={styles.parties}>
@@ -64,7 +64,7 @@ export default function DocumentHeader({ text, status }) {
       </Stack>
       <Stack gap={2} style={styles.dates}>
         {text.dateRows.map((row) => (
-          <PaperRow key={row.label} variant="small" {...row} />
+          <DocumentRow key={row.label} variant="small" {...row} />
         ))}
       </Stack>
     </Stack>

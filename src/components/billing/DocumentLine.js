@@ -3,25 +3,25 @@ import { StyleSheet, View } from 'react-native'
 import { PALETTES } from '../../constants/palettes.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
+import DocumentText from './DocumentText.js'
 import { formatLine } from './formatReceipt.js'
-import { paperStyles } from './paperStyles.js'
-import PaperText from './PaperText.js'
+import { documentStyles } from './documentStyles.js'
 
 export default function DocumentLine({ line, currency }) {
   const { name, qty, unitPrice, lineTotal, photoUrl } = formatLine(line, currency)
   return (
-    <View style={paperStyles.surface}>
+    <View style={documentStyles.surface}>
       <Stack row accessible style={styles.line}>
         {Boolean(photoUrl) && <Photo url={photoUrl} size={48} style={styles.photo} />}
         <Stack fill gap={0}>
-          <PaperText>{name}</PaperText>
-          <PaperText variant="small" color="muted">
+          <DocumentText>{name}</DocumentText>
+          <DocumentText variant="small" color="muted">
             {qty} × {unitPrice}
-          </PaperText>
+          </DocumentText>
         </Stack>
-        <PaperText variant="strong" align="right" style={styles.amount}>
+        <DocumentText variant="strong" align="right" style={styles.amount}>
           {lineTotal}
-        </PaperText>
+        </DocumentText>
       </Stack>
     </View>
   )

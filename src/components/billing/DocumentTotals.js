@@ -3,25 +3,30 @@ import { StyleSheet } from 'react-native'
 import { PALETTES } from '../../constants/palettes.js'
 import { FORM_PADDING, GAP, RADIUS } from '../../constants/sizes.js'
 import Stack from '../common/Stack.js'
-import PaperRow from './PaperRow.js'
-import { paperStyles } from './paperStyles.js'
-import PaperText from './PaperText.js'
+import DocumentRow from './DocumentRow.js'
+import DocumentText from './DocumentText.js'
+import { documentStyles } from './documentStyles.js'
 
 export default function DocumentTotals({ text }) {
   return (
-    <Stack gap={6} style={[paperStyles.surface, styles.footer]}>
+    <Stack gap={6} style={[documentStyles.surface, styles.footer]}>
       {text.summaryRows.map((row) => (
-        <PaperRow key={row.label} {...row} />
+        <DocumentRow key={row.label} {...row} />
       ))}
-      <PaperRow variant="headline" labelColor="foreground" style={styles.total} {...text.total} />
+      <DocumentRow
+        variant="headline"
+        labelColor="foreground"
+        style={styles.total}
+        {...text.total}
+      />
       {Boolean(text.terms) && (
         <Stack gap={2} style={styles.terms}>
-          <PaperText variant="label" color="accent">
+          <DocumentText variant="label" color="accent">
             Terms
-          </PaperText>
-          <PaperText variant="small" color="muted">
+          </DocumentText>
+          <DocumentText variant="small" color="muted">
             {text.terms}
-          </PaperText>
+          </DocumentText>
         </Stack>
       )}
     </Stack>

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import FileText from 'lucide-react-native/icons/file-text'
 import PackageX from 'lucide-react-native/icons/package-x'
-import { countDamageAndLoss } from '../../../rules/receipts/charges.js'
+import { getCheckInTotals } from '../../../rules/warehouse/tally.js'
 import { joinDetails } from '../../utils/text.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
@@ -15,7 +15,7 @@ import { useEventReceipts } from './useEventReceipts.js'
 export default function EventBillingSection({ event }) {
   const navigation = useNavigation()
   const receipts = useEventReceipts(event.id)
-  const { missingQty, damagedQty } = countDamageAndLoss(event.reservations ?? [])
+  const { missingQty, damagedQty } = getCheckInTotals(event.reservations ?? [])
   const openScreen = (screenName) => navigation.navigate(screenName, { eventId: event.id })
 
   return (

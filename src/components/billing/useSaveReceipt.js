@@ -14,7 +14,7 @@ import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard.js'
 import { formatReceiptNumbers, formatReceiptTitle } from './formatReceipt.js'
 
 /** Returns the request fields that describe the user's choice, or undefined if they cancel. */
-async function askAboutEarlierReceipts(earlierReceipts, isOwner) {
+async function promptForReplacement(earlierReceipts, isOwner) {
   const keepChoice = { earlierReceiptCount: earlierReceipts.length, replacesEarlier: false }
   if (earlierReceipts.length === 0) return keepChoice
   const numbers = formatReceiptNumbers(earlierReceipts)
@@ -71,7 +71,7 @@ export function useSaveReceipt({ draft, isDirty, earlierReceipts, refreshEvent }
   async function saveReceipt() {
     // After a lost response, the "earlier" receipt may be this one, so the request must not change.
     const isRetry = Boolean(action.error) && isRetryableError(action.error)
-    if (!isRetry) choiceRef.current = await askAboutEarlierReceipts(earlierReceipts, isOwner)
+    if (!isRetry) choiceRef.current = await promptForReplacement(earlierReceipts, isOwner)
     if (choiceRef.current) await action.runAction(submitReceipt)
   }
 

@@ -1,16 +1,13 @@
 // The text and palette color that describe an item's availability in a window.
-import { available, holdsDuring, peakHeld } from '../../../rules/availability.js'
-import { withTurnaround } from '../../../rules/holds.js'
+import { holdsDuring, peakHeld } from '../../../rules/availability.js'
+import { getFreeQuantityInWindow } from '../../../rules/events/freeQuantity.js'
 import { isRetired } from '../../../rules/items.js'
 import { getStartOfDay } from '../../utils/dates.js'
 
 /** Returns `{ availableQty, text, color }`. `availableQty` is never negative. */
 export function describeAvailability(stock, item, window) {
   if (isRetired(item)) return { availableQty: 0, text: 'Retired', color: 'subtle' }
-  // A later date is checked in order to book it, and that booking would also hold its turnaround.
-  const isAfterToday = window.until > getStartOfDay(stock.now, 1)
-  const requestedWindow = isAfterToday ? withTurnaround(window, item) : window
-  const availableQty = available(stock, item.id, requestedWindow)
+  const availableQty = getFreeQuantityInWindow(stock, item, window, getStartOfDay(stock.now, 1))
   if (availableQty > 0) {
     return { availableQty, text: `${availableQty} available`, color: 'positive' }
   }

@@ -1,4 +1,4 @@
-// Stands in for the data of a server query: placeholder cards, or the error with Retry.
+// Shown until a server query has data: placeholder cards, or the error with Retry.
 import ErrorBanner from './ErrorBanner.js'
 import PlaceholderCards from './PlaceholderCards.js'
 

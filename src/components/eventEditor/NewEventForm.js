@@ -4,11 +4,11 @@ import { useState } from 'react'
 import { joinLineItems } from '../../../rules/backdrops.js'
 import { withAdded } from '../../../rules/events/lines.js'
 import { newEvent } from '../../../rules/events/newEvent.js'
-import { getEventTimes } from '../../hooks/useAvailabilityWindow.js'
 import { useNow } from '../../hooks/useNow.js'
 import { useRecord, useReplica } from '../../hooks/useReplica.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { getStartOfDay } from '../../utils/dates.js'
+import { getDefaultEventTimes } from '../../utils/eventTimes.js'
 import { submitBooking } from '../booking/submitBooking.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
@@ -28,7 +28,7 @@ export default function NewEventForm({ startAt, endAt, itemId, qty: initialQty, 
   const hasValidTimes = Date.parse(startAt) < Date.parse(endAt)
   const times = hasValidTimes
     ? { startAt, endAt }
-    : getEventTimes({ firstDay: tomorrow, lastDay: tomorrow }, now)
+    : getDefaultEventTimes({ firstDay: tomorrow, lastDay: tomorrow }, now)
 
   function submitEvent(values, sendRequest) {
     const lines = item ? [{ itemId, qty }] : []

@@ -10,12 +10,10 @@ import { useStock } from '../../hooks/useStock.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { pickChangedFields } from '../../utils/changedFields.js'
 import { submitBooking } from '../booking/submitBooking.js'
-import ActionButton from '../common/ActionButton.js'
-import ErrorBanner from '../common/ErrorBanner.js'
+import EditorFooter from '../common/EditorFooter.js'
 import FieldRow from '../common/FieldRow.js'
 import FormField from '../common/FormField.js'
 import Sheet from '../common/Sheet.js'
-import Stack from '../common/Stack.js'
 
 export default function LineEditorSheet({ event, line, onClose }) {
   const replica = useReplica()
@@ -47,21 +45,12 @@ export default function LineEditorSheet({ event, line, onClose }) {
     })
 
   const footer = (
-    <>
-      <ErrorBanner source={action} onRetry={handleSubmit} />
-      <ErrorBanner source={removeAction} />
-      <Stack row>
-        {canLowerLines(event) && (
-          <ActionButton
-            variant="destructive"
-            title="Remove line"
-            isPending={removeAction.isPending}
-            onPress={handleRemove}
-          />
-        )}
-        <ActionButton fill title="Save" isPending={action.isPending} onPress={handleSubmit} />
-      </Stack>
-    </>
+    <EditorFooter
+      action={action}
+      onSubmit={handleSubmit}
+      deleteAction={removeAction}
+      deleteButtonProps={canLowerLines(event) && { title: 'Remove line', onPress: handleRemove }}
+    />
   )
 
   const fieldProps = { control, fill: true, selectTextOnFocus: true, onSubmitEditing: handleSubmit }

@@ -1,5 +1,4 @@
 // An active calendar feed: its address, how to subscribe, and how to renew or end it.
-import { setStringAsync } from 'expo-clipboard'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import Copy from 'lucide-react-native/icons/copy'
@@ -8,15 +7,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { Linking, Platform } from 'react-native'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { calendarFeedRequests } from '../../services/requests/importRequests.js'
-import { showToast } from '../../store/toastStore.js'
 import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
+import { confirmRequest } from '../common/confirmRequest.js'
+import { copyText } from '../common/copyText.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
 import Stack from '../common/Stack.js'
-import { confirmRequest } from '../settings/confirmRequest.js'
 import NoteLine from './NoteLine.js'
 
 const RENEWAL = {
@@ -42,10 +41,7 @@ export default function CalendarFeedDetails({ url, onChange }) {
 
   const openCalendarApp = () => Linking.openURL(url.replace(/^https?/, 'webcal'))
 
-  async function copyUrl() {
-    const isCopied = await setStringAsync(url)
-    showToast(isCopied ? 'Link copied.' : 'Copying isn’t allowed here. Select the link to copy it.')
-  }
+  const copyUrl = () => copyText(url, { noun: 'link', successMessage: 'Link copied.' })
 
   const confirmChange = ({ request, ...sheetProps }) =>
     confirmRequest({

@@ -12,9 +12,9 @@ import { IMPORT_TITLE } from './importText.js'
 import StepFooter from './StepFooter.js'
 import StepHeading from './StepHeading.js'
 
-export default function ColumnsStep({ flow }) {
-  const { preview, fields, setFields, applyCorrections } = flow
-  const isBlocked = preview.blockingProblem && !flow.areFieldsEdited
+export default function ColumnsStep({ importFlow }) {
+  const { preview, fields, setFields, applyCorrections } = importFlow
+  const isBlocked = preview.blockingProblem && !importFlow.areFieldsEdited
 
   const chooseSheet = () => showSheetMenu(preview, (sheetIndex) => applyCorrections({ sheetIndex }))
   const chooseHeaderRow = () =>
@@ -36,11 +36,11 @@ export default function ColumnsStep({ flow }) {
     <>
       {isBlocked && <Banner color="caution" message={preview.blockingProblem} />}
       <StepFooter
-        action={flow.action}
+        action={importFlow.action}
         title="Review the rows"
         disabled={Boolean(isBlocked)}
-        onPrevious={() => flow.goToStep('file')}
-        onPress={flow.submitColumns}
+        onPrevious={() => importFlow.goToStep('file')}
+        onPress={importFlow.submitColumns}
       />
     </>
   )

@@ -17,10 +17,10 @@ import CheckIndicator from '../common/CheckIndicator.js'
 import { confirmUndoImport } from './confirmUndoImport.js'
 import { countWrites, IMPORT_TITLE, toCountStats } from './importText.js'
 
-export default function DoneStep({ flow }) {
+export default function DoneStep({ importFlow }) {
   const navigation = useNavigation()
   const replica = useReplica()
-  const { summary, goToStep } = flow
+  const { summary, goToStep } = importFlow
   const { counts } = summary
 
   async function undoImport() {

@@ -15,8 +15,8 @@ import { IMPORT_TITLE } from './importText.js'
 import RecentImports from './RecentImports.js'
 import StepHeading from './StepHeading.js'
 
-export default function FileStep({ flow }) {
-  const { action, uploadProgress, chooseFile } = flow
+export default function FileStep({ importFlow }) {
+  const { action, uploadProgress, chooseFile } = importFlow
   const isUploading = uploadProgress !== null && action.isPending
   const footer = (
     <>

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet } from 'react-native'
 import { IMPORT_FIELDS } from '../../../rules/imports/fields.js'
 import { isRetired } from '../../../rules/items.js'
+import { formatTruncatedList } from '../../../rules/text.js'
 import { RADIUS } from '../../constants/sizes.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { usePalette } from '../../hooks/usePalette.js'
@@ -32,10 +33,8 @@ function describeChange({ field, from, to }, formatMoney) {
 }
 
 function describeMerge(rowNumbers) {
-  const unlistedCount = rowNumbers.length - MAX_LISTED_ROWS
-  const list = rowNumbers.slice(0, MAX_LISTED_ROWS).join(', ')
-  const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : ''
-  return `Same ID as ${rowNumbers.length > 1 ? 'rows' : 'row'} ${list}${suffix}, so they are one item.`
+  const rowList = formatTruncatedList(rowNumbers, MAX_LISTED_ROWS)
+  return `Same ID as ${rowNumbers.length > 1 ? 'rows' : 'row'} ${rowList}, so they are one item.`
 }
 
 const describeItem = (item, formatMoney) =>

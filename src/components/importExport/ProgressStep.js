@@ -18,7 +18,7 @@ const TEXTS_BY_STEP = {
   syncing: { title: 'Almost there…', message: 'Your items are saved, and coming to this device.' },
 }
 
-export default function ProgressStep({ flow }) {
+export default function ProgressStep({ importFlow }) {
   const palette = usePalette()
   const syncProgress = useConnection((state) => state.syncProgress)
   // `syncProgress` is 1 between syncs, so only its values below 1 describe this one.
@@ -26,12 +26,12 @@ export default function ProgressStep({ flow }) {
   if (syncProgress < 1 && syncProgress > pageProgress) setPageProgress(syncProgress)
 
   const progress =
-    flow.step === 'saving'
+    importFlow.step === 'saving'
       ? COMMIT_START_PROGRESS
       : COMMIT_END_PROGRESS + pageProgress * (1 - COMMIT_END_PROGRESS)
   return (
-    <Screen title={IMPORT_TITLE} subtitle={flow.preview.fileName} contentWidth="form">
-      <EmptyView icon={Import} {...TEXTS_BY_STEP[flow.step]}>
+    <Screen title={IMPORT_TITLE} subtitle={importFlow.preview.fileName} contentWidth="form">
+      <EmptyView icon={Import} {...TEXTS_BY_STEP[importFlow.step]}>
         <ProgressBar progress={progress} label="Importing" />
         <ActivityIndicator aria-hidden color={palette.subtle} />
       </EmptyView>

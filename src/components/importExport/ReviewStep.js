@@ -18,8 +18,8 @@ import { ROW_FILTERS, sortRowsForReview } from './rowFilters.js'
 import StepFooter from './StepFooter.js'
 import StepHeading from './StepHeading.js'
 
-export default function ReviewStep({ flow }) {
-  const { preview, confirmedRowNumbers, setConfirmedRowNumbers } = flow
+export default function ReviewStep({ importFlow }) {
+  const { preview, confirmedRowNumbers, setConfirmedRowNumbers } = importFlow
   const [filterIndex, setFilterIndex] = useState(0)
   const rows = useMemo(() => sortRowsForReview(preview.rows), [preview])
   const counts = useMemo(() => countRows(rows, confirmedRowNumbers), [rows, confirmedRowNumbers])
@@ -58,19 +58,19 @@ export default function ReviewStep({ flow }) {
   const header = (
     <Stack style={styles.header}>
       <StepHeading stepNumber={3} title="Does this look right?" message="Nothing is saved yet." />
-      <ReviewSummary flow={flow} counts={counts} />
+      <ReviewSummary importFlow={importFlow} counts={counts} />
       <ChipRow>{ROW_FILTERS.map(renderFilter)}</ChipRow>
     </Stack>
   )
   const footer = (
     <>
-      <ErrorBanner source={flow.commitAction} onRetry={flow.submitImport} />
+      <ErrorBanner source={importFlow.commitAction} onRetry={importFlow.submitImport} />
       <StepFooter
-        action={flow.action}
+        action={importFlow.action}
         title={writeCount > 0 ? `Import ${formatCount(writeCount, 'item')}` : 'Nothing to change'}
-        disabled={writeCount === 0 || flow.action.isPending}
-        onPrevious={() => flow.goToStep('columns')}
-        onPress={flow.submitImport}
+        disabled={writeCount === 0 || importFlow.action.isPending}
+        onPrevious={() => importFlow.goToStep('columns')}
+        onPress={importFlow.submitImport}
       />
     </>
   )

@@ -32,15 +32,15 @@ function describeDecimalMark(decimalMark) {
   return `Numbers are read with a ${decimalMark === '.' ? 'point' : 'comma'} before the decimals.`
 }
 
-export default function ReviewSummary({ flow, counts }) {
-  const { preview, confirmedRowNumbers, setConfirmedRowNumbers } = flow
+export default function ReviewSummary({ importFlow, counts }) {
+  const { preview, confirmedRowNumbers, setConfirmedRowNumbers } = importFlow
   const { grouping } = preview
   const newGroupsText = describeNewGroups(preview)
   const quantityRowNumbers = preview.rows.filter(hasQuantityChange).map((row) => row.rowNumber)
   const areAllConfirmed = confirmedRowNumbers.size === quantityRowNumbers.length
 
   const chooseDecimalMark = () =>
-    showDecimalMarkMenu(preview, (decimalMark) => flow.applyCorrections({ decimalMark }))
+    showDecimalMarkMenu(preview, (decimalMark) => importFlow.applyCorrections({ decimalMark }))
 
   return (
     <Stack>
@@ -69,7 +69,9 @@ export default function ReviewSummary({ flow, counts }) {
             title={GROUPING_TITLES[grouping.source]}
             subtitle={joinDetails(...grouping.samples)}
             isChecked={grouping.isApplied}
-            onPress={() => flow.applyCorrections({ shouldApplyGrouping: !grouping.isApplied })}
+            onPress={() =>
+              importFlow.applyCorrections({ shouldApplyGrouping: !grouping.isApplied })
+            }
           />
         </RowGroup>
       )}

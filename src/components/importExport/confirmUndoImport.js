@@ -3,7 +3,7 @@ import { importRequests } from '../../services/requests/importRequests.js'
 import { showToast } from '../../store/toastStore.js'
 import { formatCount } from '../../utils/text.js'
 import { showAffectedEvents } from '../booking/showAffectedEvents.js'
-import { confirmRequest } from '../settings/confirmRequest.js'
+import { confirmRequest } from '../common/confirmRequest.js'
 
 function describeUndo({ counts }) {
   const effects = [

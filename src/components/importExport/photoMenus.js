@@ -48,10 +48,10 @@ function assignToNewItem(photo, batch, generateId) {
   const { name = suggestItemName(photo.fileName), qtyOwned = 1 } = photo.target?.newItem ?? {}
   function submitNewItem(newItem) {
     const target = { id: generateId(), newItem }
-    const namesakes = batch.rows.filter(
+    const sameNameRows = batch.rows.filter(
       (row) => row.status === 'new' && nameKey(row.itemName) === nameKey(newItem.name),
     )
-    for (const { photoName } of [photo, ...namesakes]) batch.assignPhoto(photoName, target)
+    for (const { photoName } of [photo, ...sameNameRows]) batch.assignPhoto(photoName, target)
   }
   return openSheet(FormSheet, {
     title: 'New item',

@@ -1,5 +1,6 @@
 // Builds the printable sheets of QR labels.
 import createQrCode from 'qrcode-generator'
+import { getPageSize } from '../../../rules/paperSizes.js'
 import { getSlotOrigin } from '../../../rules/warehouse/labelSheets.js'
 import { html } from '../../utils/html.js'
 
@@ -135,5 +136,5 @@ export async function buildLabelDocument(sheets, template) {
       </body>
     </html>`
   const margins = { top: 0, right: 0, bottom: 0, left: 0 }
-  return { html: source, width: Math.round(paper.width), height: Math.round(paper.height), margins }
+  return { html: source, ...getPageSize(paper), margins }
 }

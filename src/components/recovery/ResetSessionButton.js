@@ -1,4 +1,4 @@
-// The last resort of a recovery screen: it signs out, which clears the cache and retains the outbox.
+// The fallback action of a recovery screen: it signs out, which clears the cache and retains the outbox.
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useDevice } from '../../hooks/useDevice.js'
 import ActionButton from '../common/ActionButton.js'

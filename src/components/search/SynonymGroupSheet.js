@@ -5,12 +5,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
 import { synonymRequests } from '../../services/requests/synonymRequests.js'
 import { showToast } from '../../store/toastStore.js'
-import ActionButton from '../common/ActionButton.js'
 import { confirmAction } from '../common/dialogs.js'
-import ErrorBanner from '../common/ErrorBanner.js'
+import EditorFooter from '../common/EditorFooter.js'
 import FormField from '../common/FormField.js'
 import Sheet from '../common/Sheet.js'
-import Stack from '../common/Stack.js'
 
 export default function SynonymGroupSheet({ groupId, initialText, onClose }) {
   const { control, isDirty, action, createSubmitHandler } = useSchemaForm(typedSynonymSchema, {
@@ -43,22 +41,12 @@ export default function SynonymGroupSheet({ groupId, initialText, onClose }) {
   }
 
   const footer = (
-    <>
-      <ErrorBanner source={action} onRetry={handleSave} />
-      <ErrorBanner source={deleteAction} />
-      <Stack row>
-        {Boolean(groupId) && (
-          <ActionButton
-            fill
-            variant="destructive"
-            title="Delete"
-            isPending={deleteAction.isPending}
-            onPress={deleteGroup}
-          />
-        )}
-        <ActionButton fill title="Save" isPending={action.isPending} onPress={handleSave} />
-      </Stack>
-    </>
+    <EditorFooter
+      action={action}
+      onSubmit={handleSave}
+      deleteAction={deleteAction}
+      deleteButtonProps={groupId && { fill: true, title: 'Delete', onPress: deleteGroup }}
+    />
   )
 
   return (

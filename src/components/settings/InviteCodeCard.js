@@ -1,5 +1,4 @@
 // The workspace's invite code, with buttons to copy and share it.
-import { setStringAsync } from 'expo-clipboard'
 import Copy from 'lucide-react-native/icons/copy'
 import Share from 'lucide-react-native/icons/share'
 import { StyleSheet } from 'react-native'
@@ -8,29 +7,28 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useDevice } from '../../hooks/useDevice.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
 import { canShareText, shareText } from '../../services/textSharing.js'
-import { showToast } from '../../store/toastStore.js'
 import ActionButton from '../common/ActionButton.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
+import { copyText } from '../common/copyText.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Stack from '../common/Stack.js'
-
-async function copyText(text, successMessage) {
-  const isCopied = await setStringAsync(text)
-  showToast(isCopied ? successMessage : 'Copying isn’t allowed here. Select the code to copy it.')
-}
 
 export default function InviteCodeCard() {
   const { serverUrl } = useDevice().services.backendClient
   const workspace = useWorkspace()
   const action = useAsyncAction()
 
-  const copyCode = () => copyText(workspace.inviteCode, 'Invite code copied.')
+  const copyCode = () =>
+    copyText(workspace.inviteCode, { noun: 'code', successMessage: 'Invite code copied.' })
 
   function shareInvitation() {
     const invitation = formatInvitation(workspace, serverUrl)
     if (canShareText()) return shareText(invitation)
-    return copyText(invitation, 'Invite copied. Paste it into a message.')
+    return copyText(invitation, {
+      noun: 'code',
+      successMessage: 'Invite copied. Paste it into a message.',
+    })
   }
 
   return (

@@ -8,8 +8,8 @@ import { showToast } from '../../store/toastStore.js'
 import { formatCount } from '../../utils/text.js'
 import { CODE_INPUT_PROPS } from '../account/inputProps.js'
 import PasswordField from '../account/PasswordField.js'
+import { confirmRequest } from '../common/confirmRequest.js'
 import FormSheet from '../common/FormSheet.js'
-import { confirmRequest } from './confirmRequest.js'
 
 const deletionFormSchema = z.object({
   confirmation: z.string().trim().toUpperCase().pipe(z.literal('DELETE', 'Type the word DELETE.')),

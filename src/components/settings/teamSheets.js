@@ -6,9 +6,9 @@ import { workspaceRequests } from '../../services/requests/workspaceRequests.js'
 import { openSheet } from '../../store/sheetStore.js'
 import { showToast } from '../../store/toastStore.js'
 import { EMAIL_INPUT_PROPS } from '../account/inputProps.js'
+import { confirmRequest } from '../common/confirmRequest.js'
 import { showMenu } from '../common/dialogs.js'
 import FormSheet from '../common/FormSheet.js'
-import { confirmRequest } from './confirmRequest.js'
 
 export const inviteByEmail = () =>
   openSheet(FormSheet, {

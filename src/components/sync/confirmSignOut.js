@@ -1,6 +1,6 @@
 // Signs out, after a confirmation when the device holds unsent edits or unsubmitted tallies.
-import { buildCheckInLines } from '../../../rules/warehouse/tally.js'
-import { getTallyStore } from '../../hooks/useTally.js'
+import { hasUnsavedCounts } from '../../../rules/warehouse/tally.js'
+import { getTallyStore } from '../../store/tallyStoreRegistry.js'
 import { formatCount } from '../../utils/text.js'
 import { confirmAction } from '../common/dialogs.js'
 
@@ -9,7 +9,7 @@ async function countUnsubmittedTallies(device, replica) {
   if (!tallyStore.getState().isLoaded) await tallyStore.loadTallies()
   const { events } = replica.recordsStore.getState()
   const hasChanges = ([eventId, { counts }]) =>
-    buildCheckInLines(events.get(eventId)?.reservations ?? [], counts).length > 0
+    hasUnsavedCounts(events.get(eventId)?.reservations ?? [], counts)
   return [...tallyStore.getState().tallies].filter(hasChanges).length
 }
 

@@ -4,7 +4,7 @@ import NotFoundScreen from '../common/NotFoundScreen.js'
 import QueryPlaceholder from '../common/QueryPlaceholder.js'
 import Screen from '../common/Screen.js'
 
-export default function EventLoader({ eventId, title, isLoading, content: Content }) {
+export default function EventLoader({ eventId, title, isLoading, as: Content }) {
   const { event, linesQuery } = useEvent(eventId)
   if (!event) return <NotFoundScreen recordName="event" />
   if (event.reservations && !isLoading) return <Content key={event.id} event={event} />

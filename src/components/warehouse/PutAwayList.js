@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/useNow.js'
 import { useTable } from '../../hooks/useReplica.js'
 import { useStoredState } from '../../hooks/useStoredState.js'
 import { useWalkingOrder } from '../../hooks/useWalkingOrder.js'
+import { toggleSetElement } from '../../utils/sets.js'
 import AppText from '../common/AppText.js'
 import EmptyView from '../common/EmptyView.js'
 import Screen from '../common/Screen.js'
@@ -34,8 +35,7 @@ export default function PutAwayList({ event }) {
   const isChecked = (row) => ticks.has(getTickKey(row))
 
   function toggleRow(row) {
-    const nextTicks = new Set(ticks).add(getTickKey(row))
-    if (isChecked(row)) nextTicks.delete(getTickKey(row))
+    const nextTicks = toggleSetElement(ticks, getTickKey(row))
     setStoredTicks([...nextTicks].slice(-MAX_STORED_TICKS))
   }
 

@@ -1,4 +1,5 @@
 // Builds the printed pull list: no prices, and a blank column for the return count.
+import { getPageSize } from '../../../rules/paperSizes.js'
 import {
   hasPullDifference,
   isPulled,
@@ -186,5 +187,5 @@ export function buildPullListDocument({ event, rows, businessName, paper }) {
     bottom: MARGIN_POINTS,
     left: MARGIN_POINTS,
   }
-  return { html: source, width: Math.round(paper.width), height: Math.round(paper.height), margins }
+  return { html: source, ...getPageSize(paper), margins }
 }

@@ -1,6 +1,7 @@
 // The sentences on pull lists and put-away lists.
 import moment from 'moment'
 import pluralize from 'pluralize'
+import { capitalizeText } from '../../../rules/text.js'
 import { hasPullDifference, isPulled } from '../../../rules/warehouse/pullList.js'
 
 const PLAIN_NAME_PATTERN = /^[a-z][a-z -]*[a-z]{2}$/i
@@ -14,8 +15,6 @@ const DAY_FORMATS = {
   nextWeek: 'dddd',
   sameElse: 'D MMMM',
 }
-
-const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1)
 
 /** Returns "chairs", or the quoted name when the last word of `itemName` may not be its noun. */
 function formatItemNoun(itemName, qty) {

@@ -5,6 +5,7 @@ import Tags from 'lucide-react-native/icons/tags'
 import Theater from 'lucide-react-native/icons/theater'
 import Timer from 'lucide-react-native/icons/timer'
 import { useMemo } from 'react'
+import { listBackdropsWithItem } from '../../../../rules/backdrops.js'
 import { pathOf, trailOf } from '../../../../rules/locations.js'
 import { byName } from '../../../../rules/names.js'
 import { useTable } from '../../../hooks/useReplica.js'
@@ -19,10 +20,7 @@ export default function ItemAttributes({ item }) {
   const backdrops = useTable('backdrops')
   const { id: itemId, locationId, turnaroundHours, tags } = item
   const containingBackdrops = useMemo(
-    () =>
-      [...backdrops.values()]
-        .filter((backdrop) => backdrop.lines.some((line) => line.itemId === itemId))
-        .sort(byName),
+    () => listBackdropsWithItem(backdrops, itemId).sort(byName),
     [backdrops, itemId],
   )
 

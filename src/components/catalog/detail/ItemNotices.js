@@ -6,6 +6,7 @@ import { totalHeld } from '../../../../rules/availability.js'
 import { isRetired } from '../../../../rules/items.js'
 import { useConnection, useOutbox } from '../../../hooks/useReplica.js'
 import { useStock } from '../../../hooks/useStock.js'
+import { isRejected } from '../../../store/outboxStore.js'
 import { joinDetails } from '../../../utils/text.js'
 import Banner from '../../common/Banner.js'
 
@@ -14,7 +15,7 @@ export default function ItemNotices({ item }) {
   const holds = useStock().holdsOn(item.id)
   const isOnline = useConnection((state) => state.isOnline)
   const rejectedEntry = useOutbox(({ entries }) =>
-    entries.find((entry) => entry.orderingKey === item.id && entry.errorMessage),
+    entries.find((entry) => entry.orderingKey === item.id && isRejected(entry)),
   )
   const missingQty = totalHeld(holds.filter((hold) => hold.reason === 'missing'))
   const repairQty = totalHeld(holds.filter((hold) => hold.reason === 'repair'))

@@ -6,9 +6,9 @@ import { eventsHolding, holdsDuring, totalHeld } from '../../../../rules/availab
 import { isOverdue } from '../../../../rules/holds.js'
 import { isRetired } from '../../../../rules/items.js'
 import { FOREVER } from '../../../../rules/time.js'
-import { getEventTimes } from '../../../hooks/useAvailabilityWindow.js'
 import { useStock } from '../../../hooks/useStock.js'
 import { formatDay, formatDayRange, getStartOfDay, getTodayWindow } from '../../../utils/dates.js'
+import { getDefaultEventTimes } from '../../../utils/eventTimes.js'
 import { joinDetails } from '../../../utils/text.js'
 import AppText from '../../common/AppText.js'
 import ListRow from '../../common/ListRow.js'
@@ -69,7 +69,7 @@ export default function ReservationCalendar({ item, initialDay }) {
 
   const startEvent = () =>
     navigation.navigate('EventEditor', {
-      ...getEventTimes(selectedRange, stock.now),
+      ...getDefaultEventTimes(selectedRange, stock.now),
       itemId: item.id,
     })
 

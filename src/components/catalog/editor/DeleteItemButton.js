@@ -1,6 +1,7 @@
 // Deletes an item after confirmation, or lists the events that block the deletion.
 import { useNavigation } from '@react-navigation/native'
 import Trash from 'lucide-react-native/icons/trash-2'
+import { listBackdropsWithItem } from '../../../../rules/backdrops.js'
 import { isLive } from '../../../../rules/holds.js'
 import { findDeletionBlockers } from '../../../../rules/items.js'
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
@@ -47,9 +48,9 @@ function BlockingEventsSheet({ events, onClose }) {
 }
 
 function confirmDeletion(item, backdrops) {
-  const backdropNames = [...backdrops.values()]
-    .filter((backdrop) => backdrop.lines.some((line) => line.itemId === item.id))
-    .map((backdrop) => `“${backdrop.name}”`)
+  const backdropNames = listBackdropsWithItem(backdrops, item.id).map(
+    (backdrop) => `“${backdrop.name}”`,
+  )
   const backdropNote =
     backdropNames.length > 0
       ? `It will leave ${formatCount(backdropNames.length, 'backdrop')}: ${backdropNames.join(', ')}. `

@@ -16,12 +16,12 @@ import EventCalendar from '../../../components/events/EventCalendar.js'
 import EventView from '../../../components/events/EventView.js'
 import SyncRefreshControl from '../../../components/sync/SyncRefreshControl.js'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
-import { getEventTimes } from '../../../hooks/useAvailabilityWindow.js'
 import { useDetailSelection } from '../../../hooks/useDetailSelection.js'
 import { useEventTimeline } from '../../../hooks/useEventTimeline.js'
 import { useNow } from '../../../hooks/useNow.js'
 import { getHintTargetRef } from '../../../store/hintTargetStore.js'
 import { searchTimeline, selectAgendaEvents } from '../../../utils/agenda.js'
+import { getDefaultEventTimes } from '../../../utils/eventTimes.js'
 
 const NO_SELECTION = {
   icon: CalendarDays,
@@ -45,7 +45,7 @@ export default function EventsScreen({ navigation }) {
 
   function openEditor() {
     const dayRange = { firstDay: range.time, lastDay: range.time }
-    const params = range.unit === 'day' ? getEventTimes(dayRange, now) : undefined
+    const params = range.unit === 'day' ? getDefaultEventTimes(dayRange, now) : undefined
     navigation.navigate('EventEditor', params)
   }
 

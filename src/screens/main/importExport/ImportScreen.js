@@ -18,9 +18,9 @@ const COMPONENTS_BY_STEP = {
 }
 
 export default function ImportScreen() {
-  const flow = useSpreadsheetImport()
-  useUnsavedChangesGuard(flow.step === 'columns' || flow.step === 'review')
-  useAndroidBackButton(flow.step === 'review', () => flow.goToStep('columns'))
-  const Step = COMPONENTS_BY_STEP[flow.step]
-  return <Step flow={flow} />
+  const importFlow = useSpreadsheetImport()
+  useUnsavedChangesGuard(importFlow.step === 'columns' || importFlow.step === 'review')
+  useAndroidBackButton(importFlow.step === 'review', () => importFlow.goToStep('columns'))
+  const Step = COMPONENTS_BY_STEP[importFlow.step]
+  return <Step importFlow={importFlow} />
 }

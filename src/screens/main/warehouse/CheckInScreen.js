@@ -10,7 +10,7 @@ export default function CheckInScreen({ route }) {
       eventId={route.params.eventId}
       title="Check in"
       isLoading={!areTalliesLoaded}
-      content={CheckInForm}
+      as={CheckInForm}
     />
   )
 }

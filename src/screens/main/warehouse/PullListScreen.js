@@ -3,5 +3,5 @@ import EventLoader from '../../../components/warehouse/EventLoader.js'
 import PullList from '../../../components/warehouse/PullList.js'
 
 export default function PullListScreen({ route }) {
-  return <EventLoader eventId={route.params.eventId} title="Pull list" content={PullList} />
+  return <EventLoader eventId={route.params.eventId} title="Pull list" as={PullList} />
 }

@@ -1,7 +1,7 @@
 // Opens a confirmation sheet that stays open, with Retry, until its request succeeds.
 import { z } from 'zod'
 import { openSheet } from '../../store/sheetStore.js'
-import FormSheet from '../common/FormSheet.js'
+import FormSheet from './FormSheet.js'
 
 const EMPTY_FORM_PROPS = { schema: z.object({}), defaultValues: {}, fields: [] }
 

@@ -2,6 +2,6 @@
 import { PALETTES } from '../../constants/palettes.js'
 import AppText from '../common/AppText.js'
 
-export default function PaperText({ color = 'foreground', style, ...props }) {
+export default function DocumentText({ color = 'foreground', style, ...props }) {
   return <AppText style={[{ color: PALETTES.light[color] }, style]} {...props} />
 }

@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native'
 import { PALETTES } from '../../constants/palettes.js'
 import { FORM_PADDING } from '../../constants/sizes.js'
 
-export const paperStyles = StyleSheet.create({
+export const documentStyles = StyleSheet.create({
   surface: { paddingHorizontal: FORM_PADDING, backgroundColor: PALETTES.light.card },
 })

@@ -1,17 +1,17 @@
 // A label and its value on the document preview.
 import { StyleSheet } from 'react-native'
 import Stack from '../common/Stack.js'
-import PaperText from './PaperText.js'
+import DocumentText from './DocumentText.js'
 
-export default function PaperRow({ label, value, variant, labelColor = 'muted', style }) {
+export default function DocumentRow({ label, value, variant, labelColor = 'muted', style }) {
   return (
     <Stack row wrap gap={6} accessible style={style}>
-      <PaperText variant={variant} color={labelColor}>
+      <DocumentText variant={variant} color={labelColor}>
         {label}
-      </PaperText>
-      <PaperText variant={variant} style={styles.value}>
+      </DocumentText>
+      <DocumentText variant={variant} style={styles.value}>
         {value}
-      </PaperText>
+      </DocumentText>
     </Stack>
   )
 }

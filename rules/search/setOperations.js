@@ -1,11 +1,5 @@
-// Map and Set helpers. Hermes has no JIT, so a built-in callback such as `set.has` is several times
+// Set intersections. Hermes has no JIT, so a built-in callback such as `set.has` is several times
 // faster than an arrow function; the second argument of `filter` is the callback's `this`.
-
-export function appendToKey(map, key, value) {
-  const values = map.get(key)
-  if (values) values.push(value)
-  else map.set(key, [value])
-}
 
 /** Returns the values that are in both sets, as an array. It iterates over the smaller set. */
 export function intersectSets(first, second) {
