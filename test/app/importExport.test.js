@@ -173,21 +173,21 @@ describe('bulk photos', () => {
 
   test('a photo from Files matches the item with its name', async () => {
     await choosePhotosFrom(/^Files/)
-    expect(await screen.findByLabelText('gold-arch.heic, Matched, Gold arch')).toBeOnTheScreen()
+    expect(await screen.findByLabelText('Matched, Gold arch, gold-arch.heic')).toBeOnTheScreen()
   })
 
   test('a gallery photo without a file name can become a new item', async () => {
     await choosePhotosFrom('Gallery')
-    await pressButton(/^Photo, No match/)
+    await pressButton('No match, Tap to choose, Photo')
     await pressButton('Make a new item')
     await fillField('Name', 'Easel')
     await pressButton('Done')
-    expect(await screen.findByLabelText('Photo, New item, Easel')).toBeOnTheScreen()
+    expect(await screen.findByLabelText('New item, Easel, Photo')).toBeOnTheScreen()
   })
 
   test('a photo that is left out is not counted as ready', async () => {
     await choosePhotosFrom(/^Files/)
-    await pressButton(/^gold-arch.heic,/)
+    await pressButton(/, gold-arch.heic$/)
     await pressButton('Leave this photo out')
     expect(await screen.findByText('0 of 1 ready')).toBeOnTheScreen()
   })
