@@ -60,8 +60,9 @@ function startExpo(appPort, apiPort) {
 try {
   const apiPort = await getAvailablePort('PORT', 3000)
   const appPort = await getAvailablePort('APP_PORT', 8081)
-  if (apiPort === appPort)
+  if (apiPort === appPort) {
     throw new Error(`PORT and APP_PORT must differ, but both are ${apiPort}.`)
+  }
 
   const server = await startDevServer(apiPort)
   printAddresses(appPort, apiPort)

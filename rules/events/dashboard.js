@@ -33,8 +33,9 @@ export function buildDashboard({ stock, timeline, todayStart, tomorrowStart, wee
     else if (startTime >= tomorrowStart && startTime < weekEnd) dashboard.upcomingEvents.push(event)
     else if (event.status === 'out') dashboard.outEvents.push(event)
 
-    if (event.status === 'booked' && startTime <= stock.now)
+    if (event.status === 'booked' && startTime <= stock.now) {
       dashboard.notMarkedOutEvents.push(event)
+    }
     if (event.status === 'returned') dashboard.unbilledEvents.push(event)
   }
 

@@ -29,8 +29,9 @@ export function findSuggestedEvents(events, fieldName, text, maxCount) {
   for (const event of events) {
     if (event[fieldName] === text) return []
     const lowerValue = event[fieldName].toLowerCase()
-    if (` ${lowerValue}`.includes(` ${lowerText}`) && !eventsByValue.has(lowerValue))
+    if (` ${lowerValue}`.includes(` ${lowerText}`) && !eventsByValue.has(lowerValue)) {
       eventsByValue.set(lowerValue, event)
+    }
     if (eventsByValue.size === maxCount) break
   }
   return [...eventsByValue.values()]

@@ -40,8 +40,9 @@ export function createStockReport(since) {
     const { id: itemId, name, qtyOwned } = item
     if (lostQty > 0) losses.addUnits(item, lostQty)
     if (item.deletedAt) return
-    if (eventCount === 0 && qtyOwned > 0 && item.createdAt <= since)
+    if (eventCount === 0 && qtyOwned > 0 && item.createdAt <= since) {
       idleStock.addUnits(item, qtyOwned)
+    }
     if (fullyBookedCount + subHireCount > 0) {
       demand.addRow({ itemId, name, qtyOwned, fullyBookedCount, subHireCount, maxSubHiredQty })
     }

@@ -33,7 +33,8 @@ export function useDeviceRegistration() {
   }, [replica, isOnline])
 
   useEffect(() => {
-    if (isOnline && permission === 'granted')
+    if (isOnline && permission === 'granted') {
       Promise.allSettled([sendDeviceToken(replica, notifier)])
+    }
   }, [replica, notifier, isOnline, permission])
 }

@@ -7,8 +7,9 @@ const stockCache = new WeakMap()
 
 function getCachedStock(events, items, reuseStock, now) {
   const cached = stockCache.get(events)
-  if (cached?.items === items && cached.reuseStock === reuseStock && cached.now === now)
+  if (cached?.items === items && cached.reuseStock === reuseStock && cached.now === now) {
     return cached
+  }
   const stock = createStock({ items, events: events.values(), reuseStock, now })
   stockCache.set(events, stock)
   return stock

@@ -116,8 +116,9 @@ export function createDevice(services) {
   async function signOut({ shouldDiscardOutbox = false } = {}) {
     const { token, user, replica } = sessionStore.getState()
     // Not awaited, because sign-out must work offline. The local token is deleted either way.
-    if (token)
+    if (token) {
       Promise.allSettled([backendClient.sendRequest({ ...sessionRequests.signOut(), token })])
+    }
     await storage.removeKeys([ACCOUNT_KEY])
     sessionStore.setState(SIGNED_OUT_STATE)
     await replica?.closeReplica()

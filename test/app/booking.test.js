@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 import { newOwner } from '../support/apiUser.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
-function answerAndroidDialog(expectedMode, date) {
+function submitAndroidDialog(expectedMode, date) {
   const [{ mode, onValueChange }] = DateTimePickerAndroid.open.mock.lastCall
   expect(mode).toBe(expectedMode)
   act(() => onValueChange({}, date))
@@ -15,8 +15,8 @@ async function selectStartTime(date) {
     fireEvent(screen.getByLabelText('Starts'), 'valueChange', {}, date)
   } else {
     await pressButton(/^Starts:/)
-    answerAndroidDialog('date', date)
-    answerAndroidDialog('time', date)
+    submitAndroidDialog('date', date)
+    submitAndroidDialog('time', date)
   }
 }
 

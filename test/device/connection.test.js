@@ -71,10 +71,10 @@ test('a pull is not blocked by a write that never completes', async (t) => {
 })
 
 test('an idle poll notifies no subscriber of the records', async (t) => {
-  const { replica, reconnect } = await createOfflineDevice(t)
+  const { replica, restoreConnection } = await createOfflineDevice(t)
   const listener = mock.fn()
   replica.recordsStore.subscribe(listener)
-  await reconnect()
+  await restoreConnection()
   assert.equal(listener.mock.callCount(), 0)
 })
 

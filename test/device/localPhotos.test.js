@@ -23,23 +23,24 @@ async function sweepTwice(services, intervalMs) {
 }
 
 test('an offline photo is uploaded after a restart', async (t) => {
-  const { owner, services, replica, item, fileName, reconnect } = await createDeviceWithPhoto(t)
+  const { owner, services, replica, item, fileName, restoreConnection } =
+    await createDeviceWithPhoto(t)
   await editItem(replica, item, { photoUrls: [fileName] })
-  await reconnect((await restartDevice(services)).replica)
+  await restoreConnection((await restartDevice(services)).replica)
   assert.match((await owner.get(`/items/${item.id}`)).photoUrls[0], PHOTO_URL)
 })
 
 test('an uploaded photo is deleted from the device', async (t) => {
-  const { services, replica, item, fileName, reconnect } = await createDeviceWithPhoto(t)
+  const { services, replica, item, fileName, restoreConnection } = await createDeviceWithPhoto(t)
   await editItem(replica, item, { photoUrls: [fileName] })
-  await reconnect()
+  await restoreConnection()
   assert.deepEqual(await services.localPhotoStorage.listFileNames(), [])
 })
 
 test('a missing photo file does not block its edit', async (t) => {
-  const { owner, replica, item, reconnect } = await createOfflineDevice(t)
+  const { owner, replica, item, restoreConnection } = await createOfflineDevice(t)
   await editItem(replica, item, { qtyOwned: 7, photoUrls: [createLocalPhotoName(randomUUID())] })
-  await reconnect()
+  await restoreConnection()
   assert.equal((await owner.get(`/items/${item.id}`)).qtyOwned, 7)
 })
 
@@ -71,9 +72,9 @@ test('the sweep retains a photo that a stored tally references', async (t) => {
 })
 
 test('the sweep deletes the placeholder of a photo that has been sent', async (t) => {
-  const { services, replica, item, fileName, reconnect } = await createDeviceWithPhoto(t)
+  const { services, replica, item, fileName, restoreConnection } = await createDeviceWithPhoto(t)
   await editItem(replica, item, { photoUrls: [fileName] })
-  await reconnect()
+  await restoreConnection()
   assert.equal((await services.storage.listKeys('placeholders/')).length, 1)
   await sweepTwice(services, GRACE_PERIOD_MS)
   assert.deepEqual(await services.storage.listKeys('placeholders/'), [])

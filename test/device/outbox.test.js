@@ -20,57 +20,59 @@ test('an offline edit is applied optimistically', async (t) => {
 })
 
 test('an offline edit is sent after a restart', async (t) => {
-  const { owner, services, replica, item, reconnect } = await createOfflineDevice(t)
+  const { owner, services, replica, item, restoreConnection } = await createOfflineDevice(t)
   await editItem(replica, item, { description: 'Two metres' })
   const restarted = await restartDevice(services)
-  await reconnect(restarted.replica)
+  await restoreConnection(restarted.replica)
   assert.equal((await owner.get(`/items/${item.id}`)).description, 'Two metres')
 })
 
 test('three offline edits are sent once each, in order', async (t) => {
-  const { network, replica, item, reconnect } = await createOfflineDevice(t)
+  const { network, replica, item, restoreConnection } = await createOfflineDevice(t)
   const edits = [{ description: 'First' }, { qtyOwned: 5 }, { description: 'Third' }]
   for (const changes of edits) await editItem(replica, item, changes)
-  await reconnect()
+  await restoreConnection()
   const sentBodies = network.sentWrites.map((request) => request.body)
   assert.deepEqual(sentBodies, edits)
 })
 
 test('sending a delayed edit shows the last-write-wins toast', async (t) => {
-  const { services, replica, item, reconnect } = await createOfflineDevice(t)
+  const { services, replica, item, restoreConnection } = await createOfflineDevice(t)
   await editItem(replica, item, { description: 'Two metres' })
-  await reconnect()
+  await restoreConnection()
   assert.match(services.toastMessages[0], /offline edit was sent.*last edit wins/)
 })
 
 test('an edit that is sent at the first attempt shows no toast', async (t) => {
-  const { services, replica, item, reconnect } = await createOfflineDevice(t)
-  await reconnect()
+  const { services, replica, item, restoreConnection } = await createOfflineDevice(t)
+  await restoreConnection()
   await editItem(replica, item, { description: 'Two metres' })
   assert.deepEqual(services.toastMessages, [])
 })
 
 test('an offline edit of the description does not undo a write-off', async (t) => {
-  const { owner, replica, item, reconnect } = await createOfflineDevice(t, { qtyOwned: 200 })
+  const { owner, replica, item, restoreConnection } = await createOfflineDevice(t, {
+    qtyOwned: 200,
+  })
   await editItem(replica, item, { description: 'Repainted' })
   const event = await owner.book(item, 120)
   await owner.setStatus(event, 'out')
   await owner.checkIn(event, { returnedQty: 112, damagedQty: 3, missingQty: 5 })
   await owner.post(`/events/${event.id}/write-offs`, { reservationId: event.reservations[0].id })
 
-  await reconnect()
+  await restoreConnection()
   const { qtyOwned, description } = await owner.get(`/items/${item.id}`)
   assert.deepEqual({ qtyOwned, description }, { qtyOwned: 195, description: 'Repainted' })
 })
 
 test('a retry after a lost response does not overwrite a later edit', async (t) => {
-  const { owner, network, replica, item, reconnect } = await createOfflineDevice(t)
+  const { owner, network, replica, item, restoreConnection } = await createOfflineDevice(t)
   network.interceptRequests((request, forwardRequest) =>
     forwardRequest(request).then(rejectAsOffline),
   )
   await editItem(replica, item, { description: 'Earlier' })
   await owner.patch(`/items/${item.id}`, { description: 'Later' })
-  await reconnect()
+  await restoreConnection()
   assert.equal(getItem(replica, item.id).description, 'Later')
 })
 
@@ -79,21 +81,21 @@ for (const [status, code] of [
   [500, 'server_error'],
 ]) {
   test(`an edit is retried after status ${status}`, async (t) => {
-    const { owner, network, replica, item, reconnect } = await createOfflineDevice(t)
+    const { owner, network, replica, item, restoreConnection } = await createOfflineDevice(t)
     network.interceptRequests(() => Promise.reject(createServerError(status, code)))
     await editItem(replica, item, { description: 'Two metres' })
-    await reconnect()
+    await restoreConnection()
     assert.equal((await owner.get(`/items/${item.id}`)).description, 'Two metres')
   })
 }
 
 test('an offline category is replaced by a teammate’s category of the same name', async (t) => {
-  const { owner, replica, item, reconnect } = await createOfflineDevice(t)
+  const { owner, replica, item, restoreConnection } = await createOfflineDevice(t)
   const categoryId = randomUUID()
   await replica.enqueueEdits(categoryEdits.createCategory({ id: categoryId, name: 'Arches' }))
   await editItem(replica, item, { categoryId })
   const existingCategory = await owner.post('/categories', { name: 'arches' })
-  await reconnect()
+  await restoreConnection()
   assert.equal(getItem(replica, item.id).categoryId, existingCategory.id)
 })
 
@@ -113,7 +115,7 @@ test('an edit that cannot be stored is refused and not shown', async (t) => {
   assert.equal(getItem(replica, item.id).description, '')
 })
 
-test('loadOutbox adopts the edits of another browser tab', async (t) => {
+test('loadOutbox loads the edits of another browser tab', async (t) => {
   const { services, replica, item } = await createOfflineDevice(t)
   const otherTab = await restartDevice(services)
   await editItem(otherTab.replica, item, { description: 'From the other tab' })

@@ -8,7 +8,7 @@ import { createOfflineDevice, editItem, getEntries, getItem } from '../support/o
 async function createRejectedEdit(testContext) {
   const fixture = await createOfflineDevice(testContext)
   await editItem(fixture.replica, fixture.item, { description: 'Moved', locationId: randomUUID() })
-  await fixture.reconnect()
+  await fixture.restoreConnection()
   return fixture
 }
 
@@ -18,7 +18,7 @@ async function createRejectedItem(testContext) {
   const fields = { name: 'Easel', qtyOwned: 1, locationId: randomUUID() }
   await fixture.replica.enqueueEdits(itemEdits.createItem(itemId, fields))
   await editItem(fixture.replica, getItem(fixture.replica, itemId), { qtyOwned: 4 })
-  await fixture.reconnect()
+  await fixture.restoreConnection()
   return { ...fixture, newItem: getItem(fixture.replica, itemId) }
 }
 

@@ -18,17 +18,17 @@ async function createDeviceWithUnsentEdit(testContext) {
   return fixture
 }
 
-async function expireSession({ owner, reconnect }) {
+async function expireSession({ owner, restoreConnection }) {
   await owner.post('/auth/sign-out')
-  await reconnect()
+  await restoreConnection()
 }
 
 /** Signs `user` in on the fixture's device and returns the synced replica. */
-async function signIn({ server, device, reconnect }, { email }) {
+async function signIn({ server, device, restoreConnection }, { email }) {
   const credentials = { email, password: TEST_PASSWORD }
   await device.startSession(await apiClient(server).post('/auth/sign-in', credentials))
   const { replica } = device.sessionStore.getState()
-  await reconnect(replica)
+  await restoreConnection(replica)
   return replica
 }
 
@@ -100,7 +100,7 @@ test('an expired browser tab does not delete the token of a newer session', asyn
   assert.equal(await fixture.services.tokenStorage.readToken(), 'newer-token')
 })
 
-test('a token that outlived an uninstall is ignored', async (t) => {
+test('a token left by a previous installation is ignored', async (t) => {
   const { services } = await createOfflineDevice(t)
   await services.storage.removeKeys(await services.storage.listKeys(''))
   const device = await restartDevice(services)

@@ -5,8 +5,9 @@ export const getEventTitle = (page, name) =>
   page.getByRole('heading', { name, level: 2, exact: true })
 
 export async function fillFields(scope, valuesByLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     await getField(scope, label).fill(value)
+  }
 }
 
 /** Starts on a screen with a "New event" button and ends on the new event's screen. */

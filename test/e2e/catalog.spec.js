@@ -1,6 +1,7 @@
 import sharp from 'sharp'
 import { createLocationPath } from '../support/locations.js'
 import { expect, getButton, getField, getText, openTab, pressButton, test } from './fixtures.js'
+import { startTapCounter } from './tapCounter.js'
 
 const getDropdown = (page, label) => page.getByRole('combobox', { name: label })
 const selectOption = (page, name) => page.getByRole('radio', { name }).click()
@@ -16,18 +17,8 @@ async function selectAugustDate(page) {
   await pressButton(page, 'Saturday 14 August')
 }
 
-/** Returns an async function that gives the number of taps on `page` since this call. */
-async function startTapCounter(page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 }
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true })
-    return state
-  })
-  return () => counter.evaluate((state) => state.tapCount)
-}
-
 /** Returns a 4032 x 3024 JPEG with EXIF orientation 6 and GPS data. Upright, its top edge is blue. */
-function createSidewaysPhoto() {
+function createRotatedPhoto() {
   const createFill = (width, background) => ({
     create: { width, height: 3024, channels: 3, background },
   })
@@ -168,7 +159,7 @@ test('a dropdown is operated with the keyboard', async ({ page, owner, signIn })
   await expect(getDropdown(page, 'Location')).toBeFocused()
 })
 
-test('the app uploads a sideways photo upright, at 1600 pixels, without GPS data', async ({
+test('the app uploads an EXIF-rotated photo upright, at 1600 pixels, without GPS data', async ({
   page,
   owner,
   signIn,
@@ -184,7 +175,7 @@ test('the app uploads a sideways photo upright, at 1600 pixels, without GPS data
   await fileChooser.setFiles({
     name: 'arch.jpg',
     mimeType: 'image/jpeg',
-    buffer: await createSidewaysPhoto(),
+    buffer: await createRotatedPhoto(),
   })
   await expect(getButton(page, 'Photo 1, cover')).toBeVisible()
   await pressButton(page, 'Save')

@@ -3,7 +3,7 @@ import { june } from '../support/dates.js'
 import { plainPicture } from '../support/uploads.js'
 import { fetchEvent, fetchLine, getEventTimes, markGalaOut } from '../support/warehouse.js'
 import { expect, getButton, getField, getSheet, getText, pressButton, test } from './fixtures.js'
-import { startTapCounter } from './warehouseHelpers.js'
+import { startTapCounter } from './tapCounter.js'
 
 const getCheckInPath = (event) => `/events/${event.id}/check-in`
 

@@ -34,8 +34,9 @@ export const test = base.extend({
       page.on('pageerror', (error) => pageErrors.push(error.stack))
       // The error boundary catches a render error and logs it, so it is not a `pageerror`.
       page.on('console', (message) => {
-        if (message.type() === 'error' && /^\w*Error\b/.test(message.text()))
+        if (message.type() === 'error' && /^\w*Error\b/.test(message.text())) {
           pageErrors.push(message.text())
+        }
       })
       await page.clock.install({ time: server.services.clock() })
       await page.goto(path)

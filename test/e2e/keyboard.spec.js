@@ -11,7 +11,7 @@ import {
   typeFields,
 } from './keyboardSteps.js'
 
-test('the main job is done by keyboard alone', async ({ page, openApp }) => {
+test('the booking workflow is completed with only the keyboard', async ({ page, openApp }) => {
   test.slow()
   await openApp(page)
 

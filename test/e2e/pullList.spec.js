@@ -1,7 +1,8 @@
 import { newMember } from '../support/apiUser.js'
 import { bookGala, fetchEvent, recordPull } from '../support/warehouse.js'
 import { expect, getText, pressButton, test } from './fixtures.js'
-import { getItemCheckbox, getPrintedHtml, startTapCounter } from './warehouseHelpers.js'
+import { startTapCounter } from './tapCounter.js'
+import { getItemCheckbox, getPrintedHtml } from './warehouseHelpers.js'
 
 const POLL_INTERVAL_MS = 10_000
 

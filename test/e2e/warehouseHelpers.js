@@ -1,13 +1,4 @@
-// Page helpers shared by the pull list, check-in and scanning tests.
-
-/** Returns a function that reads the number of pointer presses since this call. */
-export async function startTapCounter(page) {
-  await page.evaluate(() => {
-    window.tapCount = 0
-    document.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true })
-  })
-  return () => page.evaluate(() => window.tapCount)
-}
+// Page helpers shared by the pull list and scanning tests.
 
 export const getItemCheckbox = (page, itemName) =>
   page.getByRole('checkbox', { name: new RegExp(`^${itemName},`) })

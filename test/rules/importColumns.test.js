@@ -150,7 +150,7 @@ test('a data row that contains keywords is not a header', () => {
   assert.equal(findHeader(rows).rowNumber, NO_HEADER)
 })
 
-test('an empty id column gives way to a populated one', () => {
+test('a populated id column takes precedence over an empty one', () => {
   const rows = toRows(['HB.import_ref', 'HB.asset_id', 'HB.name'], ['', '000-001', 'Urn'])
   const fields = resolveLayout(rows, {}).columns.map((column) => column.field)
   assert.deepEqual(fields, [null, 'sourceId', 'name'])

@@ -31,12 +31,12 @@ test('an ambiguous price is flagged and not guessed', () => {
   assert.match(problems[0], /two ways/)
 })
 
-test('the rest of its column settles an ambiguous price', () => {
+test('the rest of its column resolves an ambiguous price', () => {
   const plan = planLines(['Name|Price', 'Arch|1,200', 'Urn|12.50'])
   assert.deepEqual(listValues(plan, 'rentalPrice'), ['1200.00', '12.50'])
 })
 
-test('the chosen decimal mark settles an ambiguous price', () => {
+test('the chosen decimal mark resolves an ambiguous price', () => {
   const plan = planLines(['Name|Price', 'Arch|1,200'], EMPTY_CATALOG, { decimalMark: ',' })
   assert.deepEqual(listValues(plan, 'rentalPrice'), ['1.20'])
 })
@@ -114,7 +114,7 @@ test('one name in another location is a new item, flagged', () => {
   assert.match(problems[0], /already in A1/)
 })
 
-test('a name that fits several items is left out', () => {
+test('a name that matches several items is left out', () => {
   const catalog = buildCatalog(['Name|Location', 'Urn|A1', 'Urn|A2'])
   assert.deepEqual(listStatuses(planLines(['Name|Price', 'Urn|9'], catalog)), ['leftOut'])
 })
@@ -146,7 +146,7 @@ test('colour and size are kept in the description', () => {
   assert.deepEqual(listValues(plan, 'description'), ['Iron first\nColour: Sage'])
 })
 
-test('a name suffix column tells repeated names apart', () => {
+test('a name suffix column distinguishes repeated names', () => {
   const lines = ['Name|Colour', 'Napkin|Sage', 'Napkin|Ivory', 'Runner|-']
   const plan = planLines(lines, EMPTY_CATALOG, { fields: ['name', 'nameSuffix'] })
   assert.deepEqual(listValues(plan, 'name'), ['Napkin, Sage', 'Napkin, Ivory', 'Runner'])

@@ -45,13 +45,13 @@ test('a pulled item stays on the list after its line is removed', () => {
   assert.deepEqual({ requiredQty, pulledQty }, { requiredQty: 0, pulledQty: 12 })
 })
 
-test('a change after pulling reads as the difference', () => {
+test('a change after pulling is formatted as the difference', () => {
   const lines = [createLine('Chair', { qty: 135 }), createLine('Vase', { qty: 10 })]
   const rows = listPullRows(createEvent(lines, { Chair: 120, Vase: 12 }))
   assert.equal(formatPullDifferences(rows), '15 more chairs, put back 2 vases')
 })
 
-test('a line added after pulling began reads as a difference', () => {
+test('a line added after pulling began is formatted as a difference', () => {
   const event = setPulledQty(createEvent([createLine('Chair', { qty: 9 })]), {
     itemId: 'Chair',
     qty: 9,

@@ -79,7 +79,7 @@ test('finding one unit of an old return does not count its shelved units as kept
   assert.match(getInstruction(createReturn(), oldReturn, createWedding(24)), /^Keep 79 for/)
 })
 
-test('the soonest event is served first', () => {
+test('units are allocated to the earliest event first', () => {
   const party = createWedding(24, { id: 'party', name: 'party' })
   assert.equal(
     getInstruction(createReturn(), createWedding(48), party),

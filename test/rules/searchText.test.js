@@ -4,8 +4,8 @@ import { searchNames } from '../support/catalogSearch.js'
 
 // The trailing word disables prefix matching of `query`, and three results disable typo matching.
 function assertExactMatch(query, name) {
-  const decoys = [1, 2, 3].map((number) => `${query} kit ${number}`)
-  assert.ok(searchNames([`${name} kit`, ...decoys], `${query} kit`).includes(`${name} kit`))
+  const otherMatches = [1, 2, 3].map((number) => `${query} kit ${number}`)
+  assert.ok(searchNames([`${name} kit`, ...otherMatches], `${query} kit`).includes(`${name} kit`))
 }
 
 test('case and accents are ignored', () => {

@@ -10,7 +10,7 @@ function isChairWithheld(counts, turnaroundHours = 0) {
   return listWithheldItemIds(event, new Map([[chair.id, chair]])).includes(chair.id)
 }
 
-test('an item that all came back is not withheld', () => {
+test('a fully returned item is not withheld', () => {
   assert.equal(isChairWithheld({ returnedQty: 9, damagedQty: 1 }), false)
 })
 

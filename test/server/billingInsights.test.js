@@ -1,19 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { newOwner } from '../support/apiUser.js'
-import { bookArchesAndVases, saveReceipt } from '../support/billing.js'
-import { openBusiness } from '../support/business.js'
-
-async function createBookedEvent(t, eventFields) {
-  const { server, owner } = await openBusiness(t)
-  return { server, owner, event: await bookArchesAndVases(owner, eventFields) }
-}
+import { saveReceipt } from '../support/billing.js'
+import { openBusiness, setUpBookedEvent } from '../support/business.js'
 
 const getReports = async (user, query = '') =>
   (await user.get(`/insights/billing${query}`)).currencies
 
 test('billed is after the discount and excludes tax and deposit', async (t) => {
-  const { owner, event } = await createBookedEvent(t)
+  const { owner, event } = await setUpBookedEvent(t)
   await saveReceipt(owner, event, { discount: '50.00', taxPct: 8, deposit: '100.00' })
   const [{ months }] = await getReports(owner)
   assert.deepEqual(months.at(-1), {
@@ -26,7 +21,7 @@ test('billed is after the discount and excludes tax and deposit', async (t) => {
 
 for (const status of ['void', 'replaced']) {
   test(`a ${status} receipt is excluded`, async (t) => {
-    const { owner, event } = await createBookedEvent(t)
+    const { owner, event } = await setUpBookedEvent(t)
     const receipt = await saveReceipt(owner, event)
     await owner.post(`/receipts/${receipt.id}/status`, { status })
     const [{ billed, topEarners }] = await getReports(owner)
@@ -35,7 +30,7 @@ for (const status of ['void', 'replaced']) {
 }
 
 test('each currency has its own report, the current one first', async (t) => {
-  const { owner, event } = await createBookedEvent(t)
+  const { owner, event } = await setUpBookedEvent(t)
   await saveReceipt(owner, event)
   await owner.patch('/workspace', { currency: 'EUR' })
   await saveReceipt(owner, event, { discount: '50.00' })
@@ -44,7 +39,7 @@ test('each currency has its own report, the current one first', async (t) => {
 })
 
 test('a receipt is assigned to a month by the caller’s month boundaries', async (t) => {
-  const { server, owner, event } = await createBookedEvent(t)
+  const { server, owner, event } = await setUpBookedEvent(t)
   server.setTime('2027-06-01T03:00:00.000Z')
   await saveReceipt(owner, event)
   const losAngelesMonths = '?monthStarts=2027-05-01T07:00:00Z,2027-06-01T07:00:00Z'
@@ -63,7 +58,7 @@ test('month boundaries in descending order are rejected', async (t) => {
 
 test('top earners sum item lines across receipts and omit services', async (t) => {
   const services = [{ name: 'Delivery', qty: 1, unitPrice: '999.00' }]
-  const { owner, event } = await createBookedEvent(t, { services })
+  const { owner, event } = await setUpBookedEvent(t, { services })
   await saveReceipt(owner, event)
   await saveReceipt(owner, event)
   const [{ topEarners }] = await getReports(owner)
@@ -77,7 +72,7 @@ test('top earners sum item lines across receipts and omit services', async (t) =
 })
 
 test('damage receipts count as billed and are also reported separately', async (t) => {
-  const { owner, event } = await createBookedEvent(t)
+  const { owner, event } = await setUpBookedEvent(t)
   const lines = [{ name: 'Repair', qty: 3, unitPrice: '15.00' }]
   await saveReceipt(owner, event)
   await saveReceipt(owner, event, { kind: 'damage', lines })
@@ -86,7 +81,7 @@ test('damage receipts count as billed and are also reported separately', async (
 })
 
 test('another workspace’s receipts are excluded', async (t) => {
-  const { server, owner, event } = await createBookedEvent(t)
+  const { server, owner, event } = await setUpBookedEvent(t)
   await saveReceipt(owner, event)
   const [{ receiptCount }] = await getReports(await newOwner(server))
   assert.equal(receiptCount, 0)

@@ -8,13 +8,13 @@ import { openBusiness } from '../support/business.js'
 import { downloadExport, importFile, listItemValues, parseCsv } from '../support/imports.js'
 
 const FORMULA_NAMES = ['=SUM(A1:A9)', '+1 chair', '-20% sign', '@home banner', '=1\n+1']
-const AWKWARD_NAMES = ['TOTAL', 'Urn', 'Urn', '007', '"Mr & Mrs" <b>', 'a;=b', '_x0041_ 花  🎈']
+const EDGE_CASE_NAMES = ['TOTAL', 'Urn', 'Urn', '007', '"Mr & Mrs" <b>', 'a;=b', '_x0041_ 花  🎈']
 
-async function addAwkwardItems(owner) {
+async function addEdgeCaseItems(owner) {
   const aisle = await owner.post('/locations', { kind: 'aisle', name: 'Walk-in / left' })
   const shelf = await owner.post('/locations', { kind: 'shelf', name: '-1', parentId: aisle.id })
   const category = await owner.post('/categories', { name: '=Signs, neon' })
-  for (const name of [...FORMULA_NAMES, ...AWKWARD_NAMES]) {
+  for (const name of [...FORMULA_NAMES, ...EDGE_CASE_NAMES]) {
     await owner.addItem({
       name,
       description: '- first, "quoted"\n- second',
@@ -67,7 +67,7 @@ test('exporting 40 items, adding 3 rows and importing twice gives 43 items', asy
 for (const path of ['items.csv', 'workspace.xlsx']) {
   test(`${path} imports back unchanged`, async (t) => {
     const { server, owner } = await openBusiness(t)
-    await addAwkwardItems(owner)
+    await addEdgeCaseItems(owner)
     await owner.addItem({ name: "'=quoted" })
     const { counts } = await importFile(owner, await downloadExport(server, owner, path))
     assert.deepEqual(counts, { new: 0, updated: 0, unchanged: 13, flagged: 0, leftOut: 0 })
@@ -75,7 +75,7 @@ for (const path of ['items.csv', 'workspace.xlsx']) {
 
   test(`${path} recreates the catalog in an empty workspace`, async (t) => {
     const { server, owner } = await openBusiness(t)
-    await addAwkwardItems(owner)
+    await addEdgeCaseItems(owner)
     const otherOwner = await newOwner(server)
     await importFile(otherOwner, await downloadExport(server, owner, path))
     // An import joins the lines of a name and collapses its spaces.
@@ -89,7 +89,7 @@ for (const path of ['items.csv', 'workspace.xlsx']) {
 
 test('no CSV cell starts like a formula', async (t) => {
   const { server, owner } = await openBusiness(t)
-  await addAwkwardItems(owner)
+  await addEdgeCaseItems(owner)
   const cells = parseCsv(String(await downloadExport(server, owner, 'items.csv'))).flat()
   assert.ok(cells.includes("'=SUM(A1:A9)"))
   assert.ok(cells.every((cell) => !/^[=+\-@]/.test(cell)))

@@ -116,7 +116,7 @@ test('the sheet’s name becomes the category when the user applies the grouping
   assert.deepEqual(await listItemValues(owner, ['name', 'category']), [['Urn', 'Vases']])
 })
 
-test('the preview says how a detail column can tell repeated names apart', async (t) => {
+test('the preview says how a detail column can distinguish repeated names', async (t) => {
   const { owner } = await openBusiness(t)
   const { notices } = await previewFile(owner, 'Name,Colour\nNapkin,Sage\nNapkin,Ivory')
   assert.match(notices[0], /“Colour” to “End of the name”/)

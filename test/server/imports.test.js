@@ -86,8 +86,8 @@ test('a file without a header imports its first row once columns are chosen', as
 test('a retried commit returns its first response', async (t) => {
   const { owner } = await openBusiness(t)
   const { id } = await previewFile(owner, CLEAN_SAMPLE)
-  const commit = () => owner.post(`/imports/${id}/commit`, {}, { 'Idempotency-Key': 'commit' })
-  assert.deepEqual(await commit(), await commit())
+  const sendCommit = () => owner.post(`/imports/${id}/commit`, {}, { 'Idempotency-Key': 'commit' })
+  assert.deepEqual(await sendCommit(), await sendCommit())
 })
 
 test('two simultaneous imports of one file add its items once', async (t) => {
@@ -107,14 +107,14 @@ test('an edit made after the preview survives the commit', async (t) => {
   assert.deepEqual(await listItemValues(owner, ['qtyOwned', 'rentalPrice']), [[3, '175.00']])
 })
 
-test('an existing quantity is kept without a tick', async (t) => {
+test('an existing quantity is kept without a confirmation', async (t) => {
   const { owner } = await openBusiness(t)
   await owner.addItem({ qtyOwned: 2 })
   await importFile(owner, FIVE_ARCHES)
   assert.deepEqual(await listQuantities(owner), [2])
 })
 
-test('a ticked quantity is changed', async (t) => {
+test('a confirmed quantity is changed', async (t) => {
   const { owner } = await openBusiness(t)
   await owner.addItem({ qtyOwned: 2 })
   await importFile(owner, FIVE_ARCHES, { confirmedRowNumbers: [2] })
@@ -128,7 +128,7 @@ test('the commit names the items whose quantity it lowered', async (t) => {
   assert.deepEqual(loweredItemIds, [item.id])
 })
 
-test('a tick does not overwrite a quantity that changed after the preview', async (t) => {
+test('a confirmation does not overwrite a quantity that changed after the preview', async (t) => {
   const { owner } = await openBusiness(t)
   const item = await owner.addItem({ qtyOwned: 4 })
   const { id } = await previewFile(owner, FIVE_ARCHES)

@@ -14,8 +14,9 @@ const readFixtureJson = (version, path) => JSON.parse(readFileSync(getFixtureUrl
 /** Returns `actual` without the object keys that `expected` lacks, since releases may add fields. */
 function pickExpectedKeys(actual, expected) {
   if (!actual || !expected || typeof expected !== 'object') return actual
-  if (Array.isArray(actual))
+  if (Array.isArray(actual)) {
     return actual.map((value, index) => pickExpectedKeys(value, expected[index]))
+  }
   return Object.fromEntries(
     Object.keys(expected).map((key) => [key, pickExpectedKeys(actual[key], expected[key])]),
   )
@@ -32,8 +33,9 @@ async function openFixtureReplica(server, version) {
   const { token, valuesByKey, base64ByPhotoName } = readFixtureJson(version, 'device.json')
   const services = createTestServices(server)
   await services.tokenStorage.writeToken(token)
-  for (const [key, value] of Object.entries(valuesByKey))
+  for (const [key, value] of Object.entries(valuesByKey)) {
     await services.storage.setValue(key, value)
+  }
   for (const [name, base64] of Object.entries(base64ByPhotoName)) {
     await services.localPhotoStorage.savePhoto(
       name,

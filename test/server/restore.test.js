@@ -45,7 +45,11 @@ async function runUnderWriteLoad(owner, task) {
   const writers = createRange(WRITER_COUNT).map(async () => {
     while (isTaskRunning) await addItemWithPhoto()
   })
-  await task().finally(() => (isTaskRunning = false))
+  try {
+    await task()
+  } finally {
+    isTaskRunning = false
+  }
   await Promise.all(writers)
   return earlierItems
 }

@@ -5,7 +5,7 @@ import writeExcelFile from 'write-excel-file/node'
 import { pathOf } from '../../rules/locations.js'
 import { formWith } from './uploads.js'
 
-export const getSampleUrl = (name) => new URL(`../fixtures/imports/${name}.csv`, import.meta.url)
+const getSampleUrl = (name) => new URL(`../fixtures/imports/${name}.csv`, import.meta.url)
 
 export const readSample = (name) => readFileSync(getSampleUrl(name))
 

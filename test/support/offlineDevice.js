@@ -1,4 +1,4 @@
-// A synced test device whose connection a test can cut and restore.
+// A synced test device that a test can disconnect and reconnect.
 import { Refusal } from '../../rules/refusal.js'
 import { itemEdits } from '../../src/services/requests/itemRequests.js'
 import { createDevice } from '../../src/store/device.js'
@@ -35,10 +35,19 @@ export async function createOfflineDevice(testContext, itemFields) {
   const device = await createSignedInDevice(server, owner, services)
   network.disconnect()
 
-  async function reconnect(replica = device.replica) {
+  async function restoreConnection(replica = device.replica) {
     network.connect()
     await replica.syncChanges()
   }
 
-  return { server, owner, item, network, services, device, replica: device.replica, reconnect }
+  return {
+    server,
+    owner,
+    item,
+    network,
+    services,
+    device,
+    replica: device.replica,
+    restoreConnection,
+  }
 }

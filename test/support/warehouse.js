@@ -9,7 +9,7 @@ export function getEventTimes(dayOffset) {
 }
 
 /** Returns three items. Their walking order is chair (A1), vase (A2), arch (A10). */
-export async function addLocatedItems(user) {
+async function addLocatedItems(user) {
   async function addLocatedItem(name, qtyOwned, aisleName) {
     const aisle = await user.post('/locations', { kind: 'aisle', name: aisleName })
     return user.addItem({ name, qtyOwned, locationId: aisle.id, replacementCost: '40.00' })

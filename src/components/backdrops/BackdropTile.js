@@ -18,8 +18,9 @@ function describeAvailability(lines) {
   if (lines.length === 0) return { text: 'No items yet', color: 'muted' }
   const shortLineCount = lines.filter((line) => line.shortQty > 0).length
   const itemCountText = formatCount(lines.length, 'item')
-  if (shortLineCount > 0)
+  if (shortLineCount > 0) {
     return { text: `${shortLineCount} of ${itemCountText} short`, color: 'danger' }
+  }
   return { text: `${itemCountText} available`, color: 'positive' }
 }
 

@@ -19,8 +19,9 @@ export default function EventCover({ event, height, isHiddenIfEmpty, style }) {
   const photoUrls = useRecords(
     useShallow((records) => selectPhotoUrls(records, event.reservations ?? [])),
   )
-  if (photoUrls.length === 0)
+  if (photoUrls.length === 0) {
     return isHiddenIfEmpty ? null : <Photo icon={PartyPopper} style={{ height }} />
+  }
   return (
     <Stack row gap={2} style={style}>
       {photoUrls.map((url) => (

@@ -10,10 +10,13 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
 })
 
-// Date.now() starts at TEST_NOW and advances, because debounce compares timestamps.
+// In each test file Date.now() starts at TEST_NOW. It advances, because debounce compares timestamps.
+const startUptime = process.uptime()
 jest
   .spyOn(Date, 'now')
-  .mockImplementation(() => Date.parse(TEST_NOW) + Math.round(process.uptime() * 1000))
+  .mockImplementation(
+    () => Date.parse(TEST_NOW) + Math.round((process.uptime() - startUptime) * 1000),
+  )
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),

@@ -1,4 +1,4 @@
-// What a route needs before its generated request can succeed, where the schema cannot say.
+// The preconditions of each generated request that its schema does not express.
 // Each function may return `{ body, user }`: fields to override, and the user who sends them.
 import { issueResetCode } from '../../../server/accounts/passwordActions.js'
 

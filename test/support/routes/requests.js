@@ -18,8 +18,9 @@ function buildPathParameters(route, { idsBySegment }) {
   const params = {}
   for (const [, segment, name] of route.path.matchAll(PATH_PARAMETER_PATTERN)) {
     params[name] = idsBySegment[segment]
-    if (!params[name])
+    if (!params[name]) {
       throw new Error(`No id for /${segment}. Add one to idsBySegment in tenant.js.`)
+    }
   }
   return params
 }

@@ -11,7 +11,9 @@ function getEffectiveRevision(edit, edits) {
   const queue = edits.filter((other) => isSameQueue(edit, other))
   const index = queue.indexOf(edit)
   const previousCommitIndex = queue.slice(0, index).findLastIndex((other) => other.revisions.size)
-  const wasBlocked = queue.slice(previousCommitIndex + 1, index + 1).some((e) => e.wasRejected)
+  const wasBlocked = queue
+    .slice(previousCommitIndex + 1, index + 1)
+    .some(({ wasRejected }) => wasRejected)
   const nextCommit = queue.slice(index).find((other) => other.revisions.size > 0)
   return wasBlocked && nextCommit ? [...nextCommit.revisions][0] : undefined
 }

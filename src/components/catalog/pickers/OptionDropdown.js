@@ -58,8 +58,9 @@ export default function OptionDropdown({
 
   // The library has no prop for the accessibility label of its Modal.
   function labelDialog(element) {
-    if (Platform.OS === 'web')
+    if (Platform.OS === 'web') {
       element?.closest('[aria-modal]').setAttribute('aria-label', searchLabel)
+    }
   }
 
   const renderSearchInput = () => (

@@ -24,8 +24,9 @@ export default function CalendarFeedScreen() {
 
   function renderContent() {
     if (!feed) return <QueryPlaceholder query={query} />
-    if (feed.path)
+    if (feed.path) {
       return <CalendarFeedDetails url={serverUrl + feed.path} onChange={setChangedFeed} />
+    }
     return (
       <EmptyView
         icon={CalendarSync}
