@@ -62,7 +62,7 @@ export const getFieldTexts = (item, categoryName = '') => [
   item.description,
 ]
 
-export function searchTokensOf(item, categoryName) {
+export function buildSearchTokens(item, categoryName) {
   const words = tokenizeText(getFieldTexts(item, categoryName).join(' '))
   return [...new Set(words.map(stemWord))]
 }

@@ -1,9 +1,9 @@
 // Deletes an account, together with a workspace in which it is the only member.
 import { Refusal } from '../../rules/refusal.js'
+import { truncateWriteAheadLog } from '../db/writeAheadLog.js'
 import { deleteRecord } from '../sync/queries.js'
 import { deleteWorkspace } from '../workspaces/actions.js'
 import { countMembers, findMembership } from '../workspaces/memberQueries.js'
-import { truncateWriteAheadLog } from '../workspaces/purgeQueries.js'
 import { findWorkspace } from '../workspaces/queries.js'
 import { requireVerifiedUser } from './actions.js'
 import { deleteUser } from './queries.js'

@@ -16,19 +16,19 @@ import {
 const HISTORY_MS = 90 * DAY
 
 /** Returns `{ path }`, relative to the server's address, or null when the feed is off. */
-export function getFeedAddress(call) {
+export function getFeedPath(call) {
   const token = getFeedToken(call)
   return { path: token ? `/api/v1/calendars/${token}/events.ics` : null }
 }
 
 export function renewFeed(call) {
   saveFeedToken(call, randomToken())
-  return getFeedAddress(call)
+  return getFeedPath(call)
 }
 
 export function disableFeed(call) {
   deleteFeedToken(call)
-  return getFeedAddress(call)
+  return getFeedPath(call)
 }
 
 export function sendFeed({ db, params, now, settings }, response) {

@@ -1,6 +1,6 @@
 // Items.
 import { notFound } from '../../rules/refusal.js'
-import { searchTokensOf } from '../../rules/search/tokens.js'
+import { buildSearchTokens } from '../../rules/search/tokens.js'
 import { recordReader } from '../db/recordReader.js'
 
 const COLUMNS = `id, workspaceId, name, description, categoryId, locationId, qtyOwned, rentalPrice,
@@ -64,7 +64,7 @@ export function saveItem({ db, workspaceId, userId, at, nextRevision }, fields, 
     createdAt: at,
     ...fields,
     workspaceId,
-    searchTokens: searchTokensOf(fields, categoryName),
+    searchTokens: buildSearchTokens(fields, categoryName),
     updatedAt: at,
     updatedBy: userId,
     revision: nextRevision(),

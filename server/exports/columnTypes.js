@@ -8,11 +8,11 @@ function toDateSerial(time, { wallClockFormat }) {
   return convertDateToSerialNumber(new Date(`${wallClock.replace(' ', 'T')}Z`))
 }
 
-const toPhotoAddress = (photoUrl, { origin }) => origin + photoUrl
+const formatPhotoUrl = (photoUrl, { origin }) => origin + photoUrl
 
-function toPhotoAddresses(photoUrlsJson, context) {
+function formatPhotoUrls(photoUrlsJson, context) {
   const photoUrls = JSON.parse(photoUrlsJson)
-  return photoUrls.map((photoUrl) => toPhotoAddress(photoUrl, context)).join(' ')
+  return photoUrls.map((photoUrl) => formatPhotoUrl(photoUrl, context)).join(' ')
 }
 
 /** `format` is a key of CELL_FORMATS in workbookXml.js, and `width` is in characters. */
@@ -20,8 +20,8 @@ export const COLUMN_TYPES = {
   text: { format: 'text', width: 38 },
   label: { format: 'text', width: 16 },
   tags: { format: 'text', width: 28, convertValue: (json) => formatTags(JSON.parse(json)) },
-  photo: { format: 'text', width: 38, convertValue: toPhotoAddress },
-  photos: { format: 'text', width: 38, convertValue: toPhotoAddresses },
+  photo: { format: 'text', width: 38, convertValue: formatPhotoUrl },
+  photos: { format: 'text', width: 38, convertValue: formatPhotoUrls },
   number: { format: 'number', width: 10 },
   tally: { format: 'number', width: 10, convertValue: (count) => count || '' },
   amount: { format: 'amount', width: 14 },

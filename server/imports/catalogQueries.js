@@ -1,5 +1,5 @@
 // Bulk reads and writes of the catalog, for committing and undoing an import.
-import { searchTokensOf } from '../../rules/search/tokens.js'
+import { buildSearchTokens } from '../../rules/search/tokens.js'
 import { syncStateOf } from '../sync/queries.js'
 
 // The order of toItemValues.
@@ -64,7 +64,7 @@ export const toItemValues = (item, categoryName) => [
   item.turnaroundHours,
   item.sourceId,
   JSON.stringify(item.tags),
-  JSON.stringify(searchTokensOf(item, categoryName)),
+  JSON.stringify(buildSearchTokens(item, categoryName)),
 ]
 
 export const insertItem = ({ db, workspaceId, userId, at, nextRevision }, id, values) =>

@@ -1,11 +1,11 @@
 // Erases a deleted workspace in batches. One transaction for a large one would block for seconds.
 import { setTimeout as delay } from 'node:timers/promises'
+import { truncateWriteAheadLog } from '../db/writeAheadLog.js'
 import {
   deleteRecordBatch,
   deleteWorkspaceRows,
   listDeletedWorkspaceIds,
   listPhotoIds,
-  truncateWriteAheadLog,
 } from './purgeQueries.js'
 
 const BATCH_INTERVAL_MS = 10

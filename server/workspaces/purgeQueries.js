@@ -30,15 +30,3 @@ export const listPhotoIds = (db, workspaceId) =>
 /** Foreign keys cascade the deletion to every remaining record of the workspace. */
 export const deleteWorkspaceRows = (db, workspaceId) =>
   db.run('DELETE FROM workspaces WHERE id = ?', workspaceId)
-
-/** `secure_delete` zeroes deleted rows, but the WAL keeps their old pages until it is truncated. */
-export function truncateWriteAheadLog({ sqlite }) {
-  const busyTimeoutMs = sqlite.pragma('busy_timeout', { simple: true })
-  // Waiting for a backup's read transaction would block the event loop, so that case is skipped.
-  sqlite.pragma('busy_timeout = 0')
-  try {
-    sqlite.pragma('wal_checkpoint(TRUNCATE)')
-  } finally {
-    sqlite.pragma(`busy_timeout = ${busyTimeoutMs}`)
-  }
-}

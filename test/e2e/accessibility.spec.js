@@ -3,12 +3,12 @@ import { SAMPLE_LOGINS } from '../../dev/sample/index.js'
 import { MIN_TOUCH_SIZE } from '../../src/constants/sizes.js'
 import { setStoredValue } from './browserStorage.js'
 import { expect, getField, test } from './fixtures.js'
-import { AUTH_STOPS } from './tour/authStops.js'
-import { readScreenTitles, readSheetNames } from './tour/registry.js'
-import { seedSampleBusiness, visitStop, WORKSPACE_STOPS_BY_AREA } from './tour/tour.js'
+import { AUTH_SCENARIOS } from './scenarios/authScenarios.js'
+import { readScreenTitles, readSheetNames } from './scenarios/registry.js'
+import { seedSampleBusiness, runScenario, WORKSPACE_SCENARIOS_BY_AREA } from './scenarios/runner.js'
 
 const COLOR_SCHEMES_BY_PROJECT = { phone: 'dark', tablet: 'light' }
-const ALL_STOPS = [AUTH_STOPS, ...Object.values(WORKSPACE_STOPS_BY_AREA)].flat()
+const ALL_SCENARIOS = [AUTH_SCENARIOS, ...Object.values(WORKSPACE_SCENARIOS_BY_AREA)].flat()
 
 // Runs in the page.
 async function findSeriousViolations() {
@@ -28,8 +28,8 @@ function findSmallTargets(minSize) {
     .map((control) => `touch target: ${control.ariaLabel ?? control.textContent}`)
 }
 
-/** Returns one line for each problem in the views of `stops`. */
-async function auditStops(page, stops, idsByName) {
+/** Returns one line for each problem in the views of `scenarios`. */
+async function auditScenarios(page, scenarios, idsByName) {
   await setStoredValue(page, 'appearance', COLOR_SCHEMES_BY_PROJECT[test.info().project.name])
   await page.addInitScript(axe.source)
   const problems = []
@@ -40,19 +40,19 @@ async function auditStops(page, stops, idsByName) {
     problems.push(...[...violations, ...smallTargets].map((problem) => `${viewName}, ${problem}`))
   }
 
-  for (const stop of stops) await visitStop(page, stop, { idsByName, inspectView })
+  for (const scenario of scenarios) await runScenario(page, scenario, { idsByName, inspectView })
   return problems
 }
 
 test.use({ actionTimeout: 60_000 })
 
-test('the tour visits every registered screen', () => {
-  const visitedScreens = new Set(ALL_STOPS.map((stop) => stop.screen))
+test('the scenarios visit every registered screen', () => {
+  const visitedScreens = new Set(ALL_SCENARIOS.map((scenario) => scenario.screen))
   expect(visitedScreens).toEqual(new Set(readScreenTitles().keys()))
 })
 
-test('the tour opens every sheet', () => {
-  const viewNames = ALL_STOPS.flatMap(({ views = {} }) => Object.keys(views))
+test('the scenarios open every sheet', () => {
+  const viewNames = ALL_SCENARIOS.flatMap(({ views = {} }) => Object.keys(views))
   const openedSheets = new Set(viewNames.filter((viewName) => viewName.endsWith('Sheet')))
   expect(openedSheets).toEqual(readSheetNames())
 })
@@ -60,15 +60,15 @@ test('the tour opens every sheet', () => {
 test('the screens outside a workspace are accessible', async ({ page, openApp }) => {
   await openApp(page)
   await getField(page, 'E-mail').waitFor()
-  expect(await auditStops(page, AUTH_STOPS)).toEqual([])
+  expect(await auditScenarios(page, AUTH_SCENARIOS)).toEqual([])
 })
 
-for (const [areaName, stops] of Object.entries(WORKSPACE_STOPS_BY_AREA)) {
+for (const [areaName, scenarios] of Object.entries(WORKSPACE_SCENARIOS_BY_AREA)) {
   test(`the ${areaName} screens and sheets are accessible`, async ({ page, server, signIn }) => {
     test.slow()
     const idsByName = await seedSampleBusiness(server)
     await signIn(page, SAMPLE_LOGINS[0])
-    expect(await auditStops(page, stops, idsByName)).toEqual([])
+    expect(await auditScenarios(page, scenarios, idsByName)).toEqual([])
   })
 }
 

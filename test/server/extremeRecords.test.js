@@ -43,8 +43,8 @@ await createExtremeRecords(tenant.owner)
 describe('a read succeeds when records have maximum values and unusual text', () => {
   for (const route of routes.filter(({ method }) => method === 'get')) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, request }) => {
-        assert.equal((await send(request)).status, 200, logLines.at(-1))
+      runWithRoute(route, async ({ sendRequest, request }) => {
+        assert.equal((await sendRequest(request)).status, 200, logLines.at(-1))
       }),
     )
   }

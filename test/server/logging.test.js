@@ -21,12 +21,12 @@ function listStrings(value) {
 describe('a server error is logged with its route and without any request value', () => {
   for (const route of routes) {
     test(formatRoute(route), (t) =>
-      runWithRoute(route, async ({ send, request, user }) => {
+      runWithRoute(route, async ({ sendRequest, request, user }) => {
         const privateValues = listStrings([request, user.token, user.email, tenant.name])
         t.mock.method(route, route.send ? 'send' : 'handle', () => {
           throw new Error(privateValues.join('\n    at '))
         })
-        await send(request)
+        await sendRequest(request)
 
         const logLine = logLines.at(-1)
         assert.equal(JSON.parse(logLine).route, route.path)

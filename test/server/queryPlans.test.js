@@ -21,10 +21,10 @@ const explainQuery = ([sql, ...parameters]) =>
 
 /** Returns the query plan steps of every statement that a request to `route` runs. */
 const listPlanSteps = (testContext, route) =>
-  runWithRoute(route, async ({ send, request }) => {
+  runWithRoute(route, async ({ sendRequest, request }) => {
     const spies = ['get', 'all', 'run'].map((name) => testContext.mock.method(services.db, name))
     if (route.path === '/availability') request.query.itemIds = tenant.valuesByField.itemIds
-    await send(request)
+    await sendRequest(request)
     return spies.flatMap((spy) => spy.mock.calls).flatMap((call) => explainQuery(call.arguments))
   })
 

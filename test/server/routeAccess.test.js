@@ -58,33 +58,36 @@ test('only the listed routes have an access level other than member', () => {
 
 // If this fails for a new route, add its precondition to test/support/routes/preconditions.js.
 describe('the generated request succeeds', () => {
-  testRoutesWithAccess(['public', 'user', 'member', 'owner'], async ({ send, request }, route) => {
-    const { status, text } = await send(request)
-    assert.equal(status, route.status ?? 200, text)
-  })
+  testRoutesWithAccess(
+    ['public', 'user', 'member', 'owner'],
+    async ({ sendRequest, request }, route) => {
+      const { status, text } = await sendRequest(request)
+      assert.equal(status, route.status ?? 200, text)
+    },
+  )
 })
 
 describe('a request without a session returns 401', () => {
-  testRoutesWithAccess(['user', 'member', 'owner'], async ({ send, request }) => {
-    assert.equal((await send(request, null)).status, 401)
+  testRoutesWithAccess(['user', 'member', 'owner'], async ({ sendRequest, request }) => {
+    assert.equal((await sendRequest(request, null)).status, 401)
   })
 })
 
 describe('a removed member gets 403', () => {
-  testRoutesWithAccess(['member', 'owner'], async ({ send, request }) => {
-    assert.equal((await send(request, tenant.removedMember)).error?.code, 'no_workspace')
+  testRoutesWithAccess(['member', 'owner'], async ({ sendRequest, request }) => {
+    assert.equal((await sendRequest(request, tenant.removedMember)).error?.code, 'no_workspace')
   })
 })
 
 describe('a member gets 403 from an Owner route', () => {
-  testRoutesWithAccess(['owner'], async ({ send, request }) => {
-    assert.equal((await send(request, tenant.member)).error?.code, 'owner_only')
+  testRoutesWithAccess(['owner'], async ({ sendRequest, request }) => {
+    assert.equal((await sendRequest(request, tenant.member)).error?.code, 'owner_only')
   })
 })
 
 describe('a member can use a member route', () => {
-  testRoutesWithAccess(['member'], async ({ send, request }, route) => {
-    const { status, text } = await send(request, tenant.member)
+  testRoutesWithAccess(['member'], async ({ sendRequest, request }, route) => {
+    const { status, text } = await sendRequest(request, tenant.member)
     assert.equal(status, route.status ?? 200, text)
   })
 })

@@ -80,28 +80,28 @@ describe('a borderline or random body field causes no server error', () => {
 })
 
 describe('a body that is not a JSON object returns 400', () => {
-  testRoutes(hasJsonBody, async ({ send, request }) => {
+  testRoutes(hasJsonBody, async ({ sendRequest, request }) => {
     for (const rawBody of ['{"name":', 'null', '7', '"text"', '[]', Buffer.from([0xff, 0xfe, 0])]) {
-      assert.equal((await send({ ...request, rawBody })).status, 400, String(rawBody))
+      assert.equal((await sendRequest({ ...request, rawBody })).status, 400, String(rawBody))
     }
   })
 })
 
 describe('a body above the size limit returns 413', () => {
-  testRoutes(hasJsonBody, async ({ send, request }) => {
+  testRoutes(hasJsonBody, async ({ sendRequest, request }) => {
     const rawBody = JSON.stringify({ name: 'x'.repeat(LIMITS.requestBytes) })
-    assert.equal((await send({ ...request, rawBody })).status, 413)
+    assert.equal((await sendRequest({ ...request, rawBody })).status, 413)
   })
 })
 
 describe('an oversized query value returns 400 and names the field', () => {
   testRoutes(
     ({ query }) => query,
-    async ({ send, fieldRequests }) => {
+    async ({ sendRequest, fieldRequests }) => {
       for (const field of filterFields(fieldRequests, 'query')) {
         for (const value of ['x'.repeat(12_000), '9'.repeat(12_000)]) {
           assertFieldError(
-            await send(replaceAtPath(field.request, field.path, value)),
+            await sendRequest(replaceAtPath(field.request, field.path, value)),
             field,
             value,
           )
@@ -129,8 +129,8 @@ for (const [defect, [contentType, rawBody]] of Object.entries(MALFORMED_UPLOADS)
   describe(`an upload with ${defect} returns 400 and names the file`, () => {
     testRoutes(
       ({ upload }) => upload,
-      async ({ send, request }) => {
-        const response = await send({
+      async ({ sendRequest, request }) => {
+        const response = await sendRequest({
           ...request,
           rawBody,
           headers: { 'Content-Type': contentType },

@@ -50,8 +50,8 @@ function listIdFields(route) {
 const addIdempotencyKey = (request) => ({ ...request, headers: { 'Idempotency-Key': 'key' } })
 
 /** Sends `request` with a key, and replaces the stored response with a recognisable marker. */
-async function storeMarkedResponse({ send, request }) {
-  await send(addIdempotencyKey(request))
+async function storeMarkedResponse({ sendRequest, request }) {
+  await sendRequest(addIdempotencyKey(request))
   const { changes } = services.db.run(`UPDATE replies SET json = '{"marker":"replayed"}'`)
   assert.equal(changes, 1)
 }
@@ -74,8 +74,8 @@ describe('another workspace’s id returns 404', () => {
 describe('a request that succeeds in one workspace returns 404 in another', () => {
   for (const route of workspaceRoutes.filter(({ path }) => path.includes(':'))) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, request }) => {
-        assert.equal((await send(request, otherTenant.owner)).status, 404)
+      runWithRoute(route, async ({ sendRequest, request }) => {
+        assert.equal((await sendRequest(request, otherTenant.owner)).status, 404)
       }),
     )
   }
@@ -84,8 +84,8 @@ describe('a request that succeeds in one workspace returns 404 in another', () =
 describe('a response contains nothing from another workspace', () => {
   for (const route of routes) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, request }) => {
-        assert.doesNotMatch((await send(request)).text, otherTenantPattern)
+      runWithRoute(route, async ({ sendRequest, request }) => {
+        assert.doesNotMatch((await sendRequest(request)).text, otherTenantPattern)
       }),
     )
   }
@@ -95,8 +95,8 @@ describe('a request changes no row of another workspace', () => {
   const expectedRows = dumpOtherTenantRows()
   for (const route of routes) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, request }) => {
-        await send(request)
+      runWithRoute(route, async ({ sendRequest, request }) => {
+        await sendRequest(request)
         assert.deepEqual(dumpOtherTenantRows(), expectedRows)
       }),
     )
@@ -106,8 +106,8 @@ describe('a request changes no row of another workspace', () => {
 describe('a stored response is not replayed to another user', () => {
   for (const route of workspaceWriteRoutes) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, sendAndRollBack, request, user }) => {
-        await storeMarkedResponse({ send, request })
+      runWithRoute(route, async ({ sendRequest, sendAndRollBack, request, user }) => {
+        await storeMarkedResponse({ sendRequest, request })
         const colleague = user === tenant.owner ? tenant.member : tenant.owner
         for (const otherUser of [null, colleague, tenant.removedMember, otherTenant.owner]) {
           const { text } = await sendAndRollBack(addIdempotencyKey(request), otherUser)
@@ -121,11 +121,11 @@ describe('a stored response is not replayed to another user', () => {
 describe('a stored response is not replayed after the user moves to another workspace', () => {
   for (const route of workspaceWriteRoutes.filter((route) => !route.endsMembership)) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, request }) => {
-        await storeMarkedResponse({ send, request })
+      runWithRoute(route, async ({ sendRequest, request }) => {
+        await storeMarkedResponse({ sendRequest, request })
         services.db.run('DELETE FROM members WHERE userId = ?', tenant.owner.user.id)
         await tenant.owner.post('/workspaces', { name: 'New business' })
-        assert.doesNotMatch((await send(addIdempotencyKey(request))).text, /replayed/)
+        assert.doesNotMatch((await sendRequest(addIdempotencyKey(request))).text, /replayed/)
       }),
     )
   }
@@ -134,10 +134,10 @@ describe('a stored response is not replayed after the user moves to another work
 describe('a retried request that ended a membership does not end the next one', () => {
   for (const route of workspaceWriteRoutes.filter((route) => route.endsMembership)) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, request, user }) => {
-        await send(addIdempotencyKey(request))
+      runWithRoute(route, async ({ sendRequest, request, user }) => {
+        await sendRequest(addIdempotencyKey(request))
         const workspace = await user.post('/workspaces', { name: 'New business' })
-        await send(addIdempotencyKey(request))
+        await sendRequest(addIdempotencyKey(request))
         assert.deepEqual(await user.get('/workspace'), workspace)
       }),
     )
@@ -148,10 +148,10 @@ describe('a stored response of an Owner route is not replayed to a former Owner'
   const ownerRoutes = workspaceWriteRoutes.filter(({ access }) => access === 'owner')
   for (const route of ownerRoutes.filter((route) => !route.endsMembership)) {
     test(formatRoute(route), () =>
-      runWithRoute(route, async ({ send, request }) => {
-        await storeMarkedResponse({ send, request })
+      runWithRoute(route, async ({ sendRequest, request }) => {
+        await storeMarkedResponse({ sendRequest, request })
         services.db.run("UPDATE members SET role = 'member' WHERE userId = ?", tenant.owner.user.id)
-        assert.equal((await send(addIdempotencyKey(request))).status, 403)
+        assert.equal((await sendRequest(addIdempotencyKey(request))).status, 403)
       }),
     )
   }

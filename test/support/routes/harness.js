@@ -48,7 +48,7 @@ export async function startRouteRunner(services, tenant, fetchResult = fetchAndR
   }
 
   /** `request` may also have `headers`, and a `rawBody` that replaces `body`. */
-  async function sendRequest(route, request, user) {
+  async function sendToRoute(route, request, user) {
     if (route.limits) app = createApp(services)
     const defaultBody = route.upload ? UPLOADS_BY_PATH[route.path] : JSON.stringify(request.body)
     return fetchResult(baseUrl + buildUrlPath(route, request), {
@@ -59,19 +59,19 @@ export async function startRouteRunner(services, tenant, fetchResult = fetchAndR
   }
 
   /**
-   * Calls `task` with `{ request, fieldRequests, user, send, sendAndRollBack }`. Both senders take
+   * Calls `task` with `{ request, fieldRequests, user, sendRequest, sendAndRollBack }`. Both senders take
    * `(request, user?)`, where a null user sends no session.
    */
   const runWithRoute = (route, task) =>
     runWithRollback(async () => {
       const overrides = await PRECONDITIONS[formatRoute(route)]?.(tenant, services)
       const user = overrides?.user ?? tenant.owner
-      const send = (request, sender = user) => sendRequest(route, request, sender)
+      const sendRequest = (request, sender = user) => sendToRoute(route, request, sender)
       return task({
         ...buildRequests(route, tenant, { bodyOverrides: overrides?.body }),
         user,
-        send,
-        sendAndRollBack: (request, sender) => runWithRollback(() => send(request, sender)),
+        sendRequest,
+        sendAndRollBack: (request, sender) => runWithRollback(() => sendRequest(request, sender)),
       })
     })
 

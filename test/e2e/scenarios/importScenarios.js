@@ -1,4 +1,4 @@
-// The tour's stops in import and export.
+// The scenarios in import and export.
 import { readSample } from '../../support/imports.js'
 import { chooseFiles, choosePhotos, openSheetWith, pressControl, waitForText } from './steps.js'
 
@@ -8,7 +8,7 @@ const SPREADSHEET = {
   buffer: Buffer.from(readSample('kept-by-hand')),
 }
 
-export const IMPORT_STOPS = [
+export const IMPORT_SCENARIOS = [
   {
     screen: 'Import',
     path: '/import',

@@ -1,7 +1,7 @@
-// The tour's stops in Settings and in the walkthrough.
+// The scenarios in Settings and in the walkthrough.
 import { openSheetWith, pressControl, waitForText } from './steps.js'
 
-export const SETTINGS_STOPS = [
+export const SETTINGS_SCENARIOS = [
   {
     screen: 'Team',
     path: '/team',

@@ -1,7 +1,7 @@
-// The tour's stops in billing.
+// The scenarios in billing.
 import { openSheetWith } from './steps.js'
 
-export const BILLING_STOPS = [
+export const BILLING_SCENARIOS = [
   { screen: 'Quote', path: '/events/{Lumen press dinner}/quote' },
   { screen: 'ReceiptPreview', path: '/events/{Symphony patrons’ gala}/receipt' },
   {

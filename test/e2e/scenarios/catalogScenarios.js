@@ -1,7 +1,7 @@
-// The tour's stops in the catalog.
+// The scenarios in the catalog.
 import { fillField, openSheetWith, pressControl, setOffline, waitForText } from './steps.js'
 
-export const CATALOG_STOPS = [
+export const CATALOG_SCENARIOS = [
   {
     screen: 'Catalog',
     path: '/catalog',

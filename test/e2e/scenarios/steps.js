@@ -1,4 +1,4 @@
-// Factories for tour steps. A step is an async function of the page.
+// Factories for scenario steps. A step is an async function of the page.
 import { plainPicture } from '../../support/uploads.js'
 import { getButton, getField, getSheet, getText } from '../fixtures.js'
 

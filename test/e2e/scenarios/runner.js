@@ -1,27 +1,29 @@
-// A tour of every screen and sheet on the sample business. A stop is `{ screen, path, steps?, views? }`.
+// Runs the scenarios that open every screen and sheet on the sample business.
+//
+// A scenario is `{ screen, path, steps?, views? }`.
 // `{Name}` in `path` is the id of the sample record with that name. `views` maps the name of a sheet
 // or a state to the steps that reach it from the previous view, whose sheets have been closed.
 import { makeSampleBusiness } from '../../../dev/sample/index.js'
 import { apiClient } from '../../support/apiUser.js'
 import { expect } from '../fixtures.js'
-import { BILLING_STOPS } from './billingStops.js'
-import { BOOKING_STOPS } from './bookingStops.js'
-import { CATALOG_STOPS } from './catalogStops.js'
-import { IMPORT_STOPS } from './importStops.js'
+import { BILLING_SCENARIOS } from './billingScenarios.js'
+import { BOOKING_SCENARIOS } from './bookingScenarios.js'
+import { CATALOG_SCENARIOS } from './catalogScenarios.js'
+import { IMPORT_SCENARIOS } from './importScenarios.js'
 import { readScreenTitles } from './registry.js'
-import { SETTINGS_STOPS } from './settingsStops.js'
+import { SETTINGS_SCENARIOS } from './settingsScenarios.js'
 import { closeSheets } from './steps.js'
-import { WAREHOUSE_STOPS } from './warehouseStops.js'
+import { WAREHOUSE_SCENARIOS } from './warehouseScenarios.js'
 
 const SCREEN_TITLES = readScreenTitles()
 
-export const WORKSPACE_STOPS_BY_AREA = {
-  catalog: CATALOG_STOPS,
-  booking: BOOKING_STOPS,
-  warehouse: WAREHOUSE_STOPS,
-  billing: BILLING_STOPS,
-  import: IMPORT_STOPS,
-  settings: SETTINGS_STOPS,
+export const WORKSPACE_SCENARIOS_BY_AREA = {
+  catalog: CATALOG_SCENARIOS,
+  booking: BOOKING_SCENARIOS,
+  warehouse: WAREHOUSE_SCENARIOS,
+  billing: BILLING_SCENARIOS,
+  import: IMPORT_SCENARIOS,
+  settings: SETTINGS_SCENARIOS,
 }
 
 /** Creates the sample business. Returns a Map from each record's name, or receipt number, to its id. */
@@ -36,9 +38,9 @@ export async function seedSampleBusiness(server) {
   return idsByName
 }
 
-/** Awaits `inspectView(viewName)` on the stop's screen and then on each of its views. */
-export async function visitStop(page, stop, { idsByName, inspectView }) {
-  const { screen, path, steps = [], views = {} } = stop
+/** Awaits `inspectView(viewName)` on the scenario's screen and then on each of its views. */
+export async function runScenario(page, scenario, { idsByName, inspectView }) {
+  const { screen, path, steps = [], views = {} } = scenario
   await page.goto(path.replace(/\{(.+?)\}/g, (match, name) => idsByName.get(name)))
   for (const runStep of steps) await runStep(page)
   await expect(page).toHaveTitle(`${SCREEN_TITLES.get(screen)} · Festoon`)

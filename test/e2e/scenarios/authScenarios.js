@@ -1,8 +1,8 @@
-// The tour's stops outside a workspace. These screens have no paths of their own.
+// The scenarios outside a workspace. These screens have no paths of their own.
 import { TEST_PASSWORD } from '../../support/apiUser.js'
 import { fillField, pressControl } from './steps.js'
 
-export const AUTH_STOPS = [
+export const AUTH_SCENARIOS = [
   { screen: 'SignIn', path: '/', views: { 'sign-in errors': [pressControl('Sign in')] } },
   { screen: 'ForgotPassword', path: '/', steps: [pressControl('Forgot password')] },
   {

@@ -1,7 +1,7 @@
-// The tour's stops on Home, in Backdrops and in Events.
+// The scenarios on Home, in Backdrops and in Events.
 import { fillField, openSheetWith, pressControl, waitForText } from './steps.js'
 
-export const BOOKING_STOPS = [
+export const BOOKING_SCENARIOS = [
   { screen: 'Home', path: '/', views: { ReturnsSheet: [openSheetWith('Returns')] } },
   { screen: 'Backdrops', path: '/backdrops' },
   {

@@ -1,7 +1,7 @@
-// The tour's stops in the warehouse.
+// The scenarios in the warehouse.
 import { choosePhotos, fillField, openSheetWith, pressControl, waitForText } from './steps.js'
 
-export const WAREHOUSE_STOPS = [
+export const WAREHOUSE_SCENARIOS = [
   {
     screen: 'PullList',
     path: '/events/{Museum centenary gala}/pull-list',
