@@ -90,7 +90,7 @@ export function commitImport(call) {
       createdItemIds: inserts.map(({ item }) => item.id),
       previousItems: updates.map(({ item, previousItem }) => ({
         ...previousItem,
-        importedQty: item.qtyOwned,
+        isLoweredByUndo: reducesAvailability(item, previousItem),
       })),
     }),
   })

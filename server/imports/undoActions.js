@@ -93,6 +93,6 @@ export function undoImport(call) {
     deleteUnusedGroups(bulkCall, revisionRange)
   })
   markUndone(call, id)
-  const loweredItems = previousItems.filter((item) => item.qtyOwned < item.importedQty)
+  const loweredItems = previousItems.filter((item) => item.isLoweredByUndo)
   return { ...getImportSummary(call, id), loweredItemIds: loweredItems.map((item) => item.id) }
 }

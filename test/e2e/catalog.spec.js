@@ -4,6 +4,8 @@ import { expect, getButton, getField, getText, openTab, pressButton, test } from
 import { startTapCounter } from './tapCounter.js'
 
 const getDropdown = (page, label) => page.getByRole('combobox', { name: label })
+const getLocationSearch = (page) =>
+  page.getByRole('searchbox', { name: 'Find or create a location' })
 const selectOption = (page, name) => page.getByRole('radio', { name }).click()
 
 async function bookChairsInAugust(owner) {
@@ -56,7 +58,7 @@ test('acceptance check 2: a new item is listed under its bin with "2 available"'
   await getField(page, 'Quantity owned').fill('2')
   await getField(page, 'Rental price').fill('150.00')
   await getDropdown(page, 'Location').click()
-  await getField(page, 'Find or create a location').fill('A1-S2-B3')
+  await getLocationSearch(page).fill('A1-S2-B3')
   await selectOption(page, 'Create A1-S2-B3')
   await expect(getDropdown(page, 'Location')).toHaveText('A1-S2-B3')
   await pressButton(page, 'Save')
@@ -137,7 +139,7 @@ test('several items move to a new bin at once', async ({ page, owner, signIn }) 
   await page.getByRole('checkbox', { name: 'Arch' }).click()
   await page.getByRole('checkbox', { name: 'Vase' }).click()
   await pressButton(page, 'Move')
-  await getField(page, 'Find or create a location').fill('A2-S1-B1')
+  await getLocationSearch(page).fill('A2-S1-B1')
   await selectOption(page, 'Create A2-S1-B1')
 
   await expect(getText(page, '2 owned · A2-S1-B1')).toHaveCount(2)
@@ -150,7 +152,7 @@ test('a dropdown is operated with the keyboard', async ({ page, owner, signIn })
   await signIn(page, owner, '/item-editor')
   await getDropdown(page, 'Category').press('Tab')
   await page.keyboard.press('Enter')
-  await expect(getField(page, 'Find or create a location')).toBeFocused()
+  await expect(getLocationSearch(page)).toBeFocused()
   await page.keyboard.type('a1')
   await page.keyboard.press('ArrowDown')
   await page.keyboard.press('Enter')

@@ -128,6 +128,14 @@ test('the commit names the items whose quantity it lowered', async (t) => {
   assert.deepEqual(loweredItemIds, [item.id])
 })
 
+test('the undo names the items whose longer turnaround it restored', async (t) => {
+  const { owner } = await openBusiness(t)
+  const item = await owner.addItem({ name: 'Gold arch', turnaroundHours: 48 })
+  const { id } = await importFile(owner, 'Name,Turnaround hours\nGold arch,2')
+  const { loweredItemIds } = await owner.post(`/imports/${id}/undo`)
+  assert.deepEqual(loweredItemIds, [item.id])
+})
+
 test('a confirmation does not overwrite a quantity that changed after the preview', async (t) => {
   const { owner } = await openBusiness(t)
   const item = await owner.addItem({ qtyOwned: 4 })
