@@ -13,16 +13,14 @@ export default function AppText({
   const palette = usePalette()
   return (
     <Text
-      style={[
-        styles.text,
-        TEXT_STYLES[variant],
-        { color: palette[color], textAlign: align },
-        style,
-      ]}
+      style={[styles.text, styles[variant], { color: palette[color], textAlign: align }, style]}
       {...props}
     />
   )
 }
 
-// The native defaults. Without them, an unbroken word overflows its row on web.
-const styles = StyleSheet.create({ text: { minWidth: 0, flexShrink: 0 } })
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  // The native defaults. Without them, an unbroken word overflows its row on web.
+  text: { minWidth: 0, flexShrink: 0 },
+})
