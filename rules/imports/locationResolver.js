@@ -2,12 +2,11 @@
 import { LIMITS } from '../limits.js'
 import {
   indexLocations,
-  LOCATION_KINDS,
   normalizeSeparators,
   parseLocationPath,
-  pathOf,
-  trailOf,
-} from '../locations.js'
+  splitSegments,
+} from '../locationPaths.js'
+import { LOCATION_KINDS, pathOf, trailOf } from '../locations.js'
 import { getCodeKey, getTextKey, quoteCell, truncateText } from './cellText.js'
 
 const BIN_INDEX = LOCATION_KINDS.indexOf('bin')
@@ -48,7 +47,7 @@ export function createLocationResolver(locations, generateId) {
   locations.forEach(addLocation)
 
   function splitPath(path) {
-    const segments = path.split(/[-–—/>›]/).map((segment) => segment.trim())
+    const segments = splitSegments(path)
     if (segments.length > MAX_PARSED_SEGMENTS) return segments.filter(Boolean)
     const { location, missingNodes, problem } = parseLocationPath(locationIndex, path)
     // A form rejects a path that is too deep or too long. An import keeps it, through fitLevels.

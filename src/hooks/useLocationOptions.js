@@ -3,10 +3,9 @@ import { useMemo } from 'react'
 import {
   buildMissingLocations,
   indexLocations,
-  listDescendants,
   parseLocationPath,
-  pathOf,
-} from '../../rules/locations.js'
+} from '../../rules/locationPaths.js'
+import { listDescendants, pathOf } from '../../rules/locations.js'
 import { locationEdits } from '../services/requests/locationRequests.js'
 import { filterOptions } from '../utils/options.js'
 import { useDevice } from './useDevice.js'

@@ -1,6 +1,6 @@
 // Search over picker options. An option is `{ id, title, subtitle? }`, or has `createRecord` in
 // place of `id`: an async function that creates the record and returns its id.
-import { normalizeSeparators } from '../../rules/locations.js'
+import { normalizeSeparators } from '../../rules/locationPaths.js'
 import { normalizeText } from '../../rules/search/tokens.js'
 
 // Separators are interchangeable, so "a1 s2" finds "A1-S2".

@@ -4,12 +4,14 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import {
   buildMissingLocations,
+  indexLocations,
+  parseLocationPath,
+} from '../../rules/locationPaths.js'
+import {
   countItemsByLocation,
   groupLocationsByParent,
-  indexLocations,
   kindInside,
   listDescendants,
-  parseLocationPath,
   pathOf,
 } from '../../rules/locations.js'
 import { newLocationSchema } from '../../rules/schemas/catalog.js'
