@@ -1,9 +1,10 @@
 import axe from 'axe-core'
 import { SAMPLE_LOGINS } from '../../dev/sample/index.js'
 import { MIN_TOUCH_SIZE } from '../../src/constants/sizes.js'
-import { setStoredValue } from './browserStorage.js'
+import { markWalkthroughFinished, setStoredValue } from './browserStorage.js'
 import { expect, getField, test } from './fixtures.js'
 import { AUTH_SCENARIOS } from './scenarios/authScenarios.js'
+import { createRecoveryScenario } from './scenarios/recoveryScenarios.js'
 import { readScreenTitles, readSheetNames } from './scenarios/registry.js'
 import { seedSampleBusiness, runScenario, WORKSPACE_SCENARIOS_BY_AREA } from './scenarios/runner.js'
 
@@ -61,6 +62,14 @@ test('the screens outside a workspace are accessible', async ({ page, openApp })
   await openApp(page)
   await getField(page, 'E-mail').waitFor()
   expect(await auditScenarios(page, AUTH_SCENARIOS)).toEqual([])
+})
+
+test('the first sync and the recovery screens are accessible', async ({ page, owner }) => {
+  // Not `openApp`, which fails a test on the errors that this scenario injects.
+  await page.goto('/')
+  await getField(page, 'E-mail').waitFor()
+  await markWalkthroughFinished(page)
+  expect(await auditScenarios(page, [createRecoveryScenario(owner.email)])).toEqual([])
 })
 
 for (const [areaName, scenarios] of Object.entries(WORKSPACE_SCENARIOS_BY_AREA)) {

@@ -16,7 +16,7 @@ export default function ResetSessionButton({ onReset }) {
   }
 
   return (
-    <Stack gap={8}>
+    <Stack>
       <ErrorBanner source={resetAction} />
       <ActionButton
         variant="outlined"
