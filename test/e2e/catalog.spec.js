@@ -147,6 +147,14 @@ test('several items move to a new bin at once', async ({ page, owner, signIn }) 
   expect(items.filter((item) => item.locationId).map((item) => item.name)).toEqual(['Arch', 'Vase'])
 })
 
+test('a dropdown’s search input opens over its field', async ({ page, owner, signIn }) => {
+  await signIn(page, owner, '/item-editor')
+  const fieldBox = await getDropdown(page, 'Location').boundingBox()
+  await getDropdown(page, 'Location').click()
+  const searchBox = await getLocationSearch(page).boundingBox()
+  expect(Math.abs(searchBox.y - fieldBox.y)).toBeLessThan(fieldBox.height / 2)
+})
+
 test('a dropdown is operated with the keyboard', async ({ page, owner, signIn }) => {
   await createLocationPath(owner, 'A1', 'S2')
   await signIn(page, owner, '/item-editor')

@@ -8,6 +8,7 @@ import { fillField, pressButton } from './renderApp.js'
 export async function searchDropdown(fieldLabel, query) {
   // The dropdown opens only after it has measured its anchor.
   View.prototype.measureInWindow.mockImplementation((callback) => callback(20, 300, 350, 50))
+  View.prototype.getBoundingClientRect = () => ({ left: 20, top: 300 })
   await pressButton(new RegExp(`^${fieldLabel}:`), 'combobox')
   await fillField(`Find or create a ${fieldLabel.toLowerCase()}`, query)
 }

@@ -12,6 +12,7 @@ import Touchable from '../../common/Touchable.js'
 import { useInputStyle } from '../../common/useInputStyle.js'
 import OptionDropdown from './OptionDropdown.js'
 import OptionSheet from './OptionSheet.js'
+import { useListPosition } from './useListPosition.js'
 
 export default function DropdownField({
   label,
@@ -24,10 +25,12 @@ export default function DropdownField({
   searchPlaceholder,
   searchOptions,
 }) {
+  const fieldRef = useRef(null)
   const dropdownRef = useRef(null)
   const triggerRef = useRef(null)
   const listId = useId()
   const [isOpen, setIsOpen] = useState(false)
+  const listPosition = useListPosition(fieldRef, isOpen)
   const selectAction = useAsyncAction()
   const errorMessage = error ?? selectAction.error?.message
   const inputStyle = useInputStyle(errorMessage)
@@ -61,38 +64,41 @@ export default function DropdownField({
   }
 
   return (
-    <FieldContainer label={label} error={errorMessage}>
-      <View>
-        <OptionDropdown
-          ref={dropdownRef}
-          listId={listId}
-          searchPlaceholder={searchPlaceholder}
-          onSelect={selectOption}
-          onOpenChange={setIsOpen}
-          {...pickerProps}
-        />
-        <Touchable
-          ref={triggerRef}
-          role="combobox"
-          label={`${label}: ${valueTitle || placeholder}`}
-          aria-expanded={isOpen}
-          aria-controls={isOpen ? listId : undefined}
-          aria-haspopup="dialog"
-          onPress={openPicker}
-          onKeyDown={Platform.OS === 'web' ? handleKeyDown : undefined}
-          style={[inputStyle, styles.trigger]}
-        >
-          <AppText
-            color={valueTitle ? 'foreground' : 'subtle'}
-            numberOfLines={1}
-            style={styles.title}
+    <View ref={fieldRef} collapsable={false}>
+      <FieldContainer label={label} error={errorMessage}>
+        <View>
+          <OptionDropdown
+            ref={dropdownRef}
+            listId={listId}
+            position={listPosition}
+            searchPlaceholder={searchPlaceholder}
+            onSelect={selectOption}
+            onOpenChange={setIsOpen}
+            {...pickerProps}
+          />
+          <Touchable
+            ref={triggerRef}
+            role="combobox"
+            label={`${label}: ${valueTitle || placeholder}`}
+            aria-expanded={isOpen}
+            aria-controls={isOpen ? listId : undefined}
+            aria-haspopup="dialog"
+            onPress={openPicker}
+            onKeyDown={Platform.OS === 'web' ? handleKeyDown : undefined}
+            style={[inputStyle, styles.trigger]}
           >
-            {valueTitle || placeholder}
-          </AppText>
-          <Icon source={ChevronDown} color="muted" size={18} />
-        </Touchable>
-      </View>
-    </FieldContainer>
+            <AppText
+              color={valueTitle ? 'foreground' : 'subtle'}
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {valueTitle || placeholder}
+            </AppText>
+            <Icon source={ChevronDown} color="muted" size={18} />
+          </Touchable>
+        </View>
+      </FieldContainer>
+    </View>
   )
 }
 

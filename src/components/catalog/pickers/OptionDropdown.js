@@ -3,7 +3,6 @@
 import { useMemo, useState } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { Dropdown } from 'react-native-element-dropdown'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GAP, RADIUS } from '../../../constants/sizes.js'
 import { usePalette } from '../../../hooks/usePalette.js'
 import TextField from '../../common/TextField.js'
@@ -16,9 +15,11 @@ function scrollOptionIntoView(element) {
   if (Platform.OS === 'web') element?.scrollIntoView({ block: 'nearest' })
 }
 
+/** `position` comes from useListPosition. */
 export default function OptionDropdown({
   ref,
   listId,
+  position,
   searchLabel,
   searchPlaceholder,
   searchOptions,
@@ -27,7 +28,6 @@ export default function OptionDropdown({
   onOpenChange,
 }) {
   const palette = usePalette()
-  const insets = useSafeAreaInsets()
   const [query, setQuery] = useState('')
   const [activeIndex, setActiveIndex] = useState(NO_ACTIVE_INDEX)
   const { options, problem } = useMemo(() => searchOptions(query), [searchOptions, query])
@@ -114,7 +114,8 @@ export default function OptionDropdown({
       style={[StyleSheet.absoluteFill, styles.anchor]}
       containerStyle={[
         styles.list,
-        { backgroundColor: palette.card, borderColor: palette.outline, top: insets.top + GAP },
+        position,
+        { backgroundColor: palette.card, borderColor: palette.outline },
       ]}
     />
   )
@@ -122,7 +123,7 @@ export default function OptionDropdown({
 
 const styles = StyleSheet.create({
   anchor: Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
-  // Pinned to the top of the window, where the keyboard cannot cover it.
+  // The library would place the list below its anchor, where the keyboard can cover it.
   list: { position: 'absolute', borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   search: { padding: GAP },
 })
