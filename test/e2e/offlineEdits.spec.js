@@ -1,4 +1,4 @@
-import { expect, getButton, getField, getSheet, getText, pressButton, test } from './fixtures.js'
+import { expect, getButton, getField, getSheet, pressButton, test } from './fixtures.js'
 
 async function editDescription(page, description) {
   await pressButton(page, 'Edit item')
@@ -23,7 +23,9 @@ test('acceptance check 10: an offline edit syncs, and an offline reservation is 
   await expect(getButton(page, 'Offline · 1 edit waiting')).toBeVisible()
   await pressButton(page, 'Reserve for event')
   await pressButton(getSheet(page), /Wedding/)
-  await expect(getText(page, 'Connect to book so availability stays accurate')).toBeVisible()
+  await expect(getSheet(page).getByRole('alert')).toContainText(
+    'Connect to book so availability stays accurate',
+  )
 
   await context.setOffline(false)
   await expect(page.getByText(/Your offline edit was sent/)).toBeVisible()

@@ -7,11 +7,10 @@ import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useReplica, useTable } from '../../hooks/useReplica.js'
 import { formatCount } from '../../utils/text.js'
+import BookingSheet from '../booking/BookingSheet.js'
 import { submitDeployment } from '../booking/submitBooking.js'
 import EmptyView from '../common/EmptyView.js'
-import ErrorBanner from '../common/ErrorBanner.js'
 import ListRow from '../common/ListRow.js'
-import Sheet from '../common/Sheet.js'
 import VirtualList from '../common/VirtualList.js'
 import BackdropCover from './BackdropCover.js'
 import BackdropFitTag from './BackdropFitTag.js'
@@ -44,11 +43,11 @@ export default function BackdropPickerSheet({ event, onClose }) {
   )
 
   return (
-    <Sheet
+    <BookingSheet
+      action={action}
       title="Deploy a backdrop"
       subtitle={event.name}
       scrollable={false}
-      footer={action.error && <ErrorBanner source={action} />}
     >
       <VirtualList
         data={deployableBackdrops}
@@ -63,7 +62,7 @@ export default function BackdropPickerSheet({ event, onClose }) {
           />
         }
       />
-    </Sheet>
+    </BookingSheet>
   )
 }
 

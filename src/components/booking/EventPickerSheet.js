@@ -14,14 +14,25 @@ import { searchTimeline } from '../../utils/agenda.js'
 import { formatDayRange } from '../../utils/dates.js'
 import { joinDetails } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
+import AppText from '../common/AppText.js'
 import EmptyView from '../common/EmptyView.js'
-import ErrorBanner from '../common/ErrorBanner.js'
 import ListRow from '../common/ListRow.js'
 import SearchField from '../common/SearchField.js'
-import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 import DateBadge from '../events/DateBadge.js'
+import BookingSheet from './BookingSheet.js'
+
+const NO_EVENTS = {
+  icon: CalendarDays,
+  title: 'No open events',
+  message: 'Start a new event to book this for it.',
+}
+const NO_MATCHES = {
+  icon: SearchX,
+  title: 'No events match',
+  message: 'Try another name, client or venue.',
+}
 
 /**
  * Closes when `onSelect(event, sendRequest)` returns a truthy value. `renderAvailability(event)`
@@ -62,48 +73,52 @@ export default function EventPickerSheet({
   const renderEvent = ({ item: event }) => (
     <ListRow
       title={event.name}
-      subtitle={joinDetails(formatDayRange(event.startAt, event.endAt), event.clientName)}
       leading={<DateBadge time={event.startAt} />}
       disabled={action.isPending}
       onPress={() => selectEvent(event)}
       style={styles.gutter}
     >
+      <AppText variant="small" color="muted" numberOfLines={2}>
+        {joinDetails(formatDayRange(event.startAt, event.endAt), event.clientName)}
+      </AppText>
       {renderAvailability(event)}
     </ListRow>
   )
 
+  // The header scrolls with the rows, which large text or a banner would otherwise leave no room for.
+  const header = (
+    <Stack style={[styles.gutter, styles.header]}>
+      {children}
+      <SearchField label="Find an event" onSearch={setQuery} />
+    </Stack>
+  )
+
   const footer = (
-    <>
-      <ErrorBanner source={action} />
-      <ActionButton
-        variant="outlined"
-        icon={Plus}
-        title="Start a new event"
-        onPress={handleCreateEvent}
-      />
-    </>
+    <ActionButton
+      variant="outlined"
+      icon={Plus}
+      title="Start a new event"
+      onPress={handleCreateEvent}
+    />
   )
 
   return (
-    <Sheet title={title} subtitle={subtitle} scrollable={false} footer={footer}>
-      <Stack style={[styles.gutter, styles.header]}>
-        {children}
-        <SearchField label="Find an event" onSearch={setQuery} />
-      </Stack>
+    <BookingSheet
+      action={action}
+      title={title}
+      subtitle={subtitle}
+      scrollable={false}
+      footer={footer}
+    >
       <VirtualList
-        key={query}
         data={events}
         extraData={action.isPending}
         keyExtractor={(event) => event.id}
         renderItem={renderEvent}
-        ListEmptyComponent={
-          <EmptyView
-            icon={query ? SearchX : CalendarDays}
-            title={query ? 'No events match' : 'No open events'}
-          />
-        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={<EmptyView {...(query ? NO_MATCHES : NO_EVENTS)} />}
       />
-    </Sheet>
+    </BookingSheet>
   )
 }
 

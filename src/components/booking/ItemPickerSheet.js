@@ -19,6 +19,7 @@ import Sheet from '../common/Sheet.js'
 import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 import ItemPickerRow from './ItemPickerRow.js'
+import OfflineBookingBanner from './OfflineBookingBanner.js'
 
 const NO_ITEMS = {
   icon: Armchair,
@@ -66,6 +67,7 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
 
   const footer = (
     <>
+      {event && !action.error && <OfflineBookingBanner />}
       <ErrorBanner source={action} onRetry={handleSubmit} />
       <ActionButton
         title={lines.length > 0 ? `${submitVerb} ${formatCount(lines.length, 'item')}` : submitVerb}

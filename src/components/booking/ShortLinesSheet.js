@@ -8,8 +8,7 @@ import { eventRequests } from '../../services/requests/eventRequests.js'
 import { showToast } from '../../store/toastStore.js'
 import { formatCount } from '../../utils/text.js'
 import Banner from '../common/Banner.js'
-import ErrorBanner from '../common/ErrorBanner.js'
-import Sheet from '../common/Sheet.js'
+import BookingSheet from './BookingSheet.js'
 import OwnReturnOption from './OwnReturnOption.js'
 import ShortageCard from './ShortageCard.js'
 
@@ -29,10 +28,10 @@ export default function ShortLinesSheet({ eventId, onClose }) {
     })
 
   return (
-    <Sheet
+    <BookingSheet
+      action={action}
       title={`${formatCount(shortages.length, 'item')} short`}
       subtitle={action.isPending ? 'Saving…' : event.name}
-      footer={action.error && <ErrorBanner source={action} />}
     >
       {shortages.length === 0 && <Banner color="positive" message="Nothing is short any more." />}
       <OwnReturnOption
@@ -50,6 +49,6 @@ export default function ShortLinesSheet({ eventId, onClose }) {
           onSelectFixes={(fixes) => submitRequest(eventRequests.applyFixes(eventId, fixes))}
         />
       ))}
-    </Sheet>
+    </BookingSheet>
   )
 }

@@ -1,6 +1,7 @@
 // The event editor's fields. `children` are rendered above them.
 import { eventFormSchema } from '../../../rules/schemas/eventForms.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
+import OfflineBookingBanner from '../booking/OfflineBookingBanner.js'
 import FormField from '../common/FormField.js'
 import FormScreen from '../common/FormScreen.js'
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard.js'
@@ -33,6 +34,7 @@ export default function EventForm({ title, initialEvent, onSubmit, onSaved, chil
 
   return (
     <FormScreen title={title} action={action} onSubmit={handleSubmit}>
+      {!action.error && <OfflineBookingBanner />}
       {children}
       <FormField
         control={control}

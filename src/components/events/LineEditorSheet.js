@@ -9,6 +9,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js'
 import { useStock } from '../../hooks/useStock.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { pickChangedFields } from '../../utils/changedFields.js'
+import OfflineBookingBanner from '../booking/OfflineBookingBanner.js'
 import { submitBooking } from '../booking/submitBooking.js'
 import EditorFooter from '../common/EditorFooter.js'
 import FieldRow from '../common/FieldRow.js'
@@ -81,6 +82,7 @@ export default function LineEditorSheet({ event, line, onClose }) {
           <FormField name="supplier" label="Supplier" autoCapitalize="words" {...fieldProps} />
         </FieldRow>
       )}
+      {!action.error && !removeAction.error && <OfflineBookingBanner />}
     </Sheet>
   )
 }
