@@ -3,6 +3,8 @@ import Plus from 'lucide-react-native/icons/plus'
 import { lineTotal } from '../../../rules/money.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { openSheet } from '../../store/sheetStore.js'
+import AdaptiveListRow from '../common/AdaptiveListRow.js'
+import AppText from '../common/AppText.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
 import ChargeSheet from './ChargeSheet.js'
@@ -14,11 +16,11 @@ export default function ChargeList({ charges, noun, getSuggestions, onEdit, ...g
   return (
     <RowGroup {...groupProps}>
       {charges.map((charge, index) => (
-        <ListRow
+        <AdaptiveListRow
           key={index}
           title={charge.name}
           subtitle={`${charge.qty} × ${formatAmount(charge.unitPrice)}`}
-          value={formatAmount(lineTotal(charge))}
+          trailing={<AppText variant="strong">{formatAmount(lineTotal(charge))}</AppText>}
           onPress={() => openSheet(ChargeSheet, { title: `Edit ${noun}`, charge, onEdit })}
         />
       ))}

@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native'
 import { PALETTES } from '../../constants/palettes.js'
 import { BORDER_WIDTH, FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
 import DocumentRow from './DocumentRow.js'
@@ -30,14 +31,15 @@ function Party({ label, name, detail }) {
 }
 
 export default function DocumentHeader({ text, status }) {
+  const { hasLargeText } = useLayout()
   const statusColor = status === 'draft' ? 'muted' : 'danger'
   return (
     <Stack gap={GUTTER} style={[documentStyles.surface, styles.header]}>
-      <Stack row style={styles.business}>
+      <Stack row={!hasLargeText} style={styles.business}>
         {Boolean(text.logoUrl) && (
           <Photo url={text.logoUrl} size={56} contentFit="contain" style={styles.logo} />
         )}
-        <Stack fill gap={0}>
+        <Stack fill={!hasLargeText} gap={0} style={styles.businessText}>
           <DocumentText variant="section">{text.businessName}</DocumentText>
           <Detail>{text.businessAddress}</Detail>
           <Detail>{text.businessContact}</Detail>
@@ -62,7 +64,7 @@ export default function DocumentHeader({ text, status }) {
         <Party label={text.clientLabel} name={text.clientName} detail={text.clientContact} />
         <Party label="Event" name={text.eventName} detail={text.venue} />
       </Stack>
-      <Stack gap={2} style={styles.dates}>
+      <Stack gap={hasLargeText ? 8 : 2} style={styles.dates}>
         {text.dateRows.map((row) => (
           <DocumentRow key={row.label} variant="small" {...row} />
         ))}
@@ -83,9 +85,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: PALETTES.light.accentFill,
   },
+  businessText: { alignSelf: 'stretch' },
   logo: { backgroundColor: PALETTES.light.card },
   status: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: 6, borderWidth: BORDER_WIDTH },
-  parties: { alignItems: 'flex-start' },
+  parties: { alignItems: 'flex-start', columnGap: 24 },
   party: { minWidth: '45%', maxWidth: '100%', flexGrow: 1 },
   dates: { paddingBottom: GUTTER, borderBottomWidth: 1, borderColor: PALETTES.light.foreground },
 })

@@ -1,6 +1,7 @@
 // One line of the document preview.
 import { StyleSheet, View } from 'react-native'
 import { PALETTES } from '../../constants/palettes.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
 import DocumentText from './DocumentText.js'
@@ -9,6 +10,12 @@ import { documentStyles } from './documentStyles.js'
 
 export default function DocumentLine({ line, currency }) {
   const { name, qty, unitPrice, lineTotal, photoUrl } = formatLine(line, currency)
+  const { hasLargeText } = useLayout()
+  const amount = (
+    <DocumentText variant="strong" align="right">
+      {lineTotal}
+    </DocumentText>
+  )
   return (
     <View style={documentStyles.surface}>
       <Stack row accessible style={styles.line}>
@@ -18,10 +25,9 @@ export default function DocumentLine({ line, currency }) {
           <DocumentText variant="small" color="muted">
             {qty} × {unitPrice}
           </DocumentText>
+          {hasLargeText && amount}
         </Stack>
-        <DocumentText variant="strong" align="right" style={styles.amount}>
-          {lineTotal}
-        </DocumentText>
+        {!hasLargeText && amount}
       </Stack>
     </View>
   )
@@ -30,5 +36,4 @@ export default function DocumentLine({ line, currency }) {
 const styles = StyleSheet.create({
   line: { paddingVertical: 10, borderBottomWidth: 1, borderColor: PALETTES.light.separator },
   photo: { backgroundColor: PALETTES.light.raised },
-  amount: { maxWidth: '50%' },
 })

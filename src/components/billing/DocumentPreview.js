@@ -1,6 +1,7 @@
 // A receipt or quote as a virtualized page. `children` sit above it, or beside it on a wide window.
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { GUTTER } from '../../constants/sizes.js'
+import { useIsFontEnlarged } from '../../hooks/useIsFontEnlarged.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
@@ -13,10 +14,12 @@ const SIDEBAR_WIDTH = 330
 
 export default function DocumentPreview({ receipt, children }) {
   const { isSplitView } = useLayout()
+  const isFontEnlarged = useIsFontEnlarged()
+  const hasSidebar = isSplitView && !isFontEnlarged
   const text = formatReceipt(receipt)
   const listHeader = (
     <Stack gap={GUTTER}>
-      {!isSplitView && children}
+      {!hasSidebar && children}
       <DocumentHeader text={text} status={receipt.status} />
     </Stack>
   )
@@ -32,7 +35,7 @@ export default function DocumentPreview({ receipt, children }) {
           contentContainerStyle={styles.content}
         />
       </View>
-      {isSplitView && (
+      {hasSidebar && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.sidebar}

@@ -5,7 +5,7 @@ import DocumentText from './DocumentText.js'
 
 export default function DocumentRow({ label, value, variant, labelColor = 'muted', style }) {
   return (
-    <Stack row wrap gap={6} accessible style={style}>
+    <Stack row wrap gap={0} accessible style={[styles.row, style]}>
       <DocumentText variant={variant} color={labelColor}>
         {label}
       </DocumentText>
@@ -17,5 +17,6 @@ export default function DocumentRow({ label, value, variant, labelColor = 'muted
 }
 
 const styles = StyleSheet.create({
-  value: { marginLeft: 'auto', flexShrink: 1 },
+  row: { justifyContent: 'space-between', columnGap: 6 },
+  value: { flexShrink: 1 },
 })

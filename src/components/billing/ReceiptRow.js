@@ -4,8 +4,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { StyleSheet } from 'react-native'
 import { joinDetails } from '../../utils/text.js'
 import { formatTotal } from '../../utils/totalText.js'
+import AdaptiveListRow from '../common/AdaptiveListRow.js'
 import AppText from '../common/AppText.js'
-import ListRow from '../common/ListRow.js'
 import Stack from '../common/Stack.js'
 import Tag from '../common/Tag.js'
 import { formatIssueDate, formatReceiptTitle, STATUS_LABELS } from './formatReceipt.js'
@@ -31,7 +31,7 @@ export default function ReceiptRow({ receipt, showsEvent }) {
     </Stack>
   )
   return (
-    <ListRow
+    <AdaptiveListRow
       icon={showsEvent ? undefined : ReceiptText}
       title={showsEvent ? receipt.clientName : title}
       subtitle={showsEvent ? undefined : issueDate}
@@ -48,11 +48,11 @@ export default function ReceiptRow({ receipt, showsEvent }) {
           </AppText>
         </>
       )}
-    </ListRow>
+    </AdaptiveListRow>
   )
 }
 
 const styles = StyleSheet.create({
-  amount: { maxWidth: '45%', alignItems: 'flex-end' },
+  amount: { alignItems: 'flex-end' },
   strikethrough: { textDecorationLine: 'line-through' },
 })

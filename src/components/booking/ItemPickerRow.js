@@ -9,9 +9,9 @@ import { FORM_PADDING } from '../../constants/sizes.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useStock } from '../../hooks/useStock.js'
 import { joinDetails } from '../../utils/text.js'
+import AdaptiveListRow from '../common/AdaptiveListRow.js'
 import AppText from '../common/AppText.js'
 import IconButton from '../common/IconButton.js'
-import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
 import Stepper from '../common/Stepper.js'
 
@@ -50,7 +50,7 @@ function ItemPickerRow({ item, matchedSynonym, event, qty, onChangeQty }) {
     )
 
   return (
-    <ListRow
+    <AdaptiveListRow
       title={item.name}
       subtitle={subtitle}
       leading={<Photo url={item.photoUrls[0]} size={56} />}
@@ -60,7 +60,7 @@ function ItemPickerRow({ item, matchedSynonym, event, qty, onChangeQty }) {
       <AppText variant="smallStrong" color={stockText.color}>
         {stockText.text}
       </AppText>
-    </ListRow>
+    </AdaptiveListRow>
   )
 }
 

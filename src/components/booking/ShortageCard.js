@@ -42,7 +42,9 @@ export default function ShortageCard({ conflict, shortage, ...fixOptionProps }) 
       {shortage.events.map((competingEvent) => (
         <Stack key={competingEvent.id} row accessible>
           <Stack fill gap={0}>
-            <AppText variant="smallStrong">{competingEvent.name}</AppText>
+            <AppText variant="smallStrong" numberOfLines={2}>
+              {competingEvent.name}
+            </AppText>
             <AppText variant="small" color="muted">
               {describeCompetingEvent(competingEvent, stock.now)}
             </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { getShortQuantity } from '../../../rules/events/fixOptions.js'
 import { lineForItem } from '../../../rules/events/lines.js'
 import { LIMITS } from '../../../rules/limits.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import ActionButton from '../common/ActionButton.js'
 import Stack from '../common/Stack.js'
 import TextField from '../common/TextField.js'
@@ -11,6 +12,7 @@ import TextField from '../common/TextField.js'
 const getSupplier = (event, itemId) => (event && lineForItem(event, itemId)?.supplier) ?? ''
 
 export default function SubHireOption({ conflict, shortage, disabled, onSelectFixes }) {
+  const { hasLargeText } = useLayout()
   const { itemId } = shortage
   const [supplier, setSupplier] = useState(
     getSupplier(conflict.event, itemId) || getSupplier(conflict.savedEvent, itemId),
@@ -18,9 +20,9 @@ export default function SubHireOption({ conflict, shortage, disabled, onSelectFi
   const qty = getShortQuantity(shortage)
   const selectSubHire = () => onSelectFixes([{ type: 'subHire', itemId, qty, supplier }])
   return (
-    <Stack row style={styles.container}>
+    <Stack style={[styles.container, !hasLargeText && styles.row]}>
       <TextField
-        fill
+        fill={!hasLargeText}
         label="Or hire from a supplier"
         placeholder="Supplier’s name"
         autoCapitalize="words"
@@ -38,4 +40,7 @@ export default function SubHireOption({ conflict, shortage, disabled, onSelectFi
   )
 }
 
-const styles = StyleSheet.create({ container: { alignItems: 'flex-end', padding: 14 } })
+const styles = StyleSheet.create({
+  container: { padding: 14 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+})

@@ -4,6 +4,7 @@ import { Fragment } from 'react'
 import { useWatch } from 'react-hook-form'
 import { dateProblems, movedTimes } from '../../../rules/events/dates.js'
 import { DAY, toIso } from '../../../rules/time.js'
+import { useIsFontEnlarged } from '../../hooks/useIsFontEnlarged.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import DateTimeField from '../common/DateTimeField.js'
 import FieldRow from '../common/FieldRow.js'
@@ -12,13 +13,15 @@ import SwitchRow from '../common/SwitchRow.js'
 
 export default function EventTimeFields({ form }) {
   const { isTablet } = useLayout()
+  const isFontEnlarged = useIsFontEnlarged()
   const [leavesAt, startAt, endAt, returnDueAt] = useWatch({
     control: form.control,
     name: ['leavesAt', 'startAt', 'endAt', 'returnDueAt'],
   })
   const times = { leavesAt, startAt, endAt, returnDueAt }
   const errors = dateProblems(times)
-  const Row = isTablet ? FieldRow : Fragment
+  const isSideBySide = isTablet && !isFontEnlarged
+  const Row = isSideBySide ? FieldRow : Fragment
 
   function changeTime(fieldName, value) {
     for (const [name, time] of Object.entries(movedTimes(times, { [fieldName]: value }))) {
@@ -38,8 +41,8 @@ export default function EventTimeFields({ form }) {
   return (
     <>
       <Row>
-        <DateTimeField label="Starts" fill={isTablet} {...getFieldProps('startAt')} />
-        <DateTimeField label="Ends" fill={isTablet} {...getFieldProps('endAt')} />
+        <DateTimeField label="Starts" fill={isSideBySide} {...getFieldProps('startAt')} />
+        <DateTimeField label="Ends" fill={isSideBySide} {...getFieldProps('endAt')} />
       </Row>
       <DateTimeField
         label="Return due"

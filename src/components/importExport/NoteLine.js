@@ -1,12 +1,14 @@
 // One line of small text with a leading icon.
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { TEXT_STYLES } from '../../constants/sizes.js'
 import AppText from '../common/AppText.js'
 import Icon from '../common/Icon.js'
 
 export default function NoteLine({ icon, iconColor = 'subtle', color = 'muted', text }) {
+  const lineHeight = TEXT_STYLES.small.lineHeight * useWindowDimensions().fontScale
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon source={icon} color={iconColor} size={16} />
       </View>
       <AppText variant="small" color={color} style={styles.text}>
@@ -18,6 +20,6 @@ export default function NoteLine({ icon, iconColor = 'subtle', color = 'muted', 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 8 },
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 })

@@ -36,6 +36,7 @@ export default function SheetPreview({ template, slots, startPosition, onChange 
           color={isStart ? 'onAccent' : textColor}
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.15}
         >
           {isSkipped ? 'Used' : (label?.title ?? position)}
         </AppText>

@@ -7,6 +7,7 @@ import { CURRENCY_NAMES } from '../../../rules/currencies.js'
 import { searchCurrencies } from '../../../rules/currencySearch.js'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import AppText from '../common/AppText.js'
 import EmptyView from '../common/EmptyView.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Icon from '../common/Icon.js'
@@ -17,7 +18,7 @@ import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 
 /** `onSelect` is called with `(code, sendRequest)`. */
-export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClose }) {
+export default function CurrencySheet({ message, selectedCode, onSelect, onClose }) {
   const [query, setQuery] = useState('')
   const action = useAsyncAction()
 
@@ -40,7 +41,7 @@ export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClos
   )
 
   return (
-    <Sheet title="Currency" subtitle={subtitle} scrollable={false}>
+    <Sheet title="Currency" scrollable={false}>
       <Stack style={styles.header}>
         <SearchField label="Search currencies" onSearch={setQuery} />
         <ErrorBanner source={action} />
@@ -51,6 +52,13 @@ export default function CurrencySheet({ subtitle, selectedCode, onSelect, onClos
         data={searchCurrencies(query, selectedCode)}
         renderItem={renderCurrency}
         keyExtractor={(code) => code}
+        ListHeaderComponent={
+          message && (
+            <AppText variant="small" color="muted" style={styles.header}>
+              {message}
+            </AppText>
+          )
+        }
         ListEmptyComponent={
           <EmptyView
             icon={SearchX}

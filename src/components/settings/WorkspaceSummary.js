@@ -23,7 +23,9 @@ export default function WorkspaceSummary() {
       <Stack row gap={14} style={styles.header}>
         <Photo url={logoUrl} size={64} contentFit="contain" icon={Store} />
         <Stack fill gap={3}>
-          <AppText variant="section">{name}</AppText>
+          <AppText variant="section" numberOfLines={3}>
+            {name}
+          </AppText>
           <AppText variant="small" color="muted">
             {email}
           </AppText>

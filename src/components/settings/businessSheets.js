@@ -41,7 +41,7 @@ export const editLogo = ({ logoUrl }) =>
 
 export const editCurrency = ({ currency }) =>
   openSheet(CurrencySheet, {
-    subtitle: 'Prices aren’t converted. Saved receipts keep their own currency.',
+    message: 'Prices aren’t converted. Saved receipts keep their own currency.',
     selectedCode: currency,
     onSelect: (code, sendRequest) =>
       sendRequest(workspaceRequests.patchWorkspace({ currency: code })),

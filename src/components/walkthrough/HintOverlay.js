@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Circle, Mask, Rect } from 'react-native-svg'
 import { FOCUS_SCOPES } from '../../constants/focusScopes.js'
-import { FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
+import { FORM_PADDING, GAP, GUTTER, RADIUS } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useHintTargetStore } from '../../store/hintTargetStore.js'
 
@@ -55,10 +55,10 @@ export default function HintOverlay({ label, targetName, children }) {
     height: 0,
   }
 
-  const cardWidth = Math.min(MAX_CARD_WIDTH, windowSize.width - 2 * GUTTER)
+  const cardWidth = Math.min(MAX_CARD_WIDTH, windowSize.width - 2 * GAP)
   const targetCenterX = cutout.left + cutout.width / 2
-  const maxCardLeft = windowSize.width - GUTTER / 2 - cardWidth
-  const cardLeft = Math.max(GUTTER / 2, Math.min(maxCardLeft, targetCenterX - cardWidth / 2))
+  const maxCardLeft = windowSize.width - GAP - cardWidth
+  const cardLeft = Math.max(GAP, Math.min(maxCardLeft, targetCenterX - cardWidth / 2))
   const cardTop = cutout.top + cutout.height + ARROW_SIZE
   const maxHeight = windowSize.height - cardTop - insets.bottom - GUTTER
 

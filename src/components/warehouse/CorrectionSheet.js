@@ -50,7 +50,7 @@ export default function CorrectionSheet({ line, initialCount, onClose }) {
       <AppText color="muted">
         {remainingQty > 0
           ? `${remainingQty} of ${line.qty} will count as still out.`
-          : `That accounts for all ${line.qty}.`}
+          : 'That accounts for everything that went out.'}
       </AppText>
     </Sheet>
   )

@@ -46,7 +46,7 @@ export const INCIDENT_KINDS = {
   repair: { title: 'In repair', suffix: 'in repair', color: 'caution', resolution: MARK_REPAIRED },
   damaged: {
     title: 'Damaged but in use',
-    suffix: 'damaged but in use',
+    suffix: 'damaged',
     color: 'muted',
     resolution: HOLD_FOR_REPAIR,
   },

@@ -5,6 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code'
 import { use } from 'react'
 import { isRetired } from '../../../../rules/items.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
+import { useLayout } from '../../../hooks/useLayout.js'
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter.js'
 import { useRecord } from '../../../hooks/useReplica.js'
 import { useStock } from '../../../hooks/useStock.js'
@@ -34,6 +35,7 @@ export default function ItemDetail({ itemId }) {
   const formatAmount = useMoneyFormatter()
   const { window, dayRange, isCustom } = useAvailabilityWindow()
   const isDetailPane = use(DetailPaneContext)
+  const { isSplitView } = useLayout()
   if (!item) return <NotFoundScreen recordName="item" />
 
   const { availableQty, color } = describeAvailability(stock, item, window)
@@ -70,6 +72,8 @@ export default function ItemDetail({ itemId }) {
   return (
     <Screen
       title="Item"
+      // A wider column would crop the top and bottom of the photo.
+      contentWidth={isSplitView && !isDetailPane ? 'form' : 'page'}
       headerActions={headerActions}
       footer={footer}
       refreshControl={<SyncRefreshControl />}

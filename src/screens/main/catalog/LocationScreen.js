@@ -74,7 +74,7 @@ export default function LocationScreen({ navigation, route }) {
       title="Nothing is stored here"
       message="Add an item, or select items in the Catalog and move them here."
     >
-      <ActionButton variant="outlined" title="Add an item here" onPress={addItem} />
+      <ActionButton title="Add an item here" onPress={addItem} />
     </EmptyView>
   )
 

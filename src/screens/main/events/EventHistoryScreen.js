@@ -71,6 +71,6 @@ export default function EventHistoryScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
   entry: { gap: 4, marginBottom: 8 },
 })

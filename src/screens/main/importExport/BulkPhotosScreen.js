@@ -71,7 +71,7 @@ export default function BulkPhotosScreen({ navigation }) {
 
   return (
     <Screen
-      title="Add photos in bulk"
+      title={rows.length > 0 ? 'Add photos' : 'Add photos in bulk'}
       subtitle={rows.length > 0 && `${readyCount} of ${rows.length} ready`}
       headerActions={
         rows.length > 0 && (

@@ -55,7 +55,7 @@ export default function RelatedWordsScreen() {
   return (
     <Screen
       title="Related words"
-      subtitle="Words in a group find each other"
+      subtitle="For catalog search"
       contentWidth="form"
       scrollable={false}
       headerActions={
