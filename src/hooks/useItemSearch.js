@@ -24,6 +24,13 @@ function startBackgroundIndexing(catalogSearch, batchSize, onComplete) {
   return () => clearTimeout(timerId)
 }
 
+/** Builds the index before the first search needs it. Returns a function that stops building. */
+export function preloadItemSearch(replica) {
+  const catalogSearch = getCatalogSearch(replica)
+  catalogSearch.setTables(replica.recordsStore.getState())
+  return startBackgroundIndexing(catalogSearch, IDLE_BATCH_SIZE)
+}
+
 function useSearchTables() {
   const items = useTable('items')
   const categories = useTable('categories')

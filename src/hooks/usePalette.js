@@ -1,4 +1,7 @@
-// The colors of the selected theme.
-import { useAppearanceStore } from '../store/appearanceStore.js'
+// The colors of the selected theme. Nearly every view reads them, and a context needs no subscription.
+import { createContext, use } from 'react'
 
-export const usePalette = () => useAppearanceStore((state) => state.palette)
+/** App provides the palette of the appearance store. */
+export const PaletteContext = createContext(null)
+
+export const usePalette = () => use(PaletteContext)

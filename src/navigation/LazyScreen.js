@@ -4,9 +4,9 @@ import { loadLazyScreens, useLazyScreenStore } from './lazyScreenStore.js'
 import { STACK_SCREENS } from './stackScreens.js'
 
 export default function LazyScreen({ navigation, route }) {
-  const { componentsByName, hasFailed } = useLazyScreenStore()
-  if (componentsByName) {
-    const ScreenComponent = componentsByName[route.name]
+  const { lazyExports, hasFailed } = useLazyScreenStore()
+  if (lazyExports) {
+    const ScreenComponent = lazyExports[route.name]
     return <ScreenComponent navigation={navigation} route={route} />
   }
 

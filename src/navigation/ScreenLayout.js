@@ -22,6 +22,6 @@ export default function ScreenLayout({ children }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   // Under the navigators' default on web, `display: none`, FlashList measures every row at height 0,
-  // renders all of them and loses its scroll offset.
-  hidden: { visibility: 'hidden' },
+  // renders all of them and loses its scroll offset. `visibility` would restyle every descendant.
+  hidden: { contentVisibility: 'hidden' },
 })

@@ -7,6 +7,7 @@ import InitialSyncScreen from '../screens/main/InitialSyncScreen.js'
 import LazyScreen from './LazyScreen.js'
 import NavigationRoot from './NavigationRoot.js'
 import ScreenLayout from './ScreenLayout.js'
+import SearchPreloader from './SearchPreloader.js'
 import { STACK_SCREENS } from './stackScreens.js'
 import TabNavigator from './TabNavigator.js'
 import { TAB_SCREENS } from './tabScreens.js'
@@ -50,6 +51,7 @@ export default function WorkspaceNavigator() {
           <NativeStack.Screen key={name} name={name} component={LazyScreen} options={{ title }} />
         ))}
       </NativeStack.Navigator>
+      <SearchPreloader />
     </NavigationRoot>
   )
 }

@@ -12,8 +12,7 @@ const OBSERVER_OPTIONS = {
 // Maps each scope to its last focused element and that element's ancestors, most recent scope last.
 const focusPathsByScope = new Map()
 
-const isVisible = (element) =>
-  element.getClientRects().length > 0 && getComputedStyle(element).visibility === 'visible'
+const isVisible = (element) => element.checkVisibility({ visibilityProperty: true })
 const isUsable = (element) => element !== document.body && isVisible(element) && !element.disabled
 
 /** Returns the top overlay if there is one, and otherwise the visible screens. */

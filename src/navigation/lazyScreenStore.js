@@ -3,16 +3,16 @@ import { Platform } from 'react-native'
 import { create } from 'zustand'
 
 export const useLazyScreenStore = create(() => ({
-  componentsByName: Platform.OS === 'web' ? null : require('../screens/main/lazyScreens.js'),
+  lazyExports: Platform.OS === 'web' ? null : require('../screens/main/lazyScreens.js'),
   hasFailed: false,
 }))
 
 export async function loadLazyScreens() {
-  if (useLazyScreenStore.getState().componentsByName) return
+  if (useLazyScreenStore.getState().lazyExports) return
   useLazyScreenStore.setState({ hasFailed: false })
   try {
     useLazyScreenStore.setState({
-      componentsByName: await import('../screens/main/lazyScreens.js'),
+      lazyExports: await import('../screens/main/lazyScreens.js'),
     })
   } catch (error) {
     useLazyScreenStore.setState({ hasFailed: true })

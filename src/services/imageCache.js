@@ -1,5 +1,4 @@
 // The platform's cache of downloaded photos, which serves them offline.
-import { Image } from 'expo-image'
 import { Platform } from 'react-native'
 import { PHOTO_CACHE_NAMES } from '../constants/cacheNames.js'
 
@@ -8,6 +7,7 @@ export async function clearImageCache() {
     // `caches` is undefined on plain HTTP, where no service worker runs.
     await Promise.all(Object.values(PHOTO_CACHE_NAMES).map((name) => window.caches?.delete(name)))
   } else {
+    const { Image } = require('expo-image')
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
   }
 }

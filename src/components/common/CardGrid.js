@@ -1,25 +1,21 @@
 // A non-virtualized grid with as many columns of `minColumnWidth` as fit. Use VirtualList for long lists.
-import { Children, useState } from 'react'
+import { Children } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { GAP } from '../../constants/sizes.js'
+import { CONTENT_WIDTHS, GAP } from '../../constants/sizes.js'
 
-export default function CardGrid({ minColumnWidth = 320, children }) {
-  const [gridWidth, setGridWidth] = useState(0)
-  const columnCount = Math.max(1, Math.floor(gridWidth / (minColumnWidth + GAP)))
-  // Rounded down, so that the columns never sum to more than 100% and wrap.
-  const cellWidth = `${Math.floor(10_000 / columnCount) / 100}%`
-
-  function handleLayout({ nativeEvent }) {
-    // A hidden screen reports a width of 0.
-    if (nativeEvent.layout.width > 0) setGridWidth(nativeEvent.layout.width)
-  }
-
+export default function CardGrid({ minColumnWidth, children }) {
+  const columnStyle = [styles.column, { flexBasis: minColumnWidth + GAP }]
+  // Empty cells keep the cards of an incomplete last row at the column width, without measuring.
+  const fillerCount = Math.floor(CONTENT_WIDTHS.wide / (minColumnWidth + GAP)) - 1
   return (
-    <View style={styles.grid} onLayout={handleLayout}>
+    <View style={styles.grid}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.cell, { width: cellWidth }]}>
+        <View key={child.key} style={[columnStyle, styles.cell]}>
           {child}
         </View>
+      ))}
+      {Array.from({ length: fillerCount }, (_, index) => (
+        <View key={index} style={columnStyle} />
       ))}
     </View>
   )
@@ -27,5 +23,6 @@ export default function CardGrid({ minColumnWidth = 320, children }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
-  cell: { padding: GAP / 2 },
+  column: { flexGrow: 1, flexShrink: 1, paddingHorizontal: GAP / 2 },
+  cell: { paddingVertical: GAP / 2 },
 })

@@ -1,11 +1,11 @@
 // A server or local photo, with `icon` as the fallback.
-import { Image } from 'expo-image'
 import Flower from 'lucide-react-native/icons/flower-2'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
 import { usePhotoUri } from '../../hooks/usePhotoUri.js'
 import Icon from './Icon.js'
+import PhotoImage from './PhotoImage.js'
 import ProgressBar from './ProgressBar.js'
 
 /** `size` renders a rounded square; otherwise `style` sets the size. Loads the thumbnail by default. */
@@ -31,17 +31,13 @@ export default function Photo({
         <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />
       )}
       {Boolean(uri) && (
-        <Image
-          source={uri}
+        <PhotoImage
+          uri={uri}
           // Lists have usually cached the thumbnail, so it shows at once and also offline.
-          placeholder={isFullSize ? thumbnailUri : undefined}
-          placeholderContentFit={contentFit}
-          recyclingKey={uri}
+          placeholderUri={isFullSize ? thumbnailUri : undefined}
           contentFit={contentFit}
-          cachePolicy="memory-disk"
-          accessibilityLabel={label}
+          label={label}
           onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
         />
       )}
       {uploadProgress !== undefined && (

@@ -11,6 +11,9 @@ const SCROLL_ANCHORING = { disabled: true }
 // Each batch of the first render costs a commit and a layout. The default batch is 2 rows.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 12 }
 
+// FlashList's default on a phone. Its default on web renders twice as many rows out of view.
+const DRAW_DISTANCE = 250
+
 // FlashList throws on a layout event for an index that has since been removed from `data`.
 function ListCell({ ref, onLayout, style, children }) {
   const isMountedRef = useRef(false)
@@ -57,6 +60,7 @@ export default function VirtualList({ data, scrollKey, ListEmptyComponent, ...pr
       ListEmptyComponent={data === null ? PendingRows : ListEmptyComponent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
       CellRendererComponent={ListCell}
       overrideProps={OVERRIDE_PROPS}
       {...props}

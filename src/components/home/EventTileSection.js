@@ -9,9 +9,17 @@ import ShowMoreButton from './ShowMoreButton.js'
 
 const PAGE_SIZE = 6
 
-export default function EventTileSection({ title, events, badgeColor, emptyMessage, onPressAll }) {
+/** At most `tileLimit` tiles are rendered. See useDashboardTileLimits. */
+export default function EventTileSection({
+  title,
+  events,
+  tileLimit,
+  badgeColor,
+  emptyMessage,
+  onPressAll,
+}) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
-  if (events.length === 0 && !emptyMessage) return null
+  if (tileLimit === 0 || (events.length === 0 && !emptyMessage)) return null
   return (
     <TitledSection
       title={title}
@@ -25,7 +33,7 @@ export default function EventTileSection({ title, events, badgeColor, emptyMessa
         </Card>
       ) : (
         <CardGrid minColumnWidth={300}>
-          {events.slice(0, visibleCount).map((event) => (
+          {events.slice(0, Math.min(visibleCount, tileLimit)).map((event) => (
             <EventTile key={event.id} event={event} />
           ))}
         </CardGrid>

@@ -1,126 +1,100 @@
 // A stacked bar chart of the amount billed and the tax for each month.
 import moment from 'moment'
-import { useState } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import Svg, { G, Line, Rect, Text } from 'react-native-svg'
-import { FONT_FAMILIES } from '../../constants/sizes.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
+import AppText from '../common/AppText.js'
 import { formatTick, getAxisTicks } from './chartScale.js'
 
 const CHART_HEIGHT = 200
-const PLOT_TOP = 10
-const PLOT_BOTTOM = 174
-const AXIS_WIDTH = 34
-const SEGMENT_GAP = 1.5
-const MAX_BAR_WIDTH = 36
-const MIN_COLUMN_WIDTH_FOR_NAMES = 32
+const PLOT_HEIGHT = 164
+const MONTH_AXIS_HEIGHT = 26
+const VALUE_AXIS_WIDTH = 40
+const LABEL_HEIGHT = 16
 
 export const SERIES_COLORS = { billed: 'accentFill', tax: 'tentative' }
 
-function MonthColumn({ month, x, width, isSelected, getHeight }) {
-  const palette = usePalette()
-  const barWidth = Math.min(MAX_BAR_WIDTH, width * 0.62)
-  const barProps = { x: x + (width - barWidth) / 2, width: barWidth, rx: 2.5 }
-  const billedHeight = getHeight(Number(month.billed))
-  const taxHeight = getHeight(Number(month.tax))
-  const billedTop = PLOT_BOTTOM - billedHeight
-  const monthName = moment(month.startAt).format('MMM')
+// The axes have a fixed size, so their labels do not scale. The card repeats the figures as text.
+function AxisLabel({ color = 'subtle', style, ...props }) {
   return (
-    <G>
-      {isSelected && (
-        <Rect x={x} width={width} height={CHART_HEIGHT} rx={8} fill={palette.raised} />
-      )}
-      <Rect
-        {...barProps}
-        y={billedTop}
-        height={billedHeight}
-        fill={palette[SERIES_COLORS.billed]}
-      />
-      <Rect
-        {...barProps}
-        y={billedTop - SEGMENT_GAP - taxHeight}
-        height={taxHeight}
-        fill={palette[SERIES_COLORS.tax]}
-      />
-      <Text
-        x={x + width / 2}
-        y={CHART_HEIGHT - 9}
-        textAnchor="middle"
-        fill={isSelected ? palette.foreground : palette.subtle}
-      >
-        {width < MIN_COLUMN_WIDTH_FOR_NAMES ? monthName[0] : monthName}
-      </Text>
-    </G>
+    <AppText
+      variant="smallStrong"
+      color={color}
+      allowFontScaling={false}
+      style={[styles.label, style]}
+      {...props}
+    />
+  )
+}
+
+function GridLine({ tick, height }) {
+  const palette = usePalette()
+  const bottom = MONTH_AXIS_HEIGHT + height
+  return (
+    <>
+      <AxisLabel align="right" style={[styles.tickLabel, { bottom: bottom - LABEL_HEIGHT / 2 }]}>
+        {formatTick(tick)}
+      </AxisLabel>
+      <View style={[styles.gridLine, { bottom, backgroundColor: palette.separator }]} />
+    </>
+  )
+}
+
+function MonthColumn({ month, isSelected, getHeight, onPress }) {
+  const palette = usePalette()
+  const { isTablet } = useLayout()
+  const monthName = moment(month.startAt).format('MMM')
+  const getBarStyle = (series) => [
+    styles.bar,
+    { height: getHeight(Number(month[series])), backgroundColor: palette[SERIES_COLORS[series]] },
+  ]
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[styles.column, isSelected && { backgroundColor: palette.raised }]}
+    >
+      <View style={[getBarStyle('tax'), styles.upperBar]} />
+      <View style={getBarStyle('billed')} />
+      <AxisLabel color={isSelected ? 'foreground' : 'subtle'} style={styles.monthLabel}>
+        {isTablet ? monthName : monthName[0]}
+      </AxisLabel>
+    </Pressable>
   )
 }
 
 /** Tapping a column is a shortcut. The parent's month buttons are the accessible control. */
 export default function MonthlyChart({ months, label, selectedIndex, onSelect }) {
-  const palette = usePalette()
-  const [chartWidth, setChartWidth] = useState(0)
   const ticks = getAxisTicks(
     Math.max(...months.map(({ billed, tax }) => Number(billed) + Number(tax))),
   )
-  const getHeight = (value) => (value / ticks.at(-1)) * (PLOT_BOTTOM - PLOT_TOP)
-  const columnWidth = Math.max(0, chartWidth - AXIS_WIDTH) / months.length
-
-  function renderGridLine(tick) {
-    const y = PLOT_BOTTOM - getHeight(tick)
-    return (
-      <G key={tick}>
-        <Line x1={AXIS_WIDTH} x2={chartWidth} y1={y} y2={y} stroke={palette.separator} />
-        <Text x={AXIS_WIDTH - 6} y={y + 4} textAnchor="end" fill={palette.subtle}>
-          {formatTick(tick)}
-        </Text>
-      </G>
-    )
-  }
-
+  const getHeight = (value) => (value / ticks.at(-1)) * PLOT_HEIGHT
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
-    >
-      <Svg width={chartWidth} height={CHART_HEIGHT}>
-        <G fontFamily={FONT_FAMILIES.semiBold} fontSize={11}>
-          {ticks.map(renderGridLine)}
-          {months.map((month, index) => (
-            <MonthColumn
-              key={month.startAt}
-              month={month}
-              x={AXIS_WIDTH + index * columnWidth}
-              width={columnWidth}
-              isSelected={index === selectedIndex}
-              getHeight={getHeight}
-            />
-          ))}
-        </G>
-      </Svg>
-      <View style={styles.touchArea}>
-        {months.map((month, index) => (
-          <Pressable
-            key={month.startAt}
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => onSelect(index)}
-            style={styles.column}
-          />
-        ))}
-      </View>
+    <View accessible role="img" aria-label={label} style={styles.chart}>
+      {ticks.map((tick) => (
+        <GridLine key={tick} tick={tick} height={getHeight(tick)} />
+      ))}
+      {months.map((month, index) => (
+        <MonthColumn
+          key={month.startAt}
+          month={month}
+          isSelected={index === selectedIndex}
+          getHeight={getHeight}
+          onPress={() => onSelect(index)}
+        />
+      ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  touchArea: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: AXIS_WIDTH,
-    flexDirection: 'row',
-  },
-  column: { flex: 1 },
+  chart: { height: CHART_HEIGHT, flexDirection: 'row', paddingLeft: VALUE_AXIS_WIDTH },
+  label: { fontSize: 11, lineHeight: LABEL_HEIGHT },
+  tickLabel: { position: 'absolute', left: 0, width: VALUE_AXIS_WIDTH - 6 },
+  monthLabel: { marginVertical: (MONTH_AXIS_HEIGHT - LABEL_HEIGHT) / 2 },
+  gridLine: { position: 'absolute', left: VALUE_AXIS_WIDTH, right: 0, height: 1 },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: 8 },
+  bar: { width: '62%', maxWidth: 36, borderRadius: 2.5 },
+  upperBar: { marginBottom: 1.5 },
 })

@@ -1,7 +1,6 @@
 // One item in a ranking, with a bar for its share of the top score. `fraction` is 0 to 1.
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Rect } from 'react-native-svg'
 import { GAP } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useRecord } from '../../hooks/useReplica.js'
@@ -10,13 +9,11 @@ import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
 import Touchable from '../common/Touchable.js'
 
-const BAR_HEIGHT = 5
-
 export default function RankingRow({ row: { itemId, name, value, detail }, fraction, color }) {
   const navigation = useNavigation()
   const palette = usePalette()
   const item = useRecord('items', itemId)
-  const barProps = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 }
+  const barWidth = `${Math.ceil(fraction * 100)}%`
   const content = (
     <>
       <Photo url={item?.photoUrls[0]} size={52} />
@@ -29,10 +26,9 @@ export default function RankingRow({ row: { itemId, name, value, detail }, fract
             {value}
           </AppText>
         </Stack>
-        <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
-          <Rect {...barProps} width="100%" fill={palette.separator} />
-          <Rect {...barProps} width={`${Math.ceil(fraction * 100)}%`} fill={palette[color]} />
-        </Svg>
+        <View style={[styles.bar, { backgroundColor: palette.separator }]}>
+          <View style={[styles.bar, { width: barWidth, backgroundColor: palette[color] }]} />
+        </View>
         <AppText variant="small" color="muted">
           {detail}
         </AppText>
@@ -63,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  bar: { height: 5, borderRadius: 2.5 },
   name: { flex: 1 },
   value: { maxWidth: '50%' },
 })

@@ -15,6 +15,7 @@ import NotificationPermissionBanner from '../../components/reminders/Notificatio
 import SyncRefreshControl from '../../components/sync/SyncRefreshControl.js'
 import { GUTTER } from '../../constants/sizes.js'
 import { useDashboard } from '../../hooks/useDashboard.js'
+import { useDashboardTileLimits } from '../../hooks/useDashboardTileLimits.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
 import { getHintTargetRef } from '../../store/hintTargetStore.js'
@@ -23,6 +24,7 @@ import { openSheet } from '../../store/sheetStore.js'
 export default function DashboardScreen({ navigation }) {
   const workspace = useWorkspace()
   const dashboard = useDashboard()
+  const tileLimits = useDashboardTileLimits(dashboard)
   const { isTablet } = useLayout()
   const openEvents = () => navigation.navigate('Events')
 
@@ -69,6 +71,7 @@ export default function DashboardScreen({ navigation }) {
             title="Overdue returns"
             badgeColor="danger"
             events={dashboard.overdueEvents}
+            tileLimit={tileLimits.overdueEvents}
             emptyMessage="Nothing is overdue."
           />
           <AlertsSection dashboard={dashboard} />
@@ -78,19 +81,26 @@ export default function DashboardScreen({ navigation }) {
           <EventTileSection
             title="Today"
             events={dashboard.todayEvents}
+            tileLimit={tileLimits.todayEvents}
             emptyMessage="No events today."
             onPressAll={openEvents}
           />
           <EventTileSection
             title="Next 7 days"
             events={dashboard.upcomingEvents}
+            tileLimit={tileLimits.upcomingEvents}
             emptyMessage="Nothing is booked for the next 7 days. Start with New event."
             onPressAll={openEvents}
           />
-          <EventTileSection title="Still out" events={dashboard.outEvents} />
+          <EventTileSection
+            title="Still out"
+            events={dashboard.outEvents}
+            tileLimit={tileLimits.outEvents}
+          />
           <EventTileSection
             title="Ready to bill"
             events={[...dashboard.unbilledEvents].reverse()}
+            tileLimit={tileLimits.unbilledEvents}
           />
           {!isTablet && <BusinessLinks />}
         </Stack>

@@ -1,5 +1,6 @@
 // Every workspace screen except Home, exported under its route name. On web this is one async chunk.
 // A chunk per screen would enlarge the first load, because Expo loads all shared modules at startup.
+export { preloadItemSearch } from '../../hooks/useItemSearch.js'
 export { default as BackdropEditor } from './backdrops/BackdropEditorScreen.js'
 export { default as Backdrop } from './backdrops/BackdropScreen.js'
 export { default as Backdrops } from './backdrops/BackdropsScreen.js'

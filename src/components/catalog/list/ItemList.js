@@ -25,12 +25,13 @@ export default function ItemList({
 }) {
   const { window } = useAvailabilityWindow()
   const { fontScale } = useWindowDimensions()
-  const [listWidth, setListWidth] = useState(0)
-  const fittingTileCount = Math.floor(listWidth / (MIN_TILE_WIDTH * fontScale))
+  const [gridColumnCount, setGridColumnCount] = useState(MIN_GRID_COLUMN_COUNT)
 
-  function handleLayout({ nativeEvent }) {
+  function handleLayout({ nativeEvent: { layout } }) {
     // A hidden screen reports a width of 0.
-    if (nativeEvent.layout.width > 0) setListWidth(nativeEvent.layout.width)
+    if (layout.width === 0) return
+    const fittingTileCount = Math.floor(layout.width / (MIN_TILE_WIDTH * fontScale))
+    setGridColumnCount(Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount))
   }
 
   const renderResult = ({ item: { item, matchedSynonym } }) => (
@@ -52,7 +53,7 @@ export default function ItemList({
         key={isGrid}
         scrollKey={filterKey}
         data={results}
-        numColumns={isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1}
+        numColumns={isGrid ? gridColumnCount : 1}
         renderItem={renderResult}
         keyExtractor={getResultKey}
         // On web any scroll event counts as a drag, which would blur the search field while typing.

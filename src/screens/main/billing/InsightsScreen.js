@@ -1,10 +1,11 @@
 // The last year's billing, top earners, unmet demand, idle stock and losses.
 import moment from 'moment'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { REPORT_MONTH_COUNT } from '../../../../rules/schemas/insights.js'
 import ErrorBanner from '../../../components/common/ErrorBanner.js'
 import PlaceholderCards from '../../../components/common/PlaceholderCards.js'
+import QueryPlaceholder from '../../../components/common/QueryPlaceholder.js'
 import Screen from '../../../components/common/Screen.js'
 import BillingSummary from '../../../components/insights/BillingSummary.js'
 import {
@@ -28,20 +29,24 @@ function getLocalMonthStarts(now) {
   )
 }
 
+const formatStockRankings = (stockReport, workspaceReport) => [
+  formatBuyNext(stockReport),
+  formatLosses(stockReport, workspaceReport),
+  formatIdleStock(stockReport, workspaceReport.currency),
+]
+
 function Reports({ billingReports, stockQuery }) {
   const { isTablet } = useLayout()
   const [selectedCurrency, setSelectedCurrency] = useState(null)
   const [workspaceReport] = billingReports
   const report =
     billingReports.find(({ currency }) => currency === selectedCurrency) ?? workspaceReport
-  const stockReport = stockQuery.data
-  const stockRankings = stockReport
-    ? [
-        formatBuyNext(stockReport),
-        formatLosses(stockReport, workspaceReport),
-        formatIdleStock(stockReport, workspaceReport.currency),
-      ]
-    : []
+  // The stock rankings start below the viewport, so they are rendered at low priority.
+  const stockReport = useDeferredValue(stockQuery.data)
+  const rankings = [
+    formatTopEarners(report),
+    ...(stockReport ? formatStockRankings(stockReport, workspaceReport) : [null]),
+  ]
   return (
     <>
       <BillingSummary
@@ -50,14 +55,12 @@ function Reports({ billingReports, stockQuery }) {
         onSelectCurrency={setSelectedCurrency}
       />
       <View style={styles.grid}>
-        {[formatTopEarners(report), ...stockRankings].map((ranking) => (
-          <View key={ranking.title} style={isTablet ? styles.halfWidth : styles.fullWidth}>
-            <RankingSection {...ranking} />
+        {rankings.map((ranking, index) => (
+          <View key={index} style={isTablet ? styles.halfWidth : styles.fullWidth}>
+            {ranking ? <RankingSection {...ranking} /> : <QueryPlaceholder query={stockQuery} />}
           </View>
         ))}
       </View>
-      <ErrorBanner source={stockQuery} />
-      {!stockReport && !stockQuery.error && <PlaceholderCards />}
     </>
   )
 }
