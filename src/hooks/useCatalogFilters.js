@@ -1,5 +1,5 @@
 // The Catalog's category and location filters. A filter is ignored once its record is deleted.
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { UNASSIGNED } from './useFilteredItems.js'
 import { useRecords } from './useReplica.js'
 
@@ -13,11 +13,13 @@ export function useCatalogFilters() {
   const [categoryId, setCategoryId] = useFilterId('categories')
   const [locationId, setLocationId] = useFilterId('locations')
 
-  function clearFilters() {
-    setCategoryId(null)
-    setLocationId(null)
-  }
+  return useMemo(() => {
+    function clearFilters() {
+      setCategoryId(null)
+      setLocationId(null)
+    }
 
-  const hasFilters = Boolean(categoryId || locationId)
-  return { categoryId, locationId, hasFilters, setCategoryId, setLocationId, clearFilters }
+    const hasFilters = Boolean(categoryId || locationId)
+    return { categoryId, locationId, hasFilters, setCategoryId, setLocationId, clearFilters }
+  }, [categoryId, locationId, setCategoryId, setLocationId])
 }

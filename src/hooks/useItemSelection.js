@@ -1,8 +1,6 @@
-// The multi-select state of an item list. Android's back button ends the selection.
-import { useIsFocused } from '@react-navigation/native'
+// The multi-select state of an item list.
 import { useCallback, useState } from 'react'
 import { toggleSetElement } from '../utils/sets.js'
-import { useAndroidBackButton } from './useAndroidBackButton.js'
 
 /** `selectedIds` is a Set while selecting, and null otherwise. */
 export function useItemSelection() {
@@ -13,9 +11,6 @@ export function useItemSelection() {
     [],
   )
   const endSelection = () => setSelectedIds(null)
-
-  const isFocused = useIsFocused()
-  useAndroidBackButton(isFocused && isSelecting, endSelection)
 
   return {
     selectedIds,

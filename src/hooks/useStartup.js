@@ -4,9 +4,18 @@ import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { FONT_SOURCES } from '../constants/fonts.js'
 import { loadColorScheme } from '../store/appearanceStore.js'
+import { getReminderStore } from '../store/reminderStore.js'
 import { useDevice } from './useDevice.js'
 
 SplashScreen.preventAutoHideAsync()
+
+// The notification permission is included so that its banner does not shift Home after the first paint.
+const loadInitialState = (device) =>
+  Promise.all([
+    device.restoreSession(),
+    loadColorScheme(device.services.storage),
+    getReminderStore(device).loadPermission(),
+  ])
 
 /** Returns `{ status, retryStartup }`, where `status` is 'loading', 'failed' or 'ready'. */
 export function useStartup() {
@@ -17,12 +26,11 @@ export function useStartup() {
 
   useEffect(() => {
     if (sessionStatus !== 'loading') return
-    const { storage, crashReporter } = device.services
-    Promise.all([loadColorScheme(storage), device.restoreSession()]).then(
+    loadInitialState(device).then(
       () => setSessionStatus('ready'),
       (error) => {
         setSessionStatus('failed')
-        crashReporter.reportError(error)
+        device.services.crashReporter.reportError(error)
       },
     )
   }, [device, sessionStatus])

@@ -2,33 +2,48 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Platform } from 'react-native'
 import { useSession } from '../hooks/useDevice.js'
-import AccountDeletionScreen from '../screens/auth/AccountDeletionScreen.js'
-import ForgotPasswordScreen from '../screens/auth/ForgotPasswordScreen.js'
-import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen.js'
-import SignInScreen from '../screens/auth/SignInScreen.js'
-import SignUpScreen from '../screens/auth/SignUpScreen.js'
-import WorkspaceSetupScreen from '../screens/auth/WorkspaceSetupScreen.js'
 import { getBrowserPath } from '../services/browserPath.js'
 import NavigationRoot from './NavigationRoot.js'
 
 const NativeStack = createNativeStackNavigator()
 
+// `getComponent` spares a signed-in start from evaluating the form libraries and the schemas.
 const DELETION_SCREEN = {
   name: 'AccountDeletion',
   title: 'Delete your account',
-  component: AccountDeletionScreen,
+  getComponent: () => require('../screens/auth/AccountDeletionScreen.js').default,
 }
 
 const SIGNED_OUT_SCREENS = [
-  { name: 'SignIn', title: 'Sign in', component: SignInScreen },
-  { name: 'SignUp', title: 'Sign up', component: SignUpScreen },
-  { name: 'ForgotPassword', title: 'Forgot password', component: ForgotPasswordScreen },
-  { name: 'ResetPassword', title: 'New password', component: ResetPasswordScreen },
+  {
+    name: 'SignIn',
+    title: 'Sign in',
+    getComponent: () => require('../screens/auth/SignInScreen.js').default,
+  },
+  {
+    name: 'SignUp',
+    title: 'Sign up',
+    getComponent: () => require('../screens/auth/SignUpScreen.js').default,
+  },
+  {
+    name: 'ForgotPassword',
+    title: 'Forgot password',
+    getComponent: () => require('../screens/auth/ForgotPasswordScreen.js').default,
+  },
+  {
+    name: 'ResetPassword',
+    title: 'New password',
+    getComponent: () => require('../screens/auth/ResetPasswordScreen.js').default,
+  },
   DELETION_SCREEN,
 ]
 
 const SIGNED_IN_SCREENS = [
-  { name: 'WorkspaceSetup', title: 'Your workspace', component: WorkspaceSetupScreen },
+  {
+    name: 'WorkspaceSetup',
+    title: 'Your workspace',
+    getComponent: () => require('../screens/auth/WorkspaceSetupScreen.js').default,
+  },
   DELETION_SCREEN,
 ]
 
@@ -51,8 +66,13 @@ export default function AccountNavigator() {
         initialRouteName={initialScreen.name}
         screenOptions={{ headerShown: false }}
       >
-        {screens.map(({ name, title, component }) => (
-          <NativeStack.Screen key={name} name={name} component={component} options={{ title }} />
+        {screens.map(({ name, title, getComponent }) => (
+          <NativeStack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            options={{ title }}
+          />
         ))}
       </NativeStack.Navigator>
     </NavigationRoot>

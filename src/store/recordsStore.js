@@ -27,6 +27,13 @@ const INITIAL_SYNC_STATE = { epoch: null, cursor: 0, syncedAt: null }
 
 const createEmptyTables = () => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()]))
 
+// The search index is built from an item's fields, and `searchTokens` is a fifth of its size.
+function omitSearchTokens(change) {
+  if (!change.record?.searchTokens) return change
+  const { searchTokens, ...record } = change.record
+  return { ...change, record }
+}
+
 const isPlainObject = (value) => value?.constructor === Object
 
 // Object-valued fields, such as `event.pulled`, are merged key by key.
@@ -143,9 +150,10 @@ export function createRecordsStore(recordCache) {
   function applyPage({ rows, next, cursor, epoch }, now) {
     const previous = syncState
     syncState = { epoch, cursor, syncedAt: next === null ? now : previous.syncedAt }
-    const changedKinds = applyChanges(rows)
+    const changes = rows.map(omitSearchTokens)
+    const changedKinds = applyChanges(changes)
     publishTables(previous.syncedAt ? changedKinds : RECORD_KINDS)
-    return persistChanges(previous.cursor, rows)
+    return persistChanges(previous.cursor, changes)
   }
 
   /** Applies the record in a response body without waiting for the next pull. */
@@ -157,7 +165,9 @@ export function createRecordsStore(recordCache) {
       serverTables[kind].set(id, record)
       publishTables([kind])
     } else if (revision > syncState.cursor && syncState.syncedAt) {
-      const changes = [{ kind, id, revision, record: record.deleted ? undefined : record }]
+      const changes = [
+        omitSearchTokens({ kind, id, revision, record: record.deleted ? undefined : record }),
+      ]
       publishThrottled(applyChanges(changes))
       persistChanges(syncState.cursor, changes)
     }

@@ -19,9 +19,14 @@ function createReminderStore({ services, sessionStore }) {
     return lastTask
   }
 
-  async function runReconciliation() {
+  async function readPermission() {
     const permission = await notifier.permission()
     store.setState({ permission })
+    return permission
+  }
+
+  async function runReconciliation() {
+    const permission = await readPermission()
     const { replica } = sessionStore.getState()
     if (permission !== 'granted' || !replica) return
     const { events, members } = replica.recordsStore.getState()
@@ -38,6 +43,8 @@ function createReminderStore({ services, sessionStore }) {
   /** Reads the permission and applies the plan of the current replica. Errors are reported, not thrown. */
   const reconcileReminders = () => enqueueTask(runReconciliation)
 
+  const loadPermission = () => enqueueTask(readPermission)
+
   async function requestPermission() {
     await notifier.requestPermission().catch(crashReporter.reportError)
     await reconcileReminders()
@@ -48,7 +55,7 @@ function createReminderStore({ services, sessionStore }) {
     if (hasLeftWorkspace) enqueueTask(() => clearNotifications(services))
   })
 
-  return { ...store, reconcileReminders, requestPermission }
+  return { ...store, loadPermission, reconcileReminders, requestPermission }
 }
 
 export function getReminderStore(device) {

@@ -4,5 +4,6 @@ import * as lazyExports from '../../src/screens/main/lazyScreens.js'
 
 test('lazyScreens.js exports a component for every route except Home', () => {
   const routeNames = [...TAB_SCREENS, ...STACK_SCREENS].map(({ name }) => name)
-  expect(['Home', ...Object.keys(lazyExports)].sort()).toEqual(routeNames.sort())
+  const { preloadItemSearch, ...componentsByName } = lazyExports
+  expect(['Home', ...Object.keys(componentsByName)].sort()).toEqual(routeNames.sort())
 })

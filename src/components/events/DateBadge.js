@@ -6,7 +6,7 @@ import AppText from '../common/AppText.js'
 
 export default function DateBadge({ time }) {
   const palette = usePalette()
-  const date = moment(time)
+  const date = moment(new Date(time))
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: palette.raised }]}>
       <AppText variant="label" color="accent" maxFontSizeMultiplier={1.2}>

@@ -13,7 +13,7 @@ export const itemEdits = {
     optimisticUpdate: {
       kind: 'items',
       id,
-      fields: { ...ITEM_DEFAULTS, searchTokens: [], ...fields },
+      fields: { ...ITEM_DEFAULTS, ...fields },
       isNew: true,
     },
   }),

@@ -1,6 +1,7 @@
 // The Catalog's filter chips: the date, the category, and an aisle, then a shelf, then a bin.
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import pluralize from 'pluralize'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { kindInside, trailOf } from '../../../../rules/locations.js'
 import { UNASSIGNED } from '../../../hooks/useFilteredItems.js'
@@ -102,7 +103,7 @@ function LocationChips({ locationId, onSelect }) {
 }
 
 /** `filters` comes from useCatalogFilters. */
-export default function FilterChips({ filters }) {
+function FilterChips({ filters }) {
   return (
     <View style={styles.chips}>
       <DateRangeChip />
@@ -111,6 +112,8 @@ export default function FilterChips({ filters }) {
     </View>
   )
 }
+
+export default memo(FilterChips)
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },

@@ -1,7 +1,8 @@
-// The footer shown during multi-select, with Move and Print labels.
-import { useNavigation } from '@react-navigation/native'
+// The footer shown during multi-select, with Move and Print labels. Android's back button ends it.
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import QrCode from 'lucide-react-native/icons/qr-code'
+import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton.js'
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js'
 import { useLocationOptions } from '../../../hooks/useLocationOptions.js'
 import { useReplica, useTable } from '../../../hooks/useReplica.js'
@@ -23,6 +24,7 @@ export default function SelectionBar({ selection }) {
   const moveAction = useAsyncAction()
   const selectedItems = [...selection.selectedIds].map((id) => items.get(id)).filter(Boolean)
   const countText = formatCount(selectedItems.length, 'item')
+  useAndroidBackButton(useIsFocused(), selection.endSelection)
 
   async function handleMove() {
     const option = await openSheet(OptionSheet, {
