@@ -34,11 +34,15 @@ export function listDescendants(childrenByParentId, parentId, collapsedIds = new
 
 /** Returns a Map from location id to the number of `items` in that location or below it. */
 export function countItemsByLocation(locations, items) {
+  const directCounts = new Map()
+  for (const { locationId } of items) {
+    directCounts.set(locationId, (directCounts.get(locationId) ?? 0) + 1)
+  }
   const itemCounts = new Map()
-  for (const item of items) {
-    let location = locations.get(item.locationId)
+  for (const [locationId, directCount] of directCounts) {
+    let location = locations.get(locationId)
     while (location) {
-      itemCounts.set(location.id, (itemCounts.get(location.id) ?? 0) + 1)
+      itemCounts.set(location.id, (itemCounts.get(location.id) ?? 0) + directCount)
       location = locations.get(location.parentId)
     }
   }
