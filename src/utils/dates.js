@@ -5,8 +5,8 @@ const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resol
 const TIME_FORMAT = hour12 ? 'h:mm\u00a0a' : 'HH:mm'
 const RELATIVE_DAY_LABELS = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' }
 
-// Date parses an ISO string many times faster than moment does.
-const createMoment = (time) => moment(new Date(time))
+/** Use it in lists: Date parses an ISO string many times faster than moment does. */
+export const createMoment = (time) => moment(new Date(time))
 
 const isSameDay = (start, end) => createMoment(start).isSame(createMoment(end), 'day')
 

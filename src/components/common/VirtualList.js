@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
-import DeferredContent from './DeferredContent.js'
+import { useIsInitialRender } from '../../hooks/useIsInitialRender.js'
 import PlaceholderCards from './PlaceholderCards.js'
 
 // When enabled, a row inserted at index 0 is rendered above the viewport.
@@ -15,8 +15,8 @@ const OVERRIDE_PROPS = { initialDrawBatchSize: 12 }
 // FlashList's default on a phone. Its default on web renders twice as many rows out of view.
 const DRAW_DISTANCE = 250
 
-// The footer of a longer list starts below the viewport.
-const MAX_VISIBLE_ROW_COUNT = 20
+// FlashList computes a layout for every row of `data`, so the initial render gets only this many.
+const MAX_VISIBLE_ROW_COUNT = 30
 
 // FlashList throws on a layout event for an index that has since been removed from `data`.
 function ListCell({ ref, onLayout, style, children }) {
@@ -49,32 +49,30 @@ function PendingRows() {
 
 /**
  * A null `data` renders PlaceholderCards. A new `scrollKey` scrolls to the top; unlike a new `key`,
- * it recycles the mounted rows. `ListFooterComponent` must be an element.
+ * it recycles the mounted rows.
  */
 export default function VirtualList({
   data,
   scrollKey,
+  numColumns = 1,
   ListEmptyComponent,
   ListFooterComponent,
   ...props
 }) {
+  const initialCellCount = MAX_VISIBLE_ROW_COUNT * numColumns
+  const isTruncated = useIsInitialRender() && data?.length > initialCellCount
   const listRef = useRef(null)
   useLayoutEffect(() => {
     if (scrollKey !== undefined) listRef.current.scrollToTop({ animated: false })
   }, [scrollKey])
 
-  const footer = ListFooterComponent && (
-    <DeferredContent isEnabled={data?.length > MAX_VISIBLE_ROW_COUNT}>
-      {ListFooterComponent}
-    </DeferredContent>
-  )
-
   return (
     <FlashList
       ref={listRef}
-      data={data}
+      data={isTruncated ? data.slice(0, initialCellCount) : data}
+      numColumns={numColumns}
       ListEmptyComponent={data === null ? PendingRows : ListEmptyComponent}
-      ListFooterComponent={footer}
+      ListFooterComponent={isTruncated ? null : ListFooterComponent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       drawDistance={DRAW_DISTANCE}

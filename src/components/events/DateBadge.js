@@ -1,12 +1,12 @@
 // A square with the month and the day of `time`. It is decorative; the row states the date in text.
-import moment from 'moment'
 import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
+import { createMoment } from '../../utils/dates.js'
 import AppText from '../common/AppText.js'
 
 export default function DateBadge({ time }) {
   const palette = usePalette()
-  const date = moment(new Date(time))
+  const date = createMoment(time)
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: palette.raised }]}>
       <AppText variant="label" color="accent" maxFontSizeMultiplier={1.2}>

@@ -1,11 +1,11 @@
 // The monthly chart, with the exact figures of the selected month.
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import moment from 'moment'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GUTTER } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
+import { createMoment } from '../../utils/dates.js'
 import { formatCount, formatMoney } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
@@ -33,7 +33,7 @@ export default function MonthlyBillingCard({ report: { months, currency } }) {
     <Card>
       <Stack row gap={8}>
         <Stack fill gap={0} aria-live="polite">
-          <AppText variant="section">{moment(startAt).format('MMMM YYYY')}</AppText>
+          <AppText variant="section">{createMoment(startAt).format('MMMM YYYY')}</AppText>
           <AppText variant="small" color="muted">
             {formatCount(receiptCount, 'receipt')}
           </AppText>

@@ -1,8 +1,8 @@
 // A stacked bar chart of the amount billed and the tax for each month.
-import moment from 'moment'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
+import { createMoment } from '../../utils/dates.js'
 import AppText from '../common/AppText.js'
 import { formatTick, getAxisTicks } from './chartScale.js'
 
@@ -43,7 +43,7 @@ function GridLine({ tick, height }) {
 function MonthColumn({ month, isSelected, getHeight, onPress }) {
   const palette = usePalette()
   const { isTablet } = useLayout()
-  const monthName = moment(month.startAt).format('MMM')
+  const monthName = createMoment(month.startAt).format('MMM')
   const getBarStyle = (series) => [
     styles.bar,
     { height: getHeight(Number(month[series])), backgroundColor: palette[SERIES_COLORS[series]] },

@@ -1,85 +1,64 @@
 // The Catalog's filter chips: the date, the category, and an aisle, then a shelf, then a bin.
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import pluralize from 'pluralize'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { kindInside, trailOf } from '../../../../rules/locations.js'
 import { UNASSIGNED } from '../../../hooks/useFilteredItems.js'
-import { useLocationItemCounts, useLocationTree } from '../../../hooks/useLocationTree.js'
-import { useSortedCategories } from '../../../hooks/useSortedCategories.js'
+import { useRecord, useTable } from '../../../hooks/useReplica.js'
 import { openSheet } from '../../../store/sheetStore.js'
-import { filterOptions } from '../../../utils/options.js'
-import { formatCount } from '../../../utils/text.js'
 import Chip from '../../common/Chip.js'
 import { LOCATION_KIND_TITLES } from '../../locations/locationKinds.js'
 import DateRangeChip from '../DateRangeChip.js'
-import OptionSheet from '../pickers/OptionSheet.js'
+import CategoryFilterSheet, { NO_CATEGORY_TITLE } from './CategoryFilterSheet.js'
+import LocationFilterSheet, { NO_LOCATION_TITLE } from './LocationFilterSheet.js'
 
-const MAX_OPTIONS_WITHOUT_SEARCH = 12
-
-const toOption = ({ id, name }, itemCount = 0) => ({
-  id,
-  title: name,
-  subtitle: formatCount(itemCount, 'item'),
-})
-
-/** The first of `options` clears the filter. */
-function FilterChip({ title, options, selectedId, onSelect }) {
-  const selectedOption = options.slice(1).find((option) => option.id === selectedId)
-
-  async function openOptions() {
-    const option = await openSheet(OptionSheet, {
-      title,
-      selectedId,
-      searchLabel: options.length > MAX_OPTIONS_WITHOUT_SEARCH && 'Search by name',
-      searchOptions: (query) => ({ options: filterOptions(options, query) }),
-    })
+/** `openOptions` resolves with the chosen option, or with undefined when its sheet is dismissed. */
+function FilterChip({ title, selectedTitle, openOptions, onSelect }) {
+  async function handlePress() {
+    const option = await openOptions()
     if (option) onSelect(option.id)
   }
 
   return (
     <Chip
       role="button"
-      title={selectedOption?.title ?? title}
-      label={selectedOption ? `${title}: ${selectedOption.title}` : title}
+      title={selectedTitle ?? title}
+      label={selectedTitle ? `${title}: ${selectedTitle}` : title}
       trailingIcon={ChevronDown}
-      isSelected={Boolean(selectedOption)}
-      onPress={openOptions}
+      isSelected={Boolean(selectedTitle)}
+      onPress={handlePress}
     />
   )
 }
 
 function CategoryChip({ categoryId, onSelect }) {
-  const categories = useSortedCategories()
-  const options = [
-    { id: null, title: 'All categories' },
-    ...categories.map((category) => toOption(category, category.itemCount)),
-    { id: UNASSIGNED, title: 'No category' },
-  ]
+  const category = useRecord('categories', categoryId)
   return (
-    <FilterChip title="Category" options={options} selectedId={categoryId} onSelect={onSelect} />
+    <FilterChip
+      title="Category"
+      selectedTitle={categoryId === UNASSIGNED ? NO_CATEGORY_TITLE : category?.name}
+      openOptions={() => openSheet(CategoryFilterSheet, { selectedId: categoryId })}
+      onSelect={onSelect}
+    />
   )
 }
 
 function LocationChips({ locationId, onSelect }) {
-  const { locations, childrenByParentId } = useLocationTree()
-  const itemCounts = useLocationItemCounts()
+  const locations = useTable('locations')
   const selectedNodes = trailOf(locations, locationId)
-  const getChildOptions = (parentId) =>
-    (childrenByParentId.get(parentId) ?? []).map((child) =>
-      toOption(child, itemCounts.get(child.id)),
-    )
+  const [aisle] = selectedNodes
 
   function renderChildChip(parent, depth) {
-    if (!childrenByParentId.has(parent.id)) return null
-    const childKind = kindInside(parent)
-    const allOption = { id: parent.id, title: `All ${pluralize(childKind)} in ${parent.name}` }
+    const hasChildren = [...locations.values()].some(({ parentId }) => parentId === parent.id)
+    if (!hasChildren) return null
+    const child = selectedNodes[depth + 1]
+    const selectedId = child?.id ?? parent.id
     return (
       <FilterChip
-        key={childKind}
-        title={LOCATION_KIND_TITLES[childKind]}
-        options={[allOption, ...getChildOptions(parent.id)]}
-        selectedId={selectedNodes[depth + 1]?.id ?? parent.id}
+        key={depth}
+        title={LOCATION_KIND_TITLES[kindInside(parent)]}
+        selectedTitle={child?.name}
+        openOptions={() => openSheet(LocationFilterSheet, { parent, selectedId })}
         onSelect={onSelect}
       />
     )
@@ -89,12 +68,8 @@ function LocationChips({ locationId, onSelect }) {
     <>
       <FilterChip
         title={LOCATION_KIND_TITLES.aisle}
-        options={[
-          { id: null, title: 'All aisles' },
-          ...getChildOptions(null),
-          { id: UNASSIGNED, title: 'No location' },
-        ]}
-        selectedId={selectedNodes[0]?.id ?? locationId}
+        selectedTitle={locationId === UNASSIGNED ? NO_LOCATION_TITLE : aisle?.name}
+        openOptions={() => openSheet(LocationFilterSheet, { selectedId: aisle?.id ?? locationId })}
         onSelect={onSelect}
       />
       {selectedNodes.map(renderChildChip)}
