@@ -1,4 +1,5 @@
-// Date formatting and day boundaries in the device time zone. `time` is an ISO string or epoch ms.
+// Date formatting and day boundaries in the device time zone. `time` is an ISO string, epoch ms,
+// or a moment, which keeps its own UTC offset.
 import moment from 'moment'
 
 const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
@@ -6,7 +7,7 @@ const TIME_FORMAT = hour12 ? 'h:mm\u00a0a' : 'HH:mm'
 const RELATIVE_DAY_LABELS = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' }
 
 /** Use it in lists: Date parses an ISO string many times faster than moment does. */
-export const createMoment = (time) => moment(new Date(time))
+export const createMoment = (time) => moment(typeof time === 'string' ? Date.parse(time) : time)
 
 const isSameDay = (start, end) => createMoment(start).isSame(createMoment(end), 'day')
 
