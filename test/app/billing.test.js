@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { DeviceEventEmitter } from 'react-native'
-import { Rect } from 'react-native-svg'
+import { DeviceEventEmitter, StyleSheet } from 'react-native'
 import { newMember, newOwner } from '../support/apiUser.js'
 import { bookArchesAndVases, listReceipts, saveReceipt } from '../support/billing.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
@@ -121,10 +120,10 @@ test('the receipt list is searched by client', async () => {
 test('the monthly chart draws billed and tax in proportion', async () => {
   const { owner } = await createBilledEvent()
   await renderApp(owner, 'insights')
-  const chart = await screen.findByLabelText('Billed and tax by month')
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 330 } } })
-  const [billedBar, taxBar] = chart.findAllByType(Rect).slice(-2)
-  expect(taxBar.props.height / billedBar.props.height).toBeCloseTo(0.1)
+  await screen.findByLabelText('Billed and tax by month')
+  const getLastBarHeight = (testId) =>
+    StyleSheet.flatten(screen.getAllByTestId(testId).at(-1).props.style).height
+  expect(getLastBarHeight('tax-bar') / getLastBarHeight('billed-bar')).toBeCloseTo(0.1)
 })
 
 test('Insights shows an earlier currency only when it is selected', async () => {

@@ -55,8 +55,8 @@ function MonthColumn({ month, isSelected, getHeight, onPress }) {
       onPress={onPress}
       style={[styles.column, isSelected && { backgroundColor: palette.raised }]}
     >
-      <View style={[getBarStyle('tax'), styles.upperBar]} />
-      <View style={getBarStyle('billed')} />
+      <View testID="tax-bar" style={[getBarStyle('tax'), styles.upperBar]} />
+      <View testID="billed-bar" style={getBarStyle('billed')} />
       <AxisLabel color={isSelected ? 'foreground' : 'subtle'} style={styles.monthLabel}>
         {isTablet ? monthName : monthName[0]}
       </AxisLabel>

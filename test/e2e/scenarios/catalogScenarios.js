@@ -7,11 +7,12 @@ export const CATALOG_SCENARIOS = [
     path: '/catalog',
     views: {
       DateRangeSheet: [openSheetWith(/^Check a date/)],
-      OptionSheet: [openSheetWith('Category')],
+      CategoryFilterSheet: [openSheetWith('Category')],
+      LocationFilterSheet: [openSheetWith('Aisle')],
       MenuSheet: [openSheetWith('Catalog menu')],
       'other catalog layout': [pressControl(/^Show as a/)],
       'item selection': [pressControl('Select'), pressControl('Select all')],
-      'move items': [openSheetWith('Move')],
+      OptionSheet: [openSheetWith('Move')],
       'no search results': [
         pressControl('Done'),
         fillField('Search catalog', 'zzzz'),

@@ -21,7 +21,9 @@ export async function fetchServerTables(context) {
   assert.equal(next, null)
   const tables = Object.fromEntries(COMPARED_KINDS.map((kind) => [kind, new Map()]))
   for (const { kind, id, record } of rows) {
-    if (record) tables[kind]?.set(id, record)
+    if (!record) continue
+    const { searchTokens, ...replicatedFields } = record
+    tables[kind]?.set(id, replicatedFields)
   }
   return tables
 }
