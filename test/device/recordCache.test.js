@@ -57,6 +57,12 @@ test('50,000 items are restored within Android’s storage limits', async () => 
   assert.equal(restored.getState().items.size, 50_000)
 })
 
+test('an item is cached without its searchTokens', async () => {
+  const { services, itemIds } = await createCachedCatalog(1)
+  const restored = await openRecords(services)
+  assert.equal('searchTokens' in restored.getState().items.get(itemIds[0]), false)
+})
+
 test('repeated changes of one item do not grow the cache without bound', async () => {
   const { services, recordsStore, itemIds } = await createCachedCatalog(1)
   for (let count = 0; count < 500; count += 1) await pullItems(recordsStore, itemIds)
