@@ -22,13 +22,15 @@ export const eventRoutes = [
     method: 'get',
     path: '/availability',
     query: availabilityQuerySchema,
-    send: async (call, response) => response.json(await listAvailability(call)),
+    isTimeSliced: true,
+    handle: listAvailability,
   },
   {
     method: 'get',
     path: '/events',
     query: pageQuery,
-    send: async (call, response) => response.json(await actions.listEvents(call)),
+    isTimeSliced: true,
+    handle: actions.listEvents,
   },
   {
     method: 'post',

@@ -4,9 +4,11 @@ import { LIMITS } from '../../rules/limits.js'
 import { invalid, notFound } from '../../rules/refusal.js'
 import { toIso } from '../../rules/time.js'
 import { bearerTokenHash, identify } from './caller.js'
+import { compressResponse, sendJson } from './compression.js'
 import { parseInput } from './input.js'
 import { limiterFor, limiterPerUser } from './rateLimit.js'
 import { attemptOf, earlierReply } from './replies.js'
+import { setApiSecurityHeaders } from './securityHeaders.js'
 import { readUpload } from './upload.js'
 import { runWrite } from './write.js'
 
@@ -18,7 +20,7 @@ const replayMembershipEnd = (services) => (request, response, next) => {
   const caller = identify(db, 'user', bearerTokenHash(request), toIso(clock()))
   const attempt = attemptOf(request, caller)
   const json = attempt && earlierReply(db, attempt)
-  if (json) response.type('json').send(json)
+  if (json) sendJson(request, response, 200, json)
   else next()
 }
 
@@ -41,17 +43,17 @@ const checkInput = (route) => (request, response, next) => {
   next()
 }
 
-const answer = (route) => async (request, response) => {
+const runRead = (route, call) =>
+  route.isTimeSliced ? route.handle(call) : call.db.read(() => route.handle(call))
+
+const createResponder = (route) => async (request, response) => {
   const { call } = request
   if (route.send) return route.send(call, response)
   const json =
     route.method === 'get'
-      ? JSON.stringify(call.db.read(() => route.handle(call)))
+      ? JSON.stringify(await runRead(route, call))
       : await runWrite(route, call, attemptOf(request, call))
-  response
-    .status(route.status ?? 200)
-    .type('json')
-    .send(json)
+  sendJson(request, response, route.status ?? 200, json)
 }
 
 export function createRouter(routes, services) {
@@ -61,6 +63,7 @@ export function createRouter(routes, services) {
   const limiters = new Map([...limits].map((limit) => [limit, limiterFor(limit)]))
   const perUser = limiterPerUser(services.settings.requestsPerMinute)
 
+  router.use(setApiSecurityHeaders)
   for (const route of routes) {
     const readBody = route.upload ? readUpload : route.body && readJson
     router[route.method](
@@ -71,7 +74,8 @@ export function createRouter(routes, services) {
       readBody ?? [],
       checkInput(route),
       (route.limits ?? []).map((limit) => limiters.get(limit)),
-      answer(route),
+      route.send ? compressResponse : [],
+      createResponder(route),
     )
   }
   router.use(() => {

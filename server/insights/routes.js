@@ -1,4 +1,4 @@
-// Routes for the reports. They use `send` because their actions are asynchronous.
+// Routes for the reports.
 import { billingReportQuerySchema } from '../../rules/schemas/insights.js'
 import { getBillingInsights, getStockInsights } from './actions.js'
 
@@ -8,12 +8,14 @@ export const insightRoutes = [
     path: '/insights/billing',
     access: 'member',
     query: billingReportQuerySchema,
-    send: async (call, response) => response.json(await getBillingInsights(call)),
+    isTimeSliced: true,
+    handle: getBillingInsights,
   },
   {
     method: 'get',
     path: '/insights/stock',
     access: 'member',
-    send: async (call, response) => response.json(await getStockInsights(call)),
+    isTimeSliced: true,
+    handle: getStockInsights,
   },
 ]
