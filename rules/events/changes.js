@@ -30,16 +30,18 @@ const LINE_FIELDS = [
   'scrappedQty',
 ]
 
-const differences = (fields, before, after) =>
+const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b)
+
+const listFieldChanges = (fields, before, after) =>
   fields
-    .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+    .filter((field) => !isSameValue(before[field], after[field]))
     .map((field) => ({ field, from: before[field], to: after[field] }))
 
 function listLineChanges(before, after) {
   if (before === after) return []
   const line = after ?? before
   const emptyLine = { ...line, qty: 0, subHiredQty: 0, supplier: '' }
-  return differences(LINE_FIELDS, before ?? emptyLine, after ?? emptyLine).map((change) => ({
+  return listFieldChanges(LINE_FIELDS, before ?? emptyLine, after ?? emptyLine).map((change) => ({
     itemName: line.itemName,
     ...change,
   }))
@@ -51,7 +53,7 @@ export function changesBetween(before, after) {
   const linesAfter = new Map(after.reservations.map((line) => [line.itemId, line]))
   const itemIds = new Set([...linesBefore.keys(), ...linesAfter.keys()])
   return [
-    ...(before ? differences(EVENT_FIELDS, before, after) : [{ field: 'created' }]),
+    ...(before ? listFieldChanges(EVENT_FIELDS, before, after) : [{ field: 'created' }]),
     ...[...itemIds].flatMap((id) => listLineChanges(linesBefore.get(id), linesAfter.get(id))),
   ]
 }

@@ -2,7 +2,8 @@
 import Database from 'better-sqlite3'
 import { createGroupCommit } from './groupCommit.js'
 
-const LOG_BYTES_KEPT = 16 * 1024 * 1024
+const CHECKPOINT_PAGE_COUNT = 4000
+const WAL_SIZE_LIMIT_BYTES = 32 * 1024 * 1024
 
 function memoizeBySql(createValue) {
   const cache = new Map()
@@ -24,7 +25,13 @@ function createRowReader(statement) {
     columnNames.forEach((name, index) => (row[name] = values[index]))
     return row
   }
-  return (parameters) => statement.all(...parameters).map(buildRow)
+  return {
+    readRow(parameters) {
+      const values = statement.get(...parameters)
+      return values && buildRow(values)
+    },
+    readRows: (parameters) => statement.all(...parameters).map(buildRow),
+  }
 }
 
 export function connect(path) {
@@ -35,8 +42,10 @@ export function connect(path) {
   sqlite.pragma('foreign_keys = ON')
   // A deleted workspace's text must not linger in free pages.
   sqlite.pragma('secure_delete = ON')
-  // The log grows during a backup or an import, and would otherwise keep that size.
-  sqlite.pragma(`journal_size_limit = ${LOG_BYTES_KEPT}`)
+  // A deploy writes an index page for each line, so the default of 1,000 is reached by a dozen deploys.
+  sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`)
+  // The WAL grows during a backup or an import, and would otherwise keep that size.
+  sqlite.pragma(`journal_size_limit = ${WAL_SIZE_LIMIT_BYTES}`)
 
   const getStatement = memoizeBySql((sql) => sqlite.prepare(sql))
   const getRowReader = memoizeBySql((sql) => createRowReader(sqlite.prepare(sql)))
@@ -44,8 +53,8 @@ export function connect(path) {
 
   const db = {
     sqlite,
-    get: (sql, ...values) => getStatement(sql).get(...values),
-    all: (sql, ...values) => getRowReader(sql)(values),
+    get: (sql, ...values) => getRowReader(sql).readRow(values),
+    all: (sql, ...values) => getRowReader(sql).readRows(values),
     run: (sql, ...values) => getStatement(sql).run(...values),
     /** Runs `work` on one snapshot, even while another process writes. */
     read: (work) => transaction.deferred(work),

@@ -1,28 +1,40 @@
 // Finds the events that may hold some items during a window.
 
+// For more items than this, scanning an event's lines is faster than a key lookup for each item.
+const MAX_LOOKUP_ITEM_COUNT = 10
+
 // The plan is pinned: going from an item's reservations instead would read years of history.
-export const HOLDS_SQL = `
+// GROUP BY lists the columns of eventsHolding, which gives one row per event without a sort.
+const buildHoldsSql = (itemIdTerm) => `
   SELECT e.id, e.name, e.status, e.leavesAt, e.startAt, e.returnDueAt, e.outAt,
-    (SELECT json_group_array(json_object(
-       'itemId', itemId, 'qty', qty, 'subHiredQty', subHiredQty, 'returnedQty', returnedQty,
-       'damagedQty', damagedQty, 'missingQty', missingQty, 'writtenOffQty', writtenOffQty,
-       'repairQty', repairQty, 'scrappedQty', scrappedQty, 'intakes', json(intakes)))
-     FROM reservations
-     WHERE eventId = e.id AND +itemId IN (SELECT value FROM json_each(@itemIds))) AS reservations
-  FROM events e INDEXED BY eventsHolding
+    json_group_array(json_object(
+      'itemId', itemId, 'qty', qty, 'subHiredQty', subHiredQty, 'returnedQty', returnedQty,
+      'damagedQty', damagedQty, 'missingQty', missingQty, 'writtenOffQty', writtenOffQty,
+      'repairQty', repairQty, 'scrappedQty', scrappedQty, 'intakes', json(intakes))) AS reservations
+  FROM events e INDEXED BY eventsHolding CROSS JOIN reservations ON eventId = e.id
   WHERE e.workspaceId = @workspaceId AND e.holdUntil > @from AND e.holdFrom < @until
-    AND (e.holdUntil > @checkedInAfter OR e.status NOT IN ('returned', 'closed'))`
+    AND (e.holdUntil > @checkedInAfter OR e.status NOT IN ('returned', 'closed'))
+    AND ${itemIdTerm} IN (SELECT value FROM json_each(@itemIds))
+  GROUP BY e.holdUntil, e.holdFrom, e.status, e.rowid`
+
+const LOOKUP_SQL = buildHoldsSql('itemId')
+// The unary plus keeps SQLite from using the primary key for this term.
+const SCAN_SQL = buildHoldsSql('+itemId')
+
+export const getHoldsSql = (itemCount) =>
+  itemCount > MAX_LOOKUP_ITEM_COUNT ? SCAN_SQL : LOOKUP_SQL
 
 /**
  * Each event has only the fields that counting needs, and only its lines for `itemIds`. A finished
  * event that was not checked in after `checkedInAfter` is omitted, unless it has units missing or in
  * repair.
  */
-export const listHoldingEvents = ({ db, workspaceId }, itemIds, { from, until, checkedInAfter }) =>
-  db
-    .all(HOLDS_SQL, { workspaceId, from, until, checkedInAfter, itemIds: JSON.stringify(itemIds) })
-    .filter((row) => row.reservations !== '[]')
+export function listHoldingEvents({ db, workspaceId }, itemIds, { from, until, checkedInAfter }) {
+  const parameters = { workspaceId, from, until, checkedInAfter, itemIds: JSON.stringify(itemIds) }
+  return db
+    .all(getHoldsSql(itemIds.length), parameters)
     .map((row) => ({ ...row, reservations: JSON.parse(row.reservations) }))
+}
 
 export const reusesStock = ({ db, workspaceId }) =>
   db.get('SELECT reuseStock FROM workspaces WHERE id = ?', workspaceId).reuseStock === 1

@@ -21,7 +21,7 @@ const readerOf = (columns) =>
 const events = readerOf(COLUMNS)
 const eventsWithHoldEnd = readerOf(`${COLUMNS}, holdUntil`)
 
-const withLines = (db, event) => ({ ...event, reservations: linesOf(db, event.id) })
+const withLines = (db, event) => ({ reservations: linesOf(db, event.id), ...event })
 
 export const findEventDetails = events.find
 
@@ -53,12 +53,12 @@ export function saveEvent({ db, workspaceId, nextRevision }, before, after) {
        pulled = @pulled, revision = @revision, holdFrom = @holdFrom, holdUntil = @holdUntil
      WHERE workspaceId = @workspaceId`,
     {
+      holdFrom: holdStart(event),
+      holdUntil: holdEnd(event),
       ...event,
       keptTentative: Number(event.keptTentative),
       services: JSON.stringify(event.services),
       pulled: JSON.stringify(event.pulled),
-      holdFrom: holdStart(event),
-      holdUntil: holdEnd(event),
     },
   )
   const reservations = saveLines(db, event.id, before?.reservations ?? [], event.reservations)

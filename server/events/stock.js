@@ -43,7 +43,7 @@ export function withStanding(stock, event) {
     }
     return { shortBy, ...line }
   })
-  return { ...event, reservations, warnings }
+  return { warnings, ...event, reservations }
 }
 
 function countAvailableUnits(call, items, window) {

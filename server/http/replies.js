@@ -35,6 +35,6 @@ export function rememberReply(db, attempt, json, at) {
   db.run(
     `INSERT INTO replies (userId, keyHash, fingerprint, createdAt, json)
      VALUES (@userId, @keyHash, @fingerprint, @at, @json)`,
-    { ...attempt, json, at },
+    { json, at, ...attempt },
   )
 }

@@ -24,13 +24,13 @@ export async function runWrite(route, call, attempt) {
     if (earlier) return earlier
     const result =
       route.handle({
+        prepared,
+        nextRevision: (workspaceId = caller.workspaceId) => takeRevision(db, workspaceId),
+        afterCommit: (work) => followUps.push(work),
         ...call,
         ...caller,
         now,
         at,
-        prepared,
-        nextRevision: (workspaceId = caller.workspaceId) => takeRevision(db, workspaceId),
-        afterCommit: (work) => followUps.push(work),
       }) ?? {}
     const reply = JSON.stringify(result)
     // A response that is stored after the membership ends must hold none of the workspace's data.

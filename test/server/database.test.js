@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url'
 import { withDatabase } from '../../server/backups/copies.js'
 import { listBackups } from '../../server/backups/shelf.js'
 import { connect } from '../../server/db/connection.js'
-import { HOLDS_SQL } from '../../server/events/holdQueries.js'
+import { getHoldsSql } from '../../server/events/holdQueries.js'
 import { readSettings } from '../../server/settings.js'
 import { newOwner } from '../support/apiUser.js'
 import { scratchEnvironment, startDiskServer } from '../support/diskServer.js'
@@ -31,22 +31,35 @@ test('writes are durable, foreign keys hold, and deleted text is overwritten', a
   for (const [name, value] of Object.entries(expected)) assert.equal(setting(sqlite, name), value)
 })
 
-test('holds are found from the events that still hold stock, whatever the statistics', async (t) => {
-  const server = await startDiskServer(t)
+const EXPECTED_LINE_SEARCHES = [
+  [1, /SEARCH reservations USING PRIMARY KEY \(eventId=\? AND itemId=\?\)/],
+  [40, /SEARCH reservations USING PRIMARY KEY \(eventId=\?\)/],
+]
+
+async function openBookedDatabase(testContext) {
+  const server = await startDiskServer(testContext)
   const owner = await newOwner(server)
   await owner.book(await owner.addItem(), 1)
-  const { sqlite } = server.services.db
-  for (const preparation of ['', 'ANALYZE']) {
-    const plan = sqlite
-      .exec(preparation)
-      .prepare(`EXPLAIN QUERY PLAN ${HOLDS_SQL}`)
-      .all({ workspaceId: '', from: 0, until: 1, checkedInAfter: 0, itemIds: '[]' })
-      .map((step) => step.detail)
-      .join('\n')
-    assert.match(plan, /SEARCH e USING INDEX eventsHolding \(workspaceId=\? AND holdUntil>\?\)/)
-    assert.match(plan, /SEARCH reservations USING PRIMARY KEY \(eventId=\?\)/)
-  }
-})
+  return server.services.db.sqlite
+}
+
+const explainHoldsQuery = (sqlite, itemCount) =>
+  sqlite
+    .prepare(`EXPLAIN QUERY PLAN ${getHoldsSql(itemCount)}`)
+    .all({ workspaceId: '', from: 0, until: 1, checkedInAfter: 0, itemIds: '[]' })
+    .map((step) => step.detail)
+    .join('\n')
+
+for (const [itemCount, expectedLineSearch] of EXPECTED_LINE_SEARCHES) {
+  test(`the holds query for ${itemCount} item(s) keeps its plan whatever the statistics`, async (t) => {
+    const sqlite = await openBookedDatabase(t)
+    for (const preparationSql of ['', 'ANALYZE']) {
+      const plan = explainHoldsQuery(sqlite.exec(preparationSql), itemCount)
+      assert.match(plan, /SEARCH e USING INDEX eventsHolding \(workspaceId=\? AND holdUntil>\?\)/)
+      assert.match(plan, expectedLineSearch)
+    }
+  })
+}
 
 test('migrations are numbered without a gap or a repeat', () => {
   assert.deepEqual(
