@@ -26,6 +26,11 @@ function withItems(call, lines) {
   return lines.map((line) => ({ ...line, item: items.get(line.itemId) }))
 }
 
+function addBackdropLines(call, event, backdrop) {
+  if (backdrop.lines.length === 0) throw new Refusal('empty', `${backdrop.name} has no items yet.`)
+  return withAdded(event, withItems(call, backdrop.lines), backdrop)
+}
+
 const present = (call, event) => withStanding(stockAround(call, event), event)
 
 export const showEvent = (call) => present(call, findEvent(call, call.params.id))
@@ -43,7 +48,7 @@ export function createEvent(call) {
   const { lines = [], backdropId, fixes, ...details } = call.body
   const backdrop = backdropId && backdrops.find(call, backdropId)
   let event = withReserved(newEvent({ ...details, id: randomUUID() }), withItems(call, lines))
-  if (backdrop) event = withAdded(event, withItems(call, backdrop.lines), backdrop)
+  if (backdrop) event = addBackdropLines(call, event, backdrop)
   return commitEvent(call, null, event, { fixes, backdrop })
 }
 
@@ -58,12 +63,8 @@ export function duplicateEvent(call) {
 
 export function deployBackdrop(call) {
   const backdrop = backdrops.find(call, call.body.backdropId)
-  const deploy = (event) => {
-    if (backdrop.lines.length === 0)
-      throw new Refusal('empty', `${backdrop.name} has no items yet.`)
-    return withAdded(event, withItems(call, backdrop.lines), backdrop)
-  }
-  return changeEvent(call, call.params.id, deploy, { fixes: call.body.fixes, backdrop })
+  const addLines = (event) => addBackdropLines(call, event, backdrop)
+  return changeEvent(call, call.params.id, addLines, { fixes: call.body.fixes, backdrop })
 }
 
 /** Makes an action from a rule `(event, body, call) => event`, on the event that the path names. */

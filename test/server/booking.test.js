@@ -130,3 +130,18 @@ test('a booking that needs overdue units only later in its dates warns too', asy
   const week = await owner.book(chairs, 5, during('Week', 3, 8))
   assert.equal(week.warnings[0].events[0].name, 'Late')
 })
+
+const createEmptyBackdrop = (owner) => owner.post('/backdrops', { name: 'Moongate', type: 'arch' })
+
+test('an empty backdrop cannot be deployed', async (t) => {
+  const { owner } = await openBusiness(t)
+  const { id: backdropId } = await createEmptyBackdrop(owner)
+  const event = await owner.addEvent()
+  await assert.rejects(owner.post(`/events/${event.id}/deploy`, { backdropId }), /409.*"empty"/)
+})
+
+test('an event cannot be created with an empty backdrop', async (t) => {
+  const { owner } = await openBusiness(t)
+  const { id: backdropId } = await createEmptyBackdrop(owner)
+  await assert.rejects(owner.addEvent({ backdropId }), /409.*"empty"/)
+})

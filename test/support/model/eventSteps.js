@@ -48,6 +48,11 @@ function booking({ model, dice, event }, [method, path, body], lines, change) {
   }
 }
 
+function addBackdropLines(model, event, backdrop) {
+  writes.refuseIf(!hasLines(backdrop), 'empty backdrop')
+  for (const { itemId, qty } of backdrop.lines) writes.add(model, event, itemId, qty, backdrop.id)
+}
+
 const UNSTARTED = { id: null, status: 'draft', tentative: false, outAt: null, checkedIn: false }
 
 export function createEvent(model, random) {
@@ -66,9 +71,7 @@ export function createEvent(model, random) {
   return booking({ model, dice: random, event }, ['post', '/events', body], lines, () => {
     model.events.push(event)
     reserveLines(model, event, lines)
-    for (const { itemId, qty } of backdrop?.lines ?? []) {
-      writes.add(model, event, itemId, qty, backdrop.id)
-    }
+    if (backdrop) addBackdropLines(model, event, backdrop)
   })
 }
 
@@ -131,11 +134,7 @@ export const deploy = onEvent(isOpen, (scene) => {
     scene,
     ['post', `${path}/deploy`, { backdropId: backdrop.id }],
     backdrop.lines,
-    () => {
-      writes.refuseIf(!hasLines(backdrop), 'empty backdrop')
-      for (const { itemId, qty } of backdrop.lines)
-        writes.add(model, event, itemId, qty, backdrop.id)
-    },
+    () => addBackdropLines(model, event, backdrop),
   )
 })
 
