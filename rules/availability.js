@@ -1,4 +1,5 @@
 // The one place that counts stock, for the server and the app alike.
+import { appendToKey } from './collections.js'
 import { eventWindow, holdsOf, stillHeld } from './holds.js'
 
 const NO_HOLDS = []
@@ -13,8 +14,8 @@ export function createStock({ items, events, reuseStock, now }) {
     if (!event.reservations?.length) continue
     const window = eventWindow(event, now)
     for (const line of event.reservations) {
-      if (!bookingsByItem.has(line.itemId)) bookingsByItem.set(line.itemId, [])
-      bookingsByItem.get(line.itemId).push({ event, window, line, item: items.get(line.itemId) })
+      const item = items.get(line.itemId)
+      appendToKey(bookingsByItem, line.itemId, { event, window, line, item })
     }
   }
 

@@ -35,9 +35,11 @@ export const eventWindow = (event, now) => ({
   until: isOverdue(event, now) ? now + DAY : Date.parse(event.returnDueAt),
 })
 
+export const getTurnaroundMs = (item) => item.turnaroundHours * HOUR
+
 export const withTurnaround = ({ from, until }, item) => ({
   from,
-  until: until + item.turnaroundHours * HOUR,
+  until: until + getTurnaroundMs(item),
 })
 
 /** Each hold is `{ event, reason, qty, from, until }`. No unit is in two of them. */

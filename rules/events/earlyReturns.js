@@ -1,8 +1,8 @@
 // Finds the earlier return times, of competing events or of the event itself, that resolve a shortage.
 import { holdsDuring } from '../availability.js'
-import { eventWindow, isLive, withTurnaround } from '../holds.js'
+import { eventWindow, getTurnaroundMs, isLive, withTurnaround } from '../holds.js'
 import { shortagesOf } from '../promises.js'
-import { HOUR, toIso } from '../time.js'
+import { toIso } from '../time.js'
 import { lineForItem } from './lines.js'
 
 // A saved line is short only at its peak, whichever counting the workspace uses.
@@ -36,7 +36,7 @@ export function findEarlyReturnOptions(conflict) {
   const item = stock.items.get(shortage.itemId)
   const line = lineForItem(event, shortage.itemId)
   if (!item || !line) return []
-  const returnTime = eventWindow(event, stock.now).from - item.turnaroundHours * HOUR
+  const returnTime = eventWindow(event, stock.now).from - getTurnaroundMs(item)
   const releasableHolds = listCompetingHolds(stock, event, item)
     .filter((hold) => hold.reason === 'reserved' && isLive(hold.event))
     .filter((hold) => canReturnAt(hold.event, returnTime, stock.now))
@@ -68,8 +68,7 @@ export function findOwnReturnTime(conflict) {
   )
   const handoverTimes = shortLines.flatMap(({ itemId }) => {
     const item = stock.items.get(itemId)
-    const turnaroundMs = item.turnaroundHours * HOUR
-    return listCompetingHolds(stock, event, item).map((hold) => hold.from - turnaroundMs)
+    return listCompetingHolds(stock, event, item).map((hold) => hold.from - getTurnaroundMs(item))
   })
   return [...new Set(handoverTimes)]
     .filter((time) => canReturnAt(event, time, stock.now))

@@ -1,12 +1,12 @@
 // Finds the fixes that would resolve a shortage. Each candidate is verified against `stock`.
 // A `conflict` argument is `{ stock, event, savedEvent, shortage }`: `event` is the proposed event,
 // including the short line, and `savedEvent` is null for a new event.
-import { ownQty, plannedStart, uncountedQty } from '../holds.js'
+import { ownQty, plannedStart } from '../holds.js'
 import { promisedLines, shortagesOf } from '../promises.js'
 import { standingOf } from '../standing.js'
 import { movedTimes } from './dates.js'
 import { findEarlyReturnOptions } from './earlyReturns.js'
-import { canLowerLines, lineForItem, newLine } from './lines.js'
+import { canChangeSubHire, canLowerLines, lineForItem, newLine } from './lines.js'
 
 const MAX_SUBSTITUTES = 2
 
@@ -88,7 +88,7 @@ export function findFixOptions(conflict, { similarItems, categoryItems }) {
     similarFixes,
     categoryFixes: similarFixes.length === 0 ? findSubstituteFixes(conflict, categoryItems) : [],
     earlyReturnOptions: findEarlyReturnOptions(conflict),
-    canSubHire: !savedLine || uncountedQty(savedLine) === savedLine.qty,
+    canSubHire: !savedLine || canChangeSubHire(savedLine),
   }
 }
 

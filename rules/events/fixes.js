@@ -1,24 +1,24 @@
 // Applies the Conflict sheet's choices to a change that would otherwise be short.
 import { invalid, notFound, Refusal } from '../refusal.js'
 import { withDetails } from './dates.js'
-import { canLowerLines, lineForItem, withAdded, withLowered, withSubHire } from './lines.js'
+import { lineForItem, requireLowerable, withAdded, withLowered, withSubHire } from './lines.js'
 import { isLive } from '../holds.js'
 
-function lowered(event, line, by, { saved, backdrop }) {
-  if (by < 0 || by > line.qty) throw invalid('qty', 'That is more than the line holds.')
-  // Units that have gone out stay on the event; only what this change adds can be taken back.
-  const goneOut = canLowerLines(event) ? 0 : (lineForItem(saved, line.itemId)?.qty ?? 0)
-  if (line.qty - by < goneOut) {
-    throw new Refusal('wrong_status', 'These items have gone out, so check them in instead.')
+function lowerLine(event, line, removedQty, { saved, backdrop }) {
+  if (removedQty < 0 || removedQty > line.qty) {
+    throw invalid('qty', 'That is more than the line holds.')
   }
-  return withLowered(event, line, by, backdrop?.id)
+  // Units that this change adds can be removed in any status.
+  const savedLine = saved && lineForItem(saved, line.itemId)
+  if (savedLine && line.qty - removedQty < savedLine.qty) requireLowerable(event)
+  return withLowered(event, line, removedQty, backdrop?.id)
 }
 
 const LINE_FIXES = {
-  reduce: (event, line, fix, context) => lowered(event, line, line.qty - fix.qty, context),
+  reduce: (event, line, fix, context) => lowerLine(event, line, line.qty - fix.qty, context),
   substitute: (event, line, fix, context) =>
     withAdded(
-      lowered(event, line, fix.qty, context),
+      lowerLine(event, line, fix.qty, context),
       [{ item: context.items.get(fix.substituteId), qty: fix.qty }],
       context.backdrop,
     ),

@@ -40,13 +40,15 @@ export const looseQty = (line) => line.shares.reduce((rest, share) => rest - sha
 
 export const canLowerLines = (event) => ['draft', 'booked', 'cancelled'].includes(event.status)
 
+export const canChangeSubHire = (line) => uncountedQty(line) === line.qty
+
 function requireRaisable(event) {
   if (!isLive(event)) {
     throw new Refusal('wrong_status', `A ${event.status} event can’t take more items.`)
   }
 }
 
-function requireLowerable(event) {
+export function requireLowerable(event) {
   if (!canLowerLines(event)) {
     throw new Refusal('wrong_status', 'These items have gone out, so check them in instead.')
   }
@@ -120,7 +122,7 @@ export function withSubHire(event, line, subHiredQty, supplier = line.supplier) 
   if (subHiredQty > line.qty) {
     throw invalid('subHiredQty', 'You can’t sub-hire more than the line’s quantity.')
   }
-  if (subHiredQty !== line.subHiredQty && uncountedQty(line) < line.qty) {
+  if (subHiredQty !== line.subHiredQty && !canChangeSubHire(line)) {
     throw new Refusal('wrong_status', 'A sub-hire can’t change once its check-in has begun.')
   }
   return replaceLine(event, { ...line, subHiredQty, supplier: subHiredQty > 0 ? supplier : '' })
