@@ -112,7 +112,7 @@ export default [
   }),
   forbid(['server/**'], outsideServer),
   forbid(['server/**/*[aA]ctions.js'], outsideServer, upwards('routes')),
-  forbid(['server/**/*[qQ]ueries.js'], outsideServer, upwards('routes|actions')),
+  forbid(['server/**/*[qQ]ueries.js'], outsideServer, upwards('routes|[aA]ctions')),
   ...APP_LAYERS.map((layer, depth) =>
     forbid([`src/${layer}/**`], folders([...TOOLING, 'server', ...APP_LAYERS.slice(0, depth)])),
   ),

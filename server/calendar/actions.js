@@ -1,8 +1,8 @@
 // A member's private calendar feed: its address, and its contents.
 import { notFound } from '../../rules/refusal.js'
 import { DAY, toIso } from '../../rules/time.js'
-import { readPages } from '../exports/pagedRows.js'
-import { streamResponse } from '../exports/streamResponse.js'
+import { readPages } from '../db/pagedRows.js'
+import { streamResponse } from '../http/streamResponse.js'
 import { randomToken } from '../secrets.js'
 import { generateFeed } from './feed.js'
 import {

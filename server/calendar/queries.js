@@ -1,5 +1,5 @@
 // Calendar feed tokens, which are deleted with their membership, and the events that a feed lists.
-import { joinPageIds } from '../exports/pagedRows.js'
+import { joinPageIds } from '../db/pagedRows.js'
 
 export const getFeedToken = ({ db, memberId }) =>
   db.get('SELECT token FROM calendarFeeds WHERE memberId = ?', memberId)?.token

@@ -1,7 +1,10 @@
 // Items.
+import { indexById } from '../../rules/collections.js'
 import { notFound } from '../../rules/refusal.js'
 import { buildSearchTokens } from '../../rules/search/tokens.js'
 import { recordReader } from '../db/recordReader.js'
+
+const BATCH_SIZE = 500
 
 const COLUMNS = `id, workspaceId, name, description, categoryId, locationId, qtyOwned, rentalPrice,
   replacementCost, turnaroundHours, photoUrls, tags, searchTokens, createdAt, updatedAt, updatedBy,
@@ -22,22 +25,11 @@ export const items = recordReader({
   toRecord: toItem,
 })
 
-export const itemsInCategory = ({ db, workspaceId }, categoryId) =>
-  db
-    .all(
-      `SELECT ${COLUMNS} FROM items INDEXED BY itemsByCategory WHERE categoryId = ? AND workspaceId = ?`,
-      categoryId,
-      workspaceId,
-    )
-    .map(toItem)
-
 const STOCK_COLUMNS = 'i.id, i.name, i.qtyOwned, i.rentalPrice, i.turnaroundHours, i.deletedAt'
-
-const byId = (rows) => new Map(rows.map((row) => [row.id, row]))
 
 /** What booking needs to know of some items, by id. Deleted ones are included, with none owned. */
 export const stockItems = ({ db, workspaceId }, ids) =>
-  byId(
+  indexById(
     db.all(
       `SELECT ${STOCK_COLUMNS} FROM json_each(?) wanted
        CROSS JOIN items i ON i.id = wanted.value WHERE i.workspaceId = ?`,
@@ -53,10 +45,17 @@ export function requireStockItems(call, ids) {
   return found
 }
 
-export const listItemIds = ({ db, workspaceId }) =>
-  db
-    .all('SELECT id FROM items WHERE workspaceId = ? AND deletedAt IS NULL', workspaceId)
-    .map((row) => row.id)
+/** Yields arrays of rows with `columns`, oldest first. No statement stays open between batches. */
+export function* iterateItemBatches({ db, workspaceId }, { columns, includesDeleted = false }) {
+  const sql = `SELECT rowid, ${columns} FROM items INDEXED BY itemsByWorkspace
+    WHERE workspaceId = ? AND rowid > ? AND (? OR deletedAt IS NULL)
+    ORDER BY rowid LIMIT ${BATCH_SIZE}`
+  let batch = []
+  do {
+    batch = db.all(sql, workspaceId, batch.at(-1)?.rowid ?? 0, Number(includesDeleted))
+    yield batch
+  } while (batch.length === BATCH_SIZE)
+}
 
 /** Inserts or updates an item, stamping who changed it and the words that find it. */
 export function saveItem({ db, workspaceId, userId, at, nextRevision }, fields, categoryName) {
@@ -90,6 +89,33 @@ export function saveItem({ db, workspaceId, userId, at, nextRevision }, fields, 
   )
   return item
 }
+
+/** Rebuilds the search tokens of the items in `categoryId`. Omit `categoryName` to drop its words. */
+export function updateCategoryTokens(call, categoryId, categoryName) {
+  const { db, workspaceId, nextRevision } = call
+  const rows = db.all(
+    `SELECT rowid, name, description, tags FROM items INDEXED BY itemsByCategory
+     WHERE categoryId = ? AND workspaceId = ?`,
+    categoryId,
+    workspaceId,
+  )
+  for (const row of rows) {
+    const searchTokens = buildSearchTokens({ ...row, tags: JSON.parse(row.tags) }, categoryName)
+    db.run(
+      'UPDATE items SET searchTokens = ?, revision = ? WHERE rowid = ?',
+      JSON.stringify(searchTokens),
+      nextRevision(),
+      row.rowid,
+    )
+  }
+}
+
+export const clearItemCategory = ({ db, workspaceId }, categoryId) =>
+  db.run(
+    'UPDATE items INDEXED BY itemsByCategory SET categoryId = NULL WHERE categoryId = ? AND workspaceId = ?',
+    categoryId,
+    workspaceId,
+  )
 
 /** Keeps only the name, for the past events that used the item. */
 export const markItemDeleted = ({ db, workspaceId, at }, id) =>

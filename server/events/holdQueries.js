@@ -35,6 +35,3 @@ export function listHoldingEvents({ db, workspaceId }, itemIds, { from, until, c
     .all(getHoldsSql(itemIds.length), parameters)
     .map((row) => ({ ...row, reservations: JSON.parse(row.reservations) }))
 }
-
-export const reusesStock = ({ db, workspaceId }) =>
-  db.get('SELECT reuseStock FROM workspaces WHERE id = ?', workspaceId).reuseStock === 1

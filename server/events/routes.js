@@ -12,7 +12,7 @@ import {
 } from '../../rules/schemas/events.js'
 import { pageQuery } from '../http/input.js'
 import * as actions from './actions.js'
-import { listAvailability } from './stock.js'
+import { listAvailability } from './availabilityActions.js'
 
 const EVENT = '/events/:id'
 const LINE = `${EVENT}/reservations/:reservationId`

@@ -1,11 +1,11 @@
 // Streams the catalog as CSV, and the whole workspace as a workbook.
 import Papa from 'papaparse'
 import { FORMULA_PATTERN } from '../../rules/imports/cellText.js'
+import { readPages } from '../db/pagedRows.js'
+import { streamResponse } from '../http/streamResponse.js'
 import { COLUMN_TYPES, toCellValues } from './columnTypes.js'
-import { readPages } from './pagedRows.js'
 import { ITEMS_QUERY } from './queries.js'
 import { ITEM_COLUMNS, WORKBOOK_SHEETS } from './sheets.js'
-import { streamResponse } from './streamResponse.js'
 import { generateWorkbook } from './workbookStream.js'
 
 const CSV_OPTIONS = {

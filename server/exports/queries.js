@@ -1,5 +1,5 @@
 // The paged queries behind each exported sheet. See readPages for their shape.
-import { joinPageIds } from './pagedRows.js'
+import { joinPageIds } from '../db/pagedRows.js'
 
 const selectIds = (table, orderBy, condition = 'TRUE') =>
   `SELECT id FROM ${table} WHERE workspaceId = @workspaceId AND ${condition} ORDER BY ${orderBy}`

@@ -38,3 +38,8 @@ export function rememberReply(db, attempt, json, at) {
     { json, at, ...attempt },
   )
 }
+
+export function isIdempotencyKeyUsed({ db, userId }, idempotencyKey) {
+  const sql = 'SELECT 1 FROM replies WHERE userId = ? AND keyHash = ?'
+  return Boolean(db.get(sql, userId, digest(idempotencyKey)))
+}

@@ -1,6 +1,6 @@
 // Bulk reads and writes of the catalog, for committing and undoing an import.
 import { buildSearchTokens } from '../../rules/search/tokens.js'
-import { syncStateOf } from '../sync/queries.js'
+import { iterateItemBatches } from '../catalog/itemQueries.js'
 
 // The order of toItemValues.
 const WRITTEN_COLUMNS = `name, description, categoryId, locationId, qtyOwned, rentalPrice,
@@ -18,39 +18,25 @@ export const listCategories = ({ db, workspaceId }) =>
 export const listLocations = ({ db, workspaceId }) =>
   db.all('SELECT id, parentId, kind, name FROM locations WHERE workspaceId = ?', workspaceId)
 
-/** Returns `{ items, categories, locations, revision }`. Call it inside a transaction. */
-export function loadCatalog(call) {
-  const items = call.db.all(
-    `SELECT id, name, description, categoryId, locationId, qtyOwned, rentalPrice, replacementCost,
-       turnaroundHours, sourceId, tags, revision
-     FROM items WHERE workspaceId = ? AND deletedAt IS NULL ORDER BY rowid`,
-    call.workspaceId,
-  )
-  for (const item of items) item.tags = JSON.parse(item.tags)
-  return {
-    items,
-    categories: listCategories(call),
-    locations: listLocations(call),
-    revision: syncStateOf(call).lastRevision,
+export function* iterateCatalogItems(call) {
+  const columns = `id, name, description, categoryId, locationId, qtyOwned, rentalPrice,
+    replacementCost, turnaroundHours, sourceId, tags, revision`
+  for (const batch of iterateItemBatches(call, { columns })) {
+    yield* batch.map((row) => ({ ...row, tags: JSON.parse(row.tags) }))
   }
 }
+
+/** Returns `{ items, categories, locations }`. `items` come from iterateCatalogItems. */
+export const loadCatalog = (call, items) => ({
+  items,
+  categories: listCategories(call),
+  locations: listLocations(call),
+})
 
 export const hasCatalogChangedSince = ({ db, workspaceId }, revision) =>
   ['items', 'categories', 'locations', 'tombstones'].some((table) =>
     db.get(`SELECT 1 FROM ${table} WHERE workspaceId = ? AND revision > ?`, workspaceId, revision),
   )
-
-/**
- * Calls `write(bulkCall)`, whose `nextRevision` counts in memory instead of updating the workspace
- * for each row. Returns the range used, as `{ afterRevision, lastRevision }`.
- */
-export function writeInBulk(call, write) {
-  const afterRevision = syncStateOf(call).lastRevision
-  let lastRevision = afterRevision
-  write({ ...call, nextRevision: () => ++lastRevision })
-  call.db.run('UPDATE workspaces SET lastRevision = ? WHERE id = ?', lastRevision, call.workspaceId)
-  return { afterRevision, lastRevision }
-}
 
 /** Serializes and tokenizes `item`. This is the slow part of a write, so it runs before the lock. */
 export const toItemValues = (item, categoryName) => [

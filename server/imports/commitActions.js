@@ -6,15 +6,16 @@ import { reducesAvailability } from '../../rules/items.js'
 import { invalid, Refusal } from '../../rules/refusal.js'
 import { saveCategory } from '../catalog/categoryQueries.js'
 import { saveLocation } from '../catalog/locationQueries.js'
+import { writeInBulk } from '../sync/queries.js'
 import { mapInSlices } from '../timeSlicing.js'
 import { takeCachedAnalysis } from './analysisCache.js'
 import {
   hasCatalogChangedSince,
   insertItem,
+  iterateCatalogItems,
   loadCatalog,
   toItemValues,
   updateItem,
-  writeInBulk,
 } from './catalogQueries.js'
 import { analyzeSheet, findUncommittedImport, mergeOptions } from './previewActions.js'
 import { getImportSummary, loadSheets, markCommitted } from './queries.js'
@@ -52,7 +53,8 @@ export async function prepareCommit(call) {
 function getCurrentPlan(call) {
   const { parsedRows, catalogRevision, confirmedRowNumbers } = call.prepared
   if (!hasCatalogChangedSince(call, catalogRevision)) return call.prepared
-  const plan = planImport(parsedRows, loadCatalog(call), randomUUID)
+  const catalog = loadCatalog(call, [...iterateCatalogItems(call)])
+  const plan = planImport(parsedRows, catalog, randomUUID)
   const writes = listWrittenRows(plan, confirmedRowNumbers).map((row) =>
     buildItemWrite(row, plan, confirmedRowNumbers),
   )

@@ -8,9 +8,10 @@ import { planImport } from '../../rules/imports/planImport.js'
 import { buildPreview, findBlockingProblem } from '../../rules/imports/preview.js'
 import { LIMITS } from '../../rules/limits.js'
 import { Refusal } from '../../rules/refusal.js'
+import { syncStateOf } from '../sync/queries.js'
 import { mapInSlices } from '../timeSlicing.js'
 import { cacheAnalysis } from './analysisCache.js'
-import { loadCatalog } from './catalogQueries.js'
+import { iterateCatalogItems, loadCatalog } from './catalogQueries.js'
 import { createSizeError } from './parser/errors.js'
 import { parseUpload } from './parseUpload.js'
 import { findImport, insertImport, listSheets, loadSheets, saveOptions } from './queries.js'
@@ -40,13 +41,14 @@ export async function analyzeSheet(call, sheets, options) {
     layout.dataRows,
     createRowParser(layout, options.decimalMark),
   )
-  await yieldToEventLoop()
-  const catalog = call.db.read(() => loadCatalog(call))
+  // The revision is read first, so a write between the slices makes the commit plan again.
+  const catalogRevision = syncStateOf(call).lastRevision
+  const catalog = loadCatalog(call, await mapInSlices(iterateCatalogItems(call), (item) => item))
   await yieldToEventLoop()
   const plan = planImport(parsedRows, catalog, randomUUID)
   await yieldToEventLoop()
   const blockingProblem = findBlockingProblem(layout, plan)
-  return { rows, layout, parsedRows, plan, blockingProblem, catalogRevision: catalog.revision }
+  return { rows, layout, parsedRows, plan, blockingProblem, catalogRevision }
 }
 
 async function previewSheet(call, importId, sheets, options) {

@@ -2,7 +2,7 @@
 import { Refusal } from '../../rules/refusal.js'
 import { markItemDeleted } from '../catalog/itemQueries.js'
 import { isLocationInUse } from '../catalog/locationQueries.js'
-import { deleteRecord, leaveTombstone } from '../sync/queries.js'
+import { deleteRecord, leaveTombstone, writeInBulk } from '../sync/queries.js'
 import { mapInSlices } from '../timeSlicing.js'
 import {
   findChangedItem,
@@ -13,7 +13,6 @@ import {
   listLocations,
   toItemValues,
   updateItem,
-  writeInBulk,
 } from './catalogQueries.js'
 import { findImport, getImportSummary, getUndoLog, markUndone } from './queries.js'
 

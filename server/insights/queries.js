@@ -1,6 +1,5 @@
 // SQL for the reports. Large tables are read in bounded batches.
-
-const ITEM_BATCH_SIZE = 500
+import { iterateItemBatches } from '../catalog/itemQueries.js'
 
 export const listIssuedReceiptRowIds = ({ db, workspaceId }, since) =>
   db
@@ -23,19 +22,9 @@ export function findReceiptFigures({ db, workspaceId }, rowId) {
   return row && { ...row, lines: JSON.parse(row.lines) }
 }
 
-/** Yields every item, including deleted ones. No statement stays open between batches. */
-export function* iterateItems({ db, workspaceId }) {
-  let batch = []
-  do {
-    batch = db.all(
-      `SELECT rowid, id, name, qtyOwned, replacementCost, turnaroundHours, createdAt, deletedAt
-       FROM items INDEXED BY itemsByWorkspace
-       WHERE workspaceId = ? AND rowid > ? ORDER BY rowid LIMIT ${ITEM_BATCH_SIZE}`,
-      workspaceId,
-      batch.at(-1)?.rowid ?? 0,
-    )
-    yield* batch
-  } while (batch.length === ITEM_BATCH_SIZE)
+export function* iterateItems(call) {
+  const columns = 'id, name, qtyOwned, replacementCost, turnaroundHours, createdAt, deletedAt'
+  for (const batch of iterateItemBatches(call, { columns, includesDeleted: true })) yield* batch
 }
 
 /** Returns the events that had or will have stock after `since`, ordered by `leavesAt`. */

@@ -12,8 +12,8 @@ import { changeItem } from '../catalog/itemActions.js'
 import { items, stockItems } from '../catalog/itemQueries.js'
 import { eventAction } from '../events/actions.js'
 import { findEventDetails } from '../events/queries.js'
+import { isIdempotencyKeyUsed } from '../http/replies.js'
 import { requirePhotos } from '../photos/queries.js'
-import { isIdempotencyKeyUsed } from './queries.js'
 
 export const checkIn = eventAction((event, { lines }, call) => {
   requirePhotos(

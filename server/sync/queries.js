@@ -9,6 +9,18 @@ export const takeRevision = (db, workspaceId) =>
 export const syncStateOf = ({ db, workspaceId }) =>
   db.get('SELECT lastRevision, syncEpoch FROM workspaces WHERE id = ?', workspaceId)
 
+/**
+ * Calls `write(bulkCall)`, whose `nextRevision` counts in memory instead of updating the workspace
+ * for each row. Returns the range used, as `{ afterRevision, lastRevision }`.
+ */
+export function writeInBulk(call, write) {
+  const afterRevision = syncStateOf(call).lastRevision
+  let lastRevision = afterRevision
+  write({ ...call, nextRevision: () => ++lastRevision })
+  call.db.run('UPDATE workspaces SET lastRevision = ? WHERE id = ?', lastRevision, call.workspaceId)
+  return { afterRevision, lastRevision }
+}
+
 /** `kind` is the record's table. Gives the reply for a deletion. */
 export function leaveTombstone({ db, workspaceId, nextRevision }, kind, id) {
   const revision = nextRevision()

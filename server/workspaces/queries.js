@@ -10,6 +10,9 @@ export function findWorkspace({ db, workspaceId }) {
   return { ...row, reuseStock: row.reuseStock === 1 }
 }
 
+export const getReuseStock = ({ db, workspaceId }) =>
+  db.get('SELECT reuseStock FROM workspaces WHERE id = ?', workspaceId).reuseStock === 1
+
 /** A workspace without an owner has been deleted. */
 export const findInvitedWorkspaceId = (db, inviteCode) =>
   db.get('SELECT id FROM workspaces WHERE inviteCode = ? AND ownerId IS NOT NULL', inviteCode)?.id

@@ -104,3 +104,30 @@ test('a backdrop keeps its lines in order, and deleting it leaves deployed lines
     Array(3).fill('Moon gate'),
   )
 })
+
+/** Returns the two items of a category as the change feed has them after `changeCategory`. */
+async function syncItemsAfter(testContext, changeCategory) {
+  const { owner } = await openBusiness(testContext)
+  const { id: categoryId } = await owner.post('/categories', { name: 'Ceremony' })
+  for (const name of ['Arch', 'Urn']) await owner.addItem({ name, categoryId, tags: ['gold'] })
+  const { cursor } = await owner.get('/changes')
+  await changeCategory(owner, `/categories/${categoryId}`)
+  const { rows } = await owner.get(`/changes?after=${cursor}`)
+  return rows.filter((row) => row.kind === 'items').map((row) => row.record)
+}
+
+test('renaming a category syncs its items with the new search tokens', async (t) => {
+  const items = await syncItemsAfter(t, (owner, path) => owner.patch(path, { name: 'Aisles' }))
+  assert.deepEqual(
+    items.map((item) => item.searchTokens.join(' ')),
+    ['arch gold aisle', 'urn gold aisle'],
+  )
+})
+
+test('deleting a category syncs its items without a category', async (t) => {
+  const items = await syncItemsAfter(t, (owner, path) => owner.delete(path))
+  assert.deepEqual(
+    items.map((item) => item.categoryId),
+    [null, null],
+  )
+})
