@@ -36,7 +36,7 @@ export function createStockReport(since) {
   const losses = createValuation()
   const idleStock = createValuation()
 
-  function addUsage({ item, eventCount, fullyBookedCount, subHireCount, maxSubHiredQty, lostQty }) {
+  function addUsage(item, { eventCount, fullyBookedCount, subHireCount, maxSubHiredQty, lostQty }) {
     const { id: itemId, name, qtyOwned } = item
     if (lostQty > 0) losses.addUnits(item, lostQty)
     if (item.deletedAt) return

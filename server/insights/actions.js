@@ -1,6 +1,6 @@
 // Computes the reports in time slices and outside any transaction, so they never hold up a write.
 import { createBillingReport } from '../../rules/insights/billingReport.js'
-import { addLineToUsage, createItemUsage } from '../../rules/insights/itemUsage.js'
+import { createUsageCounter } from '../../rules/insights/itemUsage.js'
 import { createStockReport } from '../../rules/insights/stockReport.js'
 import { REPORT_MONTH_COUNT } from '../../rules/schemas/insights.js'
 import { DAY, toIso } from '../../rules/time.js'
@@ -8,7 +8,8 @@ import { forEachInSlices } from '../timeSlicing.js'
 import { findWorkspace } from '../workspaces/queries.js'
 import {
   findReceiptFigures,
-  iterateItems,
+  iterateItemStock,
+  iterateItemValues,
   listEventsSince,
   listIssuedReceiptRowIds,
   listLineCounts,
@@ -43,24 +44,21 @@ export async function getBillingInsights(call) {
 
 export async function getStockInsights(call) {
   const since = toIso(call.now - STOCK_PERIOD_MS)
-  const usageByItemId = new Map()
-  await forEachInSlices(iterateItems(call), (item) =>
-    usageByItemId.set(item.id, createItemUsage(item)),
-  )
-
-  await forEachInSlices(listEventsSince(call, since), (event) => {
-    const booking = {
+  const counter = createUsageCounter()
+  await forEachInSlices(iterateItemStock(call), counter.addItem)
+  await forEachInSlices(listEventsSince(call, since), (event) =>
+    counter.addEvent({
+      lines: listLineCounts(call, event.id),
       window: { from: Date.parse(event.leavesAt), until: Date.parse(event.returnDueAt) },
       isTentative: event.status === 'draft',
-    }
-    for (const line of listLineCounts(call, event.id)) {
-      // An item that was created while the report was running has no entry.
-      const usage = usageByItemId.get(line.itemId)
-      if (usage) addLineToUsage(usage, line, booking)
-    }
-  })
+    }),
+  )
 
   const report = createStockReport(since)
-  await forEachInSlices(usageByItemId.values(), report.addUsage)
+  await forEachInSlices(iterateItemValues(call), (item) => {
+    // An item that was created while the report was running has no usage.
+    const usage = counter.getUsage(item.id)
+    if (usage) report.addUsage(item, usage)
+  })
   return report.getResult()
 }

@@ -22,10 +22,14 @@ export function findReceiptFigures({ db, workspaceId }, rowId) {
   return row && { ...row, lines: JSON.parse(row.lines) }
 }
 
-export function* iterateItems(call) {
-  const columns = 'id, name, qtyOwned, replacementCost, turnaroundHours, createdAt, deletedAt'
+function* iterateAllItems(call, columns) {
   for (const batch of iterateItemBatches(call, { columns, includesDeleted: true })) yield* batch
 }
+
+export const iterateItemStock = (call) => iterateAllItems(call, 'id, qtyOwned, turnaroundHours')
+
+export const iterateItemValues = (call) =>
+  iterateAllItems(call, 'id, name, qtyOwned, replacementCost, createdAt, deletedAt')
 
 /** Returns the events that had or will have stock after `since`, ordered by `leavesAt`. */
 export const listEventsSince = ({ db, workspaceId }, since) =>
