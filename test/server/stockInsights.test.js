@@ -32,6 +32,14 @@ test('consecutive events do not add up to fully booked', async (t) => {
   assert.deepEqual((await getReport(owner)).buyNext, [])
 })
 
+test('units in turnaround count towards fully booked', async (t) => {
+  const { owner, chairs } = await createChairs(t)
+  await owner.patch(`/items/${chairs.id}`, { turnaroundHours: 1 })
+  await owner.book(chairs, 4, { startAt: june(12), endAt: june(13) })
+  await owner.book(chairs, 6, { returnDueAt: june(12) })
+  assert.equal((await getReport(owner)).buyNext[0].fullyBookedCount, 1)
+})
+
 test('sub-hires are counted with the largest quantity', async (t) => {
   const { owner, chairs } = await createChairs(t)
   await owner.addEvent({ lines: [{ itemId: chairs.id, qty: 15, subHiredQty: 5 }] })
