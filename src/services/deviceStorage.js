@@ -6,6 +6,7 @@ import { Platform } from 'react-native'
 const indexedDbAdapter = {
   getItem: indexedDb.get,
   setItem: indexedDb.set,
+  multiSet: indexedDb.setMany,
   multiRemove: indexedDb.delMany,
   getAllKeys: indexedDb.keys,
 }
@@ -20,6 +21,12 @@ export const deviceStorage = {
   },
 
   setValue: (key, value) => stringStorage.setItem(key, JSON.stringify(value)),
+
+  /** `pairs` is `[[key, value]]`. The write is one transaction, except on iOS. */
+  async setValues(pairs) {
+    if (pairs.length === 0) return
+    await stringStorage.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]))
+  },
 
   async removeKeys(keys) {
     if (keys.length > 0) await stringStorage.multiRemove(keys)

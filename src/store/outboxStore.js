@@ -34,6 +34,7 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
   const store = createStore(() => ({ entries: [] }))
   let lastOperation = Promise.resolve()
 
+  const getStorageKey = (entry) => keyPrefix + entry.id
   const getEntries = () => store.getState().entries
   const findEntry = (entryId) => getEntries().find(({ id }) => id === entryId)
   const getRelatedEntries = ({ orderingKey }) =>
@@ -50,17 +51,19 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
     }
   }
 
-  const writeEntry = (entry) =>
-    writeWithEviction(() => storage.setValue(keyPrefix + entry.id, entry), recordCache.clearCache)
+  function writeEntries(entries) {
+    const pairs = entries.map((entry) => [getStorageKey(entry), entry])
+    return writeWithEviction(() => storage.setValues(pairs), recordCache.clearCache)
+  }
 
   async function saveEntry(entry) {
-    await writeEntry(entry)
+    await writeEntries([entry])
     setEntries([...getEntries().filter(({ id }) => id !== entry.id), entry])
   }
 
   async function deleteEntries(entries) {
     const entryIds = entries.map(({ id }) => id)
-    await storage.removeKeys(entryIds.map((id) => keyPrefix + id))
+    await storage.removeKeys(entries.map(getStorageKey))
     setEntries(getEntries().filter(({ id }) => !entryIds.includes(id)))
   }
 
@@ -82,20 +85,23 @@ export function createOutboxStore({ storage, generateId }, scope, recordCache) {
     await saveEntry({ ...amendedEntry, errorMessage: undefined, idempotencyKey: generateId() })
   }
 
-  /** Updates the state once for all `edits`. After a failed write, the earlier edits stay queued. */
+  /** Queues all of `edits`, or none of them when the write fails. */
   async function appendEntries(edits) {
-    const entries = [...getEntries()]
+    // Based on Date.now(), so that edits from two browser tabs keep their order.
+    const firstSequence = Math.max((getEntries().at(-1)?.sequence ?? 0) + 1, Date.now())
+    const newEntries = edits.map((edit, index) => ({
+      ...edit,
+      id: generateId(),
+      idempotencyKey: generateId(),
+      sequence: firstSequence + index,
+    }))
     try {
-      for (const edit of edits) {
-        // Based on Date.now(), so that edits from two browser tabs keep their order.
-        const sequence = Math.max((entries.at(-1)?.sequence ?? 0) + 1, Date.now())
-        const entry = { ...edit, id: generateId(), idempotencyKey: generateId(), sequence }
-        await writeEntry(entry)
-        entries.push(entry)
-      }
-    } finally {
-      setEntries(entries)
+      await writeEntries(newEntries)
+    } catch (error) {
+      await Promise.allSettled([storage.removeKeys(newEntries.map(getStorageKey))])
+      throw error
     }
+    setEntries([...getEntries(), ...newEntries])
   }
 
   /** Resolves once `edits` are persisted. A rejected entry for the same record is amended and retried. */

@@ -120,10 +120,10 @@ test('comma-separated text is saved as separate tags', async () => {
 test('a failed save keeps the form and succeeds on Retry', async () => {
   const { storage } = await renderApp(owner, 'item-editor')
   await fillField('Name', 'Gold arch')
-  const setValueSpy = jest.spyOn(storage, 'setValue').mockRejectedValue(new Error('disk full'))
+  const writeSpy = jest.spyOn(storage, 'setValues').mockRejectedValue(new Error('disk full'))
   await pressButton('Save')
   await screen.findByText(/out of space/)
-  setValueSpy.mockRestore()
+  writeSpy.mockRestore()
   await pressButton('Retry')
   await waitForResponse(owner, '/items', { rows: [{ name: 'Gold arch' }] })
 })

@@ -115,6 +115,16 @@ test('an edit that cannot be stored is refused and not shown', async (t) => {
   assert.equal(getItem(replica, item.id).description, '')
 })
 
+test('a batch that is only partly stored leaves no edit after a restart', async (t) => {
+  const { services, replica, item } = await createOfflineDevice(t)
+  services.storage.setFreeBytes(1000)
+  const smallEdit = itemEdits.patchItem(item, { name: 'Small edit' })
+  const largeEdit = itemEdits.patchItem(item, { description: 'x'.repeat(10_000) })
+  await assert.rejects(replica.enqueueEdits(smallEdit, largeEdit), { code: 'storage_full' })
+  const restarted = await restartDevice(services)
+  assert.deepEqual(getEntries(restarted.replica), [])
+})
+
 test('loadOutbox loads the edits of another browser tab', async (t) => {
   const { services, replica, item } = await createOfflineDevice(t)
   const otherTab = await restartDevice(services)

@@ -15,6 +15,16 @@ function createMemoryStorage() {
 
   const getStoredBytes = (key) => Buffer.byteLength(jsonByKey.get(key) ?? '')
 
+  async function setValue(key, value) {
+    const json = JSON.stringify(value)
+    const nextUsedBytes = usedBytes - getStoredBytes(key) + Buffer.byteLength(json)
+    if (nextUsedBytes > capacityBytes) {
+      throw new Error(`Database or disk is full: capacityBytes=${capacityBytes}`)
+    }
+    jsonByKey.set(key, json)
+    usedBytes = nextUsedBytes
+  }
+
   return {
     jsonByKey,
     getUsedBytes: () => usedBytes,
@@ -28,14 +38,10 @@ function createMemoryStorage() {
       }
       return JSON.parse(json)
     },
-    async setValue(key, value) {
-      const json = JSON.stringify(value)
-      const nextUsedBytes = usedBytes - getStoredBytes(key) + Buffer.byteLength(json)
-      if (nextUsedBytes > capacityBytes) {
-        throw new Error(`Database or disk is full: capacityBytes=${capacityBytes}`)
-      }
-      jsonByKey.set(key, json)
-      usedBytes = nextUsedBytes
+    setValue,
+    // One key at a time, as on iOS, so a failure leaves the earlier keys written.
+    async setValues(pairs) {
+      for (const [key, value] of pairs) await setValue(key, value)
     },
     async removeKeys(keys) {
       for (const key of keys) {

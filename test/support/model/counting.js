@@ -1,7 +1,7 @@
 // A naive count of stock, unit by unit and hour by hour. It shares no code with rules/.
 // The model is `{ now, reuseStock, items, backdrops, events }`, and its times are whole hours.
 
-export const hoursOf = ({ from, until }) =>
+const hoursOf = ({ from, until }) =>
   Array.from({ length: until - from }, (unused, index) => from + index)
 
 export const byId = (records, id) => records.find((record) => record.id === id)

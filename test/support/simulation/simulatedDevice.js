@@ -39,8 +39,11 @@ function startProcess(services) {
       }
     }
   }
-  // iOS removes keys one at a time, so a kill can interrupt a removal.
-  const { removeKeys } = processServices.storage
+  // iOS writes and removes keys one at a time, so a kill can interrupt either.
+  const { setValue, removeKeys } = processServices.storage
+  processServices.storage.setValues = async (pairs) => {
+    for (const [key, value] of pairs) await setValue(key, value)
+  }
   processServices.storage.removeKeys = async (keys) => {
     for (const key of keys) await removeKeys([key])
   }
