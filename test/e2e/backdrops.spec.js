@@ -1,3 +1,4 @@
+import { LIMITS } from '../../rules/limits.js'
 import { june } from '../support/dates.js'
 import {
   fetchQuantities,
@@ -126,6 +127,21 @@ test('reordered lines are saved in their new order', async ({ page, owner, signI
   expect(lines.map((line) => line.itemId)).toEqual([arch.id, vase.id, drape.id])
 })
 
+test('a line whose summed quantity is over the limit shows an error', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  const { backdrop } = await createBackdrop(owner)
+  await signIn(page, owner, `/backdrop-editor?backdropId=${backdrop.id}`)
+  await pressButton(page, 'Add items')
+  await pressButton(page, 'Add Drape')
+  await getField(getSheet(page), 'Drape quantity').fill(String(LIMITS.quantity))
+  await pressButton(page, 'Add 1 item')
+  await pressButton(page, 'Save')
+  await expect(page.getByRole('alert')).toHaveText(`Enter ${LIMITS.quantity} or less.`)
+})
+
 test('deleting a backdrop returns to the Backdrops tab', async ({ page, owner, signIn }) => {
   const { backdrop } = await createBackdrop(owner)
   await signIn(page, owner, `/backdrops/${backdrop.id}`)
@@ -165,6 +181,18 @@ test('an event started from a backdrop is created with it deployed', async ({
   await expect(getEventTitle(page, 'Wedding')).toBeVisible()
   await expect(page.getByRole('heading', { name: 'Golden hour' })).toBeVisible()
   await expect(getLineRow(page, 'Drape', 4)).toBeVisible()
+})
+
+test('an event started from an empty backdrop is saved', async ({ page, owner, signIn }) => {
+  await owner.post('/backdrops', { name: 'Moon gate', type: 'arch' })
+  await signIn(page, owner)
+  await openBackdropsFor14June(page)
+  await pressButton(page, /Moon gate/)
+  await expect(getButton(page, 'Edit backdrop')).toBeVisible()
+  await pressButton(page, 'Start an event')
+  await fillFields(page, { 'Event name': 'Wedding', 'Client name': 'Ada Obi' })
+  await pressButton(page, 'Save')
+  await expect(getEventTitle(page, 'Wedding')).toBeVisible()
 })
 
 test('the date chip counts a turnaround that runs into the next booking', async ({

@@ -44,7 +44,7 @@ export default function BackdropSummary({ backdrop, lines }) {
         {Boolean(backdrop.notes) && <AppText color="muted">{backdrop.notes}</AppText>}
       </Stack>
       <StatsCard stats={buildStats(lines, isCustom)} />
-      <AvailabilityNote backdropId={backdrop.id} />
+      <AvailabilityNote backdropId={lines.length > 0 ? backdrop.id : undefined} />
     </Stack>
   )
 }

@@ -2,6 +2,12 @@
 import { useController } from 'react-hook-form'
 import TextField from './TextField.js'
 
+/** The error of an array or object value is a tree, with a message at each invalid element. */
+function findErrorMessage(error) {
+  if (!error) return undefined
+  return error.message ?? Object.values(error).map(findErrorMessage).find(Boolean)
+}
+
 export default function FormField({ control, name, as: Field = TextField, ...props }) {
   const { field, fieldState } = useController({ control, name })
   const { ref, value, onChange } = field
@@ -10,7 +16,7 @@ export default function FormField({ control, name, as: Field = TextField, ...pro
       ref={ref}
       value={value}
       onChange={onChange}
-      error={fieldState.error?.message}
+      error={findErrorMessage(fieldState.error)}
       {...props}
     />
   )
