@@ -1,8 +1,8 @@
 // A server or local photo, with `icon` as the fallback.
 import Flower from 'lucide-react-native/icons/flower-2'
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
+import { usePhotoFailure } from '../../hooks/usePhotoFailure.js'
 import { usePhotoUri } from '../../hooks/usePhotoUri.js'
 import Icon from './Icon.js'
 import PhotoImage from './PhotoImage.js'
@@ -20,24 +20,23 @@ export default function Photo({
 }) {
   const palette = usePalette()
   const { uri, thumbnailUri, uploadProgress } = usePhotoUri(url, { isFullSize })
-  const [failedUri, setFailedUri] = useState(null)
+  const { hasFailed, retryCount, markFailed } = usePhotoFailure(uri)
   const squareStyle = size && { width: size, height: size, borderRadius: 10 }
   return (
     <View
       aria-hidden={!label}
       style={[styles.container, squareStyle, { backgroundColor: palette.raised }, style]}
     >
-      {(!uri || uri === failedUri) && (
-        <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />
-      )}
+      {(!uri || hasFailed) && <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />}
       {Boolean(uri) && (
         <PhotoImage
+          key={retryCount}
           uri={uri}
           // Lists have usually cached the thumbnail, so it shows at once and also offline.
           placeholderUri={isFullSize ? thumbnailUri : undefined}
           contentFit={contentFit}
           label={label}
-          onError={() => setFailedUri(uri)}
+          onError={markFailed}
         />
       )}
       {uploadProgress !== undefined && (

@@ -1,6 +1,5 @@
 // Every workspace screen except Home, exported under its route name. On web this is one async chunk.
 // A chunk per screen would enlarge the first load, because Expo loads all shared modules at startup.
-export { preloadItemSearch } from '../../hooks/useItemSearch.js'
 export { default as BackdropEditor } from './backdrops/BackdropEditorScreen.js'
 export { default as Backdrop } from './backdrops/BackdropScreen.js'
 export { default as Backdrops } from './backdrops/BackdropsScreen.js'
@@ -35,3 +34,6 @@ export { default as CheckIn } from './warehouse/CheckInScreen.js'
 export { default as PullList } from './warehouse/PullListScreen.js'
 export { default as PutAway } from './warehouse/PutAwayScreen.js'
 export { default as Repairs } from './warehouse/RepairsScreen.js'
+
+// Not a screen. SearchPreloader reads it from here, which keeps the search code out of the first load.
+export { preloadItemSearch } from '../../hooks/useItemSearch.js'
