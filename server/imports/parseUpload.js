@@ -2,6 +2,7 @@
 // A worker thread is not enough: one oversized allocation in it aborts the whole process.
 import { fork } from 'node:child_process'
 import { Refusal } from '../../rules/refusal.js'
+import { createTaskQueue } from '../taskQueue.js'
 import { createSizeError } from './parser/errors.js'
 
 const ENTRY_URL = new URL('./parser/childProcess.js', import.meta.url)
@@ -36,12 +37,7 @@ function runParserProcess(bytes) {
   })
 }
 
-let queueTail = Promise.resolve()
+const enqueueParse = createTaskQueue({ concurrency: 1 })
 
 /** Resolves with the result of parseFile, or rejects with a Refusal that names the cause. */
-export function parseUpload(bytes) {
-  const result = queueTail.then(() => runParserProcess(bytes))
-  // The tail resolves to undefined, so it does not keep the parsed cells in memory.
-  queueTail = Promise.allSettled([result]).then(() => undefined)
-  return result
-}
+export const parseUpload = (bytes) => enqueueParse(() => runParserProcess(bytes))

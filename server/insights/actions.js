@@ -4,6 +4,7 @@ import { createUsageCounter } from '../../rules/insights/itemUsage.js'
 import { createStockReport } from '../../rules/insights/stockReport.js'
 import { REPORT_MONTH_COUNT } from '../../rules/schemas/insights.js'
 import { DAY, toIso } from '../../rules/time.js'
+import { createTaskQueue } from '../taskQueue.js'
 import { forEachInSlices } from '../timeSlicing.js'
 import { findWorkspace } from '../workspaces/queries.js'
 import {
@@ -26,7 +27,7 @@ function getUtcMonthStarts(now) {
 }
 
 /** Returns one report per currency. The workspace's current currency is always first. */
-export async function getBillingInsights(call) {
+async function computeBillingInsights(call) {
   const monthStarts = call.query.monthStarts ?? getUtcMonthStarts(call.now)
   const { currency } = findWorkspace(call)
   const reports = new Map([[currency, createBillingReport(currency, monthStarts)]])
@@ -42,7 +43,7 @@ export async function getBillingInsights(call) {
   return { currencies: [...reports.values()].map((report) => report.getResult()) }
 }
 
-export async function getStockInsights(call) {
+async function computeStockInsights(call) {
   const since = toIso(call.now - STOCK_PERIOD_MS)
   const counter = createUsageCounter()
   await forEachInSlices(iterateItemStock(call), counter.addItem)
@@ -62,3 +63,10 @@ export async function getStockInsights(call) {
   })
   return report.getResult()
 }
+
+// A report keeps a record for every item, so concurrent reports would multiply the heap.
+const enqueueReport = createTaskQueue({ concurrency: 1 })
+
+export const getBillingInsights = (call) => enqueueReport(() => computeBillingInsights(call))
+
+export const getStockInsights = (call) => enqueueReport(() => computeStockInsights(call))
