@@ -21,7 +21,8 @@ export const limiterFor = ({ windowMs, limit, key, failuresOnly = false }) =>
     limit,
     skipSuccessfulRequests: failuresOnly,
     standardHeaders: true,
-    keyGenerator: (request) => key({ ...request.call, address: ipKeyGenerator(request.ip) }),
+    keyGenerator: (request, response) =>
+      key({ ...response.locals.call, address: ipKeyGenerator(request.ip) }),
   })
 
 /** Stops a runaway client. With a `limit` of 0 there is no middleware. */
@@ -31,5 +32,5 @@ export const limiterPerUser = (limit) =>
     : limiter('Too many requests. Wait a minute, then try again.', {
         windowMs: MINUTE,
         limit,
-        keyGenerator: (request) => request.call.userId,
+        keyGenerator: (request, response) => response.locals.call.userId,
       })

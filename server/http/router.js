@@ -31,15 +31,16 @@ const beginCall = (route, services) => (request, response, next) => {
   const at = toIso(now)
   const meantFor = request.headers['x-workspace-id']
   const caller = identify(services.db, route.access, bearerTokenHash(request), at, meantFor)
-  request.call = { now, at, params: request.params, ...services, ...caller }
+  response.locals.call = { now, at, params: request.params, ...services, ...caller }
   next()
 }
 
 const checkInput = (route) => (request, response, next) => {
   if (route.upload && !request.file) throw invalid('file', 'Attach a file in a part named "file".')
-  request.call.file = request.file
-  request.call.query = route.query && parseInput(route.query, request.query)
-  request.call.body = parseInput(route.body, request.body)
+  const { call } = response.locals
+  call.file = request.file
+  call.query = route.query && parseInput(route.query, request.query)
+  call.body = parseInput(route.body, request.body)
   next()
 }
 
@@ -47,7 +48,7 @@ const runRead = (route, call) =>
   route.isTimeSliced ? route.handle(call) : call.db.read(() => route.handle(call))
 
 const createResponder = (route) => async (request, response) => {
-  const { call } = request
+  const { call } = response.locals
   if (route.send) return route.send(call, response)
   const json =
     route.method === 'get'
