@@ -13,6 +13,15 @@ const getHeading = (page, name) => page.getByRole('heading', { name, exact: true
 const getRow = (page, label) => getText(page, label).first().locator('..')
 const getPrintFrame = (page) => page.frameLocator('#print-frame')
 
+test('a six-digit deposit fits in its field', async ({ page, owner, signIn }) => {
+  const event = await bookArchesAndVases(owner, { deposit: '125000.00' })
+  await signIn(page, owner, `/events/${event.id}/quote`)
+  const overflowWidth = await getField(page, 'Deposit').evaluate(
+    (input) => input.scrollWidth - input.clientWidth,
+  )
+  expect(overflowWidth).toBe(0)
+})
+
 test('acceptance check 7: a receipt totals 328.00 and takes the next number', async ({
   page,
   owner,

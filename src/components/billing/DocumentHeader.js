@@ -1,7 +1,7 @@
 // The top of the document preview: business, title, client and dates. `text` is from formatReceipt.
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { PALETTES } from '../../constants/palettes.js'
-import { BORDER_WIDTH, FORM_PADDING, GUTTER, RADIUS } from '../../constants/sizes.js'
+import { BORDER_WIDTH, FORM_PADDING, GAP, GUTTER, RADIUS } from '../../constants/sizes.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import Photo from '../common/Photo.js'
 import Stack from '../common/Stack.js'
@@ -60,10 +60,10 @@ export default function DocumentHeader({ text, status }) {
           </DocumentText>
         )}
       </Stack>
-      <Stack row wrap style={styles.parties}>
+      <View style={styles.parties}>
         <Party label={text.clientLabel} name={text.clientName} detail={text.clientContact} />
         <Party label="Event" name={text.eventName} detail={text.venue} />
-      </Stack>
+      </View>
       <Stack gap={hasLargeText ? 8 : 2} style={styles.dates}>
         {text.dateRows.map((row) => (
           <DocumentRow key={row.label} variant="small" {...row} />
@@ -88,7 +88,13 @@ const styles = StyleSheet.create({
   businessText: { alignSelf: 'stretch' },
   logo: { backgroundColor: PALETTES.light.card },
   status: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: 6, borderWidth: BORDER_WIDTH },
-  parties: { alignItems: 'flex-start', columnGap: 24 },
+  parties: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    rowGap: GAP,
+    columnGap: 2 * GAP,
+  },
   party: { minWidth: '45%', maxWidth: '100%', flexGrow: 1 },
   dates: { paddingBottom: GUTTER, borderBottomWidth: 1, borderColor: PALETTES.light.foreground },
 })

@@ -17,7 +17,7 @@ export default function DocumentLine({ line, currency }) {
     </DocumentText>
   )
   return (
-    <View style={documentStyles.surface}>
+    <View style={[documentStyles.surface, styles.overlap]}>
       <Stack row accessible style={styles.line}>
         {Boolean(photoUrl) && <Photo url={photoUrl} size={48} style={styles.photo} />}
         <Stack fill gap={0}>
@@ -34,6 +34,8 @@ export default function DocumentLine({ line, currency }) {
 }
 
 const styles = StyleSheet.create({
+  // The list rounds row heights, and the screen's background would show between the rows.
+  overlap: { paddingBottom: 1, marginBottom: -1 },
   line: { paddingVertical: 10, borderBottomWidth: 1, borderColor: PALETTES.light.separator },
   photo: { backgroundColor: PALETTES.light.raised },
 })

@@ -10,7 +10,7 @@ import DocumentLine from './DocumentLine.js'
 import DocumentTotals from './DocumentTotals.js'
 import { formatReceipt } from './formatReceipt.js'
 
-const SIDEBAR_WIDTH = 330
+const SIDEBAR_WIDTH = 350
 
 export default function DocumentPreview({ receipt, children }) {
   const { isSplitView } = useLayout()

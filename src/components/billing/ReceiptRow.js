@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { StyleSheet } from 'react-native'
+import { useLayout } from '../../hooks/useLayout.js'
 import { joinDetails } from '../../utils/text.js'
 import { formatTotal } from '../../utils/totalText.js'
 import AdaptiveListRow from '../common/AdaptiveListRow.js'
@@ -13,12 +14,13 @@ import { formatIssueDate, formatReceiptTitle, STATUS_LABELS } from './formatRece
 /** `showsEvent` adds the event and client, for a list that spans several events. */
 export default function ReceiptRow({ receipt, showsEvent }) {
   const navigation = useNavigation()
+  const { hasLargeText } = useLayout()
   const total = formatTotal(receipt)
   const title = formatReceiptTitle(receipt)
   const issueDate = formatIssueDate(receipt.issuedAt, receipt.issuedUtcOffset)
   const isIssued = receipt.status === 'issued'
   const amount = (
-    <Stack gap={2} style={styles.amount}>
+    <Stack gap={2} style={!hasLargeText && styles.amount}>
       <AppText
         variant="strong"
         color={isIssued ? 'foreground' : 'subtle'}

@@ -26,7 +26,7 @@ import BookingSheet from './BookingSheet.js'
 const NO_EVENTS = {
   icon: CalendarDays,
   title: 'No open events',
-  message: 'Start a new event to book this for it.',
+  message: 'Start a new event to book this.',
 }
 const NO_MATCHES = {
   icon: SearchX,

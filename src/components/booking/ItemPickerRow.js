@@ -55,6 +55,7 @@ function ItemPickerRow({ item, matchedSynonym, event, qty, onChangeQty }) {
       subtitle={subtitle}
       leading={<Photo url={item.photoUrls[0]} size={56} />}
       trailing={quantityControl}
+      isTrailingNarrow={qty === undefined}
       style={styles.row}
     >
       <AppText variant="smallStrong" color={stockText.color}>

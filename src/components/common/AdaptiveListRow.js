@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout.js'
 import ListRow from './ListRow.js'
 
-export default function AdaptiveListRow({ trailing, children, ...rowProps }) {
+/** `isTrailingNarrow` keeps `trailing` beside the text at any font scale. */
+export default function AdaptiveListRow({ trailing, isTrailingNarrow, children, ...rowProps }) {
   const { hasLargeText } = useLayout()
+  const isStacked = hasLargeText && !isTrailingNarrow
   return (
-    <ListRow trailing={!hasLargeText && trailing} {...rowProps}>
+    <ListRow trailing={!isStacked && trailing} {...rowProps}>
       {children}
-      {hasLargeText && <View style={styles.trailing}>{trailing}</View>}
+      {isStacked && <View style={styles.trailing}>{trailing}</View>}
     </ListRow>
   )
 }

@@ -46,12 +46,15 @@ export default function LineEditorSheet({ event, line, onClose }) {
     })
 
   const footer = (
-    <EditorFooter
-      action={action}
-      onSubmit={handleSubmit}
-      deleteAction={removeAction}
-      deleteButtonProps={canLowerLines(event) && { title: 'Remove line', onPress: handleRemove }}
-    />
+    <>
+      {!action.error && !removeAction.error && <OfflineBookingBanner />}
+      <EditorFooter
+        action={action}
+        onSubmit={handleSubmit}
+        deleteAction={removeAction}
+        deleteButtonProps={canLowerLines(event) && { title: 'Remove line', onPress: handleRemove }}
+      />
+    </>
   )
 
   const fieldProps = { control, fill: true, selectTextOnFocus: true, onSubmitEditing: handleSubmit }
@@ -82,7 +85,6 @@ export default function LineEditorSheet({ event, line, onClose }) {
           <FormField name="supplier" label="Supplier" autoCapitalize="words" {...fieldProps} />
         </FieldRow>
       )}
-      {!action.error && !removeAction.error && <OfflineBookingBanner />}
     </Sheet>
   )
 }

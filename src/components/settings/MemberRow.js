@@ -1,5 +1,6 @@
 // One member of the team. The Owner can press another member's row to manage them.
 import { StyleSheet, View } from 'react-native'
+import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useIsOwner, useReplica, useWorkspace } from '../../hooks/useReplica.js'
 import { formatDay } from '../../utils/dates.js'
@@ -11,6 +12,7 @@ import { showMemberMenu } from './teamSheets.js'
 
 export default function MemberRow({ member }) {
   const palette = usePalette()
+  const { hasLargeText } = useLayout()
   const { ownerId } = useWorkspace()
   const isCurrentUser = member.userId === useReplica().userId
   const canManage = useIsOwner() && !isCurrentUser
@@ -23,7 +25,7 @@ export default function MemberRow({ member }) {
   )
   return (
     <ListRow
-      leading={initialBadge}
+      leading={!hasLargeText && initialBadge}
       title={member.email}
       subtitle={joinDetails(isCurrentUser && 'You', `Joined ${formatDay(member.joinedAt)}`)}
       onPress={canManage ? () => showMemberMenu(member) : undefined}

@@ -10,6 +10,7 @@ import { useStock } from '../../../hooks/useStock.js'
 import { formatDay, formatDayRange, getStartOfDay, getTodayWindow } from '../../../utils/dates.js'
 import { getDefaultEventTimes } from '../../../utils/eventTimes.js'
 import { joinDetails } from '../../../utils/text.js'
+import AdaptiveListRow from '../../common/AdaptiveListRow.js'
 import AppText from '../../common/AppText.js'
 import ListRow from '../../common/ListRow.js'
 import MonthGrid from '../../common/MonthGrid.js'
@@ -83,7 +84,7 @@ export default function ReservationCalendar({ item, initialDay }) {
         getDayMarker={getDayMarker}
       />
       <RowGroup>
-        <ListRow
+        <AdaptiveListRow
           accessible
           title={formatDay(selectedDay)}
           trailing={

@@ -89,7 +89,7 @@ export default function DropdownField({
           >
             <AppText
               color={valueTitle ? 'foreground' : 'subtle'}
-              numberOfLines={1}
+              numberOfLines={3}
               style={styles.title}
             >
               {valueTitle || placeholder}
