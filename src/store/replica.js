@@ -2,6 +2,7 @@
 // Every sign-in opens a new replica, so a late response cannot reach the next user's stores.
 import { createStore } from 'zustand/vanilla'
 import { Refusal } from '../../rules/refusal.js'
+import { OFFLINE_BOOKING_MESSAGE } from '../constants/messages.js'
 import { isOfflineError } from '../services/backendClient.js'
 import { createRecordCache } from '../services/recordCache.js'
 import { createOutboxStore } from './outboxStore.js'
@@ -9,7 +10,6 @@ import { createPlaceholderStore } from './placeholderStore.js'
 import { createRecordsStore } from './recordsStore.js'
 import { createSyncEngine } from './syncEngine.js'
 
-const OFFLINE_BOOKING_MESSAGE = 'Connect to book so availability stays accurate'
 const OFFLINE_TIMEOUT_MS = 4000
 
 export async function openReplica(services, { id: userId, workspaceId }, sendAuthenticated) {

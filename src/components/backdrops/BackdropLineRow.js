@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 import { lineTotal } from '../../../rules/money.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
+import AdaptiveListRow from '../common/AdaptiveListRow.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
-import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
 import Tag from '../common/Tag.js'
 
@@ -16,7 +16,7 @@ export default function BackdropLineRow({ line: { item, qty, availableQty, short
   const total = lineTotal({ qty, unitPrice: item.rentalPrice })
   return (
     <Card noPadding style={styles.card}>
-      <ListRow
+      <AdaptiveListRow
         title={item.name}
         subtitle={`${qty} × ${formatAmount(item.rentalPrice)}`}
         leading={<Photo url={item.photoUrls[0]} size={52} />}
@@ -25,7 +25,7 @@ export default function BackdropLineRow({ line: { item, qty, availableQty, short
         style={styles.row}
       >
         {shortQty > 0 && <Tag color="danger" title={`${availableQty} free, ${shortQty} short`} />}
-      </ListRow>
+      </AdaptiveListRow>
     </Card>
   )
 }

@@ -6,6 +6,7 @@ import { useAvailabilityWindow } from '../../hooks/useAvailabilityWindow.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import AvailabilityNote from '../catalog/AvailabilityNote.js'
 import AppText from '../common/AppText.js'
+import Card from '../common/Card.js'
 import Stack from '../common/Stack.js'
 import StatsCard from '../common/StatsCard.js'
 import Tag from '../common/Tag.js'
@@ -13,7 +14,7 @@ import BackdropCover from './BackdropCover.js'
 
 function buildStats(lines, isCustomWindow) {
   const setCounts = lines.map(({ availableQty, qty }) => Math.floor(availableQty / qty))
-  const freeSetCount = lines.length > 0 ? Math.min(...setCounts) : 0
+  const freeSetCount = Math.min(...setCounts)
   return [
     { label: 'Items', value: lines.length },
     { label: 'Pieces', value: lines.reduce((sum, { qty }) => sum + qty, 0) },
@@ -34,6 +35,7 @@ export default function BackdropSummary({ backdrop, lines }) {
       <BackdropCover
         backdrop={backdrop}
         isFullSize
+        isHiddenIfEmpty
         style={[styles.cover, { height: coverHeight }]}
       />
       <Stack gap={4}>
@@ -43,7 +45,13 @@ export default function BackdropSummary({ backdrop, lines }) {
         </AppText>
         {Boolean(backdrop.notes) && <AppText color="muted">{backdrop.notes}</AppText>}
       </Stack>
-      <StatsCard stats={buildStats(lines, isCustom)} />
+      {lines.length > 0 ? (
+        <StatsCard stats={buildStats(lines, isCustom)} />
+      ) : (
+        <Card>
+          <AppText color="muted">This set has no items yet.</AppText>
+        </Card>
+      )}
       <AvailabilityNote backdropId={lines.length > 0 ? backdrop.id : undefined} />
     </Stack>
   )

@@ -17,6 +17,7 @@ import IconButton from '../common/IconButton.js'
 import NotFoundScreen from '../common/NotFoundScreen.js'
 import Screen from '../common/Screen.js'
 import Stack from '../common/Stack.js'
+import { useCoverContentWidth } from '../common/useCoverContentWidth.js'
 import VirtualList from '../common/VirtualList.js'
 import BackdropFitTag from './BackdropFitTag.js'
 import BackdropLineRow from './BackdropLineRow.js'
@@ -31,6 +32,7 @@ export default function BackdropView({ backdropId }) {
   const formatAmount = useMoneyFormatter()
   const backdrop = useRecord('backdrops', backdropId)
   const lines = useBackdropLines(backdrop)
+  const contentWidth = useCoverContentWidth()
   if (!backdrop) return <NotFoundScreen recordName="backdrop" />
 
   const openEditor = () => navigation.navigate('BackdropEditor', { backdropId })
@@ -64,6 +66,7 @@ export default function BackdropView({ backdropId }) {
   return (
     <Screen
       title="Backdrop"
+      contentWidth={contentWidth}
       scrollable={false}
       headerActions={<IconButton icon={Pencil} label="Edit backdrop" onPress={openEditor} />}
       footer={footer}

@@ -1,12 +1,14 @@
 // A non-virtualized grid with as many columns of `minColumnWidth` as fit. Use VirtualList for long lists.
 import { Children } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { CONTENT_WIDTHS, GAP } from '../../constants/sizes.js'
 
 export default function CardGrid({ minColumnWidth, children }) {
-  const columnStyle = [styles.column, { flexBasis: minColumnWidth + GAP }]
+  const { fontScale } = useWindowDimensions()
+  const cellWidth = minColumnWidth * Math.max(1, fontScale) + GAP
+  const columnStyle = [styles.column, { flexBasis: cellWidth }]
   // Empty cells keep the cards of an incomplete last row at the column width, without measuring.
-  const fillerCount = Math.floor(CONTENT_WIDTHS.wide / (minColumnWidth + GAP)) - 1
+  const fillerCount = Math.floor(CONTENT_WIDTHS.wide / cellWidth) - 1
   return (
     <View style={styles.grid}>
       {Children.toArray(children).map((child) => (

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 280,
+    maxWidth: 328,
     justifyContent: 'center',
     borderRadius: 999,
   },

@@ -2,6 +2,7 @@
 // With large text each field takes a row of its own.
 import { Children } from 'react'
 import { StyleSheet } from 'react-native'
+import { GUTTER } from '../../constants/sizes.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import Stack from './Stack.js'
 
@@ -14,7 +15,7 @@ const renderRow = (fields) => (
 export default function FieldRow({ children }) {
   const { hasLargeText } = useLayout()
   if (!hasLargeText) return renderRow(children)
-  return <Stack>{Children.map(children, (field) => field && renderRow(field))}</Stack>
+  return <Stack gap={GUTTER}>{Children.map(children, (field) => field && renderRow(field))}</Stack>
 }
 
 const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } })

@@ -10,6 +10,7 @@ import Touchable from './Touchable.js'
 /** `leading`, `trailing` and `children` are slots. A row with `onPress` must not contain controls. */
 export default function ListRow({
   title,
+  maxTitleLines = 3,
   subtitle,
   value,
   icon,
@@ -27,7 +28,7 @@ export default function ListRow({
       {icon && <Icon source={icon} color={color === 'foreground' ? 'muted' : color} />}
       {leading}
       <Stack fill gap={2}>
-        <AppText variant="strong" color={color} numberOfLines={3}>
+        <AppText variant="strong" color={color} numberOfLines={maxTitleLines}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

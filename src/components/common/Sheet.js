@@ -51,7 +51,7 @@ export default function Sheet({
                 {title}
               </AppText>
               {Boolean(subtitle) && (
-                <AppText variant="small" color="muted" numberOfLines={3}>
+                <AppText variant="small" color="muted" numberOfLines={scrollable ? 3 : 1}>
                   {subtitle}
                 </AppText>
               )}

@@ -11,6 +11,7 @@ import Stack from './Stack.js'
 
 const LARGE_BUTTON_SIZE = 52
 const DIGIT_WIDTH = 12
+const MIN_DIGIT_COUNT = 2
 
 export default function Stepper({ label, value, onChange, min = 0, max = LIMITS.quantity, large }) {
   const palette = usePalette()
@@ -19,7 +20,8 @@ export default function Stepper({ label, value, onChange, min = 0, max = LIMITS.
   const [partialText, setPartialText] = useState(null)
   const buttonSize = large ? LARGE_BUTTON_SIZE : MIN_TOUCH_SIZE
   const text = value === min && partialText !== null ? partialText : String(value)
-  const inputWidth = Math.max(buttonSize, (text.length + 1) * DIGIT_WIDTH * fontScale)
+  const digitCount = Math.max(MIN_DIGIT_COUNT, text.length)
+  const inputWidth = Math.max(buttonSize, (digitCount + 1) * DIGIT_WIDTH * fontScale)
 
   function handleChangeText(nextText) {
     if (!/^\d*$/.test(nextText)) return

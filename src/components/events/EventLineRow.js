@@ -8,9 +8,9 @@ import { usePalette } from '../../hooks/usePalette.js'
 import { useStock } from '../../hooks/useStock.js'
 import { openSheet } from '../../store/sheetStore.js'
 import { joinDetails } from '../../utils/text.js'
+import AdaptiveListRow from '../common/AdaptiveListRow.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
-import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
 import Tag from '../common/Tag.js'
 import LineEditorSheet from './LineEditorSheet.js'
@@ -34,7 +34,7 @@ export default function EventLineRow({ event, line, qty }) {
 
   return (
     <Card noPadding style={[styles.card, shortBy > 0 && { borderColor: palette.danger }]}>
-      <ListRow
+      <AdaptiveListRow
         title={item?.name ?? line.itemName}
         subtitle={joinDetails(
           `${qty} × ${formatAmount(line.unitPrice)}`,
@@ -52,7 +52,7 @@ export default function EventLineRow({ event, line, qty }) {
           </AppText>
         )}
         {shortBy > 0 && <Tag color="danger" title={`${shortBy} short`} />}
-      </ListRow>
+      </AdaptiveListRow>
     </Card>
   )
 }

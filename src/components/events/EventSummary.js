@@ -5,7 +5,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import Truck from 'lucide-react-native/icons/truck'
 import User from 'lucide-react-native/icons/user'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { GUTTER, RADIUS } from '../../constants/sizes.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import { formatDateTime, formatDateTimeRange } from '../../utils/dates.js'
@@ -16,6 +16,9 @@ import Icon from '../common/Icon.js'
 import Stack from '../common/Stack.js'
 import EventCover from './EventCover.js'
 import EventTags from './EventTags.js'
+
+// Scaled with the font, so that an icon stays level with the first line of its text.
+const ICON_SIZE = 20
 
 const listDetails = (event) =>
   [
@@ -33,6 +36,7 @@ const listDetails = (event) =>
 
 export default function EventSummary({ event, children }) {
   const { isTablet } = useLayout()
+  const { fontScale } = useWindowDimensions()
   return (
     <Stack gap={GUTTER}>
       <EventCover
@@ -51,7 +55,7 @@ export default function EventSummary({ event, children }) {
       <Card style={styles.details}>
         {listDetails(event).map(({ key, icon, text }) => (
           <Stack key={key} row style={styles.detailRow}>
-            <Icon source={icon} color="subtle" size={20} />
+            <Icon source={icon} color="subtle" size={ICON_SIZE * fontScale} />
             <AppText selectable style={styles.detailText}>
               {text}
             </AppText>

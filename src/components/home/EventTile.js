@@ -81,7 +81,7 @@ function EventTile({ event }) {
           </AppText>
         </View>
       </Touchable>
-      <Stack row style={styles.footer}>
+      <Stack row wrap style={styles.footer}>
         <AppText variant="section" style={styles.grow}>
           {event.reservations && formatTileTotal(event, workspace)}
         </AppText>
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 10,
     left: 10,
+    marginRight: 10,
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: 14,

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import { useRecord } from '../../hooks/useReplica.js'
 import AppText from '../common/AppText.js'
@@ -12,19 +13,18 @@ import Touchable from '../common/Touchable.js'
 export default function RankingRow({ row: { itemId, name, value, detail }, fraction, color }) {
   const navigation = useNavigation()
   const palette = usePalette()
+  const { hasLargeText } = useLayout()
   const item = useRecord('items', itemId)
   const barWidth = `${Math.ceil(fraction * 100)}%`
   const content = (
     <>
       <Photo url={item?.photoUrls[0]} size={52} />
       <Stack fill gap={4}>
-        <Stack row>
-          <AppText variant="strong" numberOfLines={2} style={styles.name}>
+        <Stack row={!hasLargeText} gap={hasLargeText ? 0 : GAP}>
+          <AppText variant="strong" numberOfLines={2} style={!hasLargeText && styles.name}>
             {item?.name ?? name}
           </AppText>
-          <AppText variant="strong" align="right" style={styles.value}>
-            {value}
-          </AppText>
+          <AppText variant="strong">{value}</AppText>
         </Stack>
         <View style={[styles.bar, { backgroundColor: palette.separator }]}>
           <View style={[styles.bar, { width: barWidth, backgroundColor: palette[color] }]} />
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   },
   bar: { height: 5, borderRadius: 2.5 },
   name: { flex: 1 },
-  value: { maxWidth: '50%' },
 })

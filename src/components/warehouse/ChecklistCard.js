@@ -1,6 +1,7 @@
 // An item row whose whole surface is a checkbox. `trailing` is a separate control on the right.
 import { StyleSheet } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
+import { useLayout } from '../../hooks/useLayout.js'
 import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
 import CheckIndicator from '../common/CheckIndicator.js'
@@ -10,6 +11,7 @@ import Touchable from '../common/Touchable.js'
 import { ROW_PHOTO_SIZE } from './sizes.js'
 
 export default function ChecklistCard({ row, label, isChecked, onPress, trailing, children }) {
+  const { hasLargeText } = useLayout()
   return (
     <Card noPadding style={styles.card}>
       <Touchable
@@ -19,8 +21,10 @@ export default function ChecklistCard({ row, label, isChecked, onPress, trailing
         onPress={onPress}
         style={styles.checkbox}
       >
-        <CheckIndicator variant="task" isChecked={isChecked} />
-        <Photo url={row.photoUrl} size={ROW_PHOTO_SIZE} />
+        <Stack row={!hasLargeText} style={styles.leading}>
+          <CheckIndicator variant="task" isChecked={isChecked} />
+          <Photo url={row.photoUrl} size={ROW_PHOTO_SIZE} />
+        </Stack>
         <Stack fill gap={2}>
           <AppText variant="strong" color={isChecked ? 'muted' : 'foreground'} numberOfLines={3}>
             {row.itemName}
@@ -36,4 +40,5 @@ export default function ChecklistCard({ row, label, isChecked, onPress, trailing
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP, padding: GAP },
+  leading: { alignItems: 'center' },
 })

@@ -5,7 +5,6 @@ import QrCode from 'lucide-react-native/icons/qr-code'
 import { use } from 'react'
 import { isRetired } from '../../../../rules/items.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
-import { useLayout } from '../../../hooks/useLayout.js'
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter.js'
 import { useRecord } from '../../../hooks/useReplica.js'
 import { useStock } from '../../../hooks/useStock.js'
@@ -19,6 +18,7 @@ import Screen, { DetailPaneContext } from '../../common/Screen.js'
 import Stack from '../../common/Stack.js'
 import StatsCard from '../../common/StatsCard.js'
 import Tag from '../../common/Tag.js'
+import { useCoverContentWidth } from '../../common/useCoverContentWidth.js'
 import SyncRefreshControl from '../../sync/SyncRefreshControl.js'
 import AvailabilityNote from '../AvailabilityNote.js'
 import { describeAvailability } from '../describeAvailability.js'
@@ -35,7 +35,7 @@ export default function ItemDetail({ itemId }) {
   const formatAmount = useMoneyFormatter()
   const { window, dayRange, isCustom } = useAvailabilityWindow()
   const isDetailPane = use(DetailPaneContext)
-  const { isSplitView } = useLayout()
+  const contentWidth = useCoverContentWidth()
   if (!item) return <NotFoundScreen recordName="item" />
 
   const { availableQty, color } = describeAvailability(stock, item, window)
@@ -72,8 +72,7 @@ export default function ItemDetail({ itemId }) {
   return (
     <Screen
       title="Item"
-      // A wider column would crop the top and bottom of the photo.
-      contentWidth={isSplitView && !isDetailPane ? 'form' : 'page'}
+      contentWidth={contentWidth}
       headerActions={headerActions}
       footer={footer}
       refreshControl={<SyncRefreshControl />}

@@ -14,6 +14,8 @@ export default function OptionRow({ option, selectedId, ...rowProps }) {
       aria-checked={isSelected}
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       title={title}
+      // Not truncated, because location paths differ only at their end.
+      maxTitleLines={0}
       subtitle={subtitle}
       icon={createRecord && Plus}
       color={createRecord ? 'accent' : 'foreground'}

@@ -16,6 +16,7 @@ import {
 } from '../../../components/insights/rankings.js'
 import RankingSection from '../../../components/insights/RankingSection.js'
 import { GUTTER } from '../../../constants/sizes.js'
+import { useIsFontEnlarged } from '../../../hooks/useIsFontEnlarged.js'
 import { useLayout } from '../../../hooks/useLayout.js'
 import { useNow } from '../../../hooks/useNow.js'
 import { useTable } from '../../../hooks/useReplica.js'
@@ -37,6 +38,8 @@ const formatStockRankings = (stockReport, workspaceReport) => [
 
 function Reports({ billingReports, stockQuery }) {
   const { isTablet } = useLayout()
+  const isFontEnlarged = useIsFontEnlarged()
+  const cellStyle = isTablet && !isFontEnlarged ? styles.halfWidth : styles.fullWidth
   const [selectedCurrency, setSelectedCurrency] = useState(null)
   const [workspaceReport] = billingReports
   const report =
@@ -56,7 +59,7 @@ function Reports({ billingReports, stockQuery }) {
       />
       <View style={styles.grid}>
         {rankings.map((ranking, index) => (
-          <View key={index} style={isTablet ? styles.halfWidth : styles.fullWidth}>
+          <View key={index} style={cellStyle}>
             {ranking ? <RankingSection {...ranking} /> : <QueryPlaceholder query={stockQuery} />}
           </View>
         ))}

@@ -21,6 +21,7 @@ import { useDetailSelection } from '../../../hooks/useDetailSelection.js'
 import { useFilteredItems } from '../../../hooks/useFilteredItems.js'
 import { useIsGridLayout } from '../../../hooks/useIsGridLayout.js'
 import { useItemSelection } from '../../../hooks/useItemSelection.js'
+import { useLayout } from '../../../hooks/useLayout.js'
 import { useRecords } from '../../../hooks/useReplica.js'
 
 const NO_SELECTION_PROPS = {
@@ -54,6 +55,28 @@ function CatalogResults(listProps) {
   const { categoryId, locationId, hasFilters, clearFilters } = filters
   const results = useFilteredItems({ query, categoryId, locationId })
   const onlyItemId = results?.length === 1 ? results[0].item.id : undefined
+  const { hasLargeText } = useLayout()
+
+  const filterControls = (
+    <>
+      <FilterChips filters={filters} />
+      <AvailabilityNote itemId={onlyItemId ?? listProps.activeItemId} />
+    </>
+  )
+  // With large text the filters scroll with the list, which they would otherwise leave no room for.
+  const listHeader = (
+    <>
+      {hasLargeText && filterControls}
+      {results && (
+        <ResultCountBar
+          results={results}
+          selection={listProps.selection}
+          onClearFilters={hasFilters ? clearFilters : undefined}
+        />
+      )}
+    </>
+  )
+
   return (
     <>
       <Stack gap={6} style={styles.controls}>
@@ -62,21 +85,12 @@ function CatalogResults(listProps) {
           placeholder="Search by name, tag or category"
           onSearch={setQuery}
         />
-        <FilterChips filters={filters} />
-        <AvailabilityNote itemId={onlyItemId ?? listProps.activeItemId} />
+        {!hasLargeText && filterControls}
       </Stack>
       <ItemList
         results={results}
         filterKey={[query, categoryId, locationId].join('/')}
-        header={
-          results && (
-            <ResultCountBar
-              results={results}
-              selection={listProps.selection}
-              onClearFilters={hasFilters ? clearFilters : undefined}
-            />
-          )
-        }
+        header={listHeader}
         emptyState={
           <EmptyView
             icon={SearchX}

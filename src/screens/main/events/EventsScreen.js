@@ -102,7 +102,7 @@ export default function EventsScreen({ navigation }) {
     <SplitView
       list={list}
       detail={selectedId && <EventView key={selectedId} eventId={selectedId} />}
-      emptyViewProps={NO_SELECTION}
+      emptyViewProps={timeline.length > 0 ? NO_SELECTION : undefined}
     />
   )
 }
