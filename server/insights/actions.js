@@ -26,10 +26,9 @@ function getUtcMonthStarts(now) {
   )
 }
 
-/** Returns one report per currency. The workspace's current currency is always first. */
-async function computeBillingInsights(call) {
+/** Returns one report per currency. The one for `currency` is always first. */
+async function computeBillingInsights(call, currency) {
   const monthStarts = call.query.monthStarts ?? getUtcMonthStarts(call.now)
-  const { currency } = findWorkspace(call)
   const reports = new Map([[currency, createBillingReport(currency, monthStarts)]])
 
   await forEachInSlices(listIssuedReceiptRowIds(call, monthStarts[0]), (rowId) => {
@@ -67,6 +66,10 @@ async function computeStockInsights(call) {
 // A report keeps a record for every item, so concurrent reports would multiply the heap.
 const enqueueReport = createTaskQueue({ concurrency: 1 })
 
-export const getBillingInsights = (call) => enqueueReport(() => computeBillingInsights(call))
+export function getBillingInsights(call) {
+  // The workspace is read first, because it can be deleted while the report waits.
+  const { currency } = findWorkspace(call)
+  return enqueueReport(() => computeBillingInsights(call, currency))
+}
 
 export const getStockInsights = (call) => enqueueReport(() => computeStockInsights(call))
