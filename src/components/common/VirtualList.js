@@ -1,6 +1,6 @@
 // FlashList with the app's defaults. Use it for any list that can be long.
 import { FlashList } from '@shopify/flash-list'
-import { useLayoutEffect, useRef } from 'react'
+import { useLayoutEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GAP } from '../../constants/sizes.js'
 import { useIsInitialRender } from '../../hooks/useIsInitialRender.js'
@@ -54,13 +54,16 @@ function PendingRows() {
 export default function VirtualList({
   data,
   scrollKey,
+  initialScrollIndex,
   numColumns = 1,
   ListEmptyComponent,
   ListFooterComponent,
   ...props
 }) {
+  // FlashList would also scroll to an `initialScrollIndex` that is first set after the mount.
+  const [mountScrollIndex] = useState(initialScrollIndex > 0 ? initialScrollIndex : undefined)
   const initialCellCount = MAX_VISIBLE_ROW_COUNT * numColumns
-  const isTruncated = useIsInitialRender() && data?.length > initialCellCount
+  const isTruncated = useIsInitialRender() && !mountScrollIndex && data?.length > initialCellCount
   const listRef = useRef(null)
   useLayoutEffect(() => {
     if (scrollKey !== undefined) listRef.current.scrollToTop({ animated: false })
@@ -70,6 +73,7 @@ export default function VirtualList({
     <FlashList
       ref={listRef}
       data={isTruncated ? data.slice(0, initialCellCount) : data}
+      initialScrollIndex={mountScrollIndex}
       numColumns={numColumns}
       ListEmptyComponent={data === null ? PendingRows : ListEmptyComponent}
       ListFooterComponent={isTruncated ? null : ListFooterComponent}

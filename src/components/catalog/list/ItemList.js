@@ -26,6 +26,8 @@ export default function ItemList({
   const { window } = useAvailabilityWindow()
   const { fontScale } = useWindowDimensions()
   const [gridColumnCount, setGridColumnCount] = useState(MIN_GRID_COLUMN_COUNT)
+  const columnCount = isGrid ? gridColumnCount : 1
+  const activeIndex = activeItemId && results?.findIndex(({ item }) => item.id === activeItemId)
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A hidden screen reports a width of 0.
@@ -50,10 +52,12 @@ export default function ItemList({
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <VirtualList
-        key={isGrid}
+        // New columns invalidate the scroll offset, so the list remounts at the active item.
+        key={columnCount}
+        initialScrollIndex={activeIndex}
         scrollKey={filterKey}
         data={results}
-        numColumns={isGrid ? gridColumnCount : 1}
+        numColumns={columnCount}
         renderItem={renderResult}
         keyExtractor={getResultKey}
         // On web any scroll event counts as a drag, which would blur the search field while typing.

@@ -49,6 +49,7 @@ export default function BackdropsScreen({ navigation }) {
       .filter(({ name }) => normalizeText(name).includes(normalizedQuery))
       .sort(byName)
   }, [backdrops, query, selectedType])
+  const selectedIndex = visibleBackdrops.findIndex(({ id }) => id === selectedId)
 
   const emptyState = (
     <EmptyView
@@ -78,7 +79,9 @@ export default function BackdropsScreen({ navigation }) {
         {!hasDetailPane && <AvailabilityNote />}
       </Stack>
       <VirtualList
-        key={`${columnCount}/${selectedType}/${query}`}
+        key={columnCount}
+        initialScrollIndex={selectedIndex}
+        scrollKey={`${selectedType}/${query}`}
         data={visibleBackdrops}
         extraData={selectedId}
         numColumns={columnCount}
