@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
@@ -8,6 +8,7 @@ import { Linking, Platform } from 'react-native'
 import { LIMITS } from '../../rules/limits.js'
 import { createBackendClient } from '../../src/services/backendClient.js'
 import { newOwner } from '../support/apiUser.js'
+import { createFakeNotifier } from '../support/fakeNotifier.js'
 import { pressAndroidBackButton, testOnAndroid } from './support/androidBackButton.js'
 import { fillField, pressButton, renderApp, server } from './support/renderApp.js'
 
@@ -51,7 +52,7 @@ function uploadCsv(owner, csv) {
 }
 
 /** Opens the Import screen and picks a file. Returns the `file` of each upload request. */
-async function pickSpreadsheet(owner, { csv, assets = [PICKED_FILE] }) {
+async function pickSpreadsheet(owner, { csv, assets = [PICKED_FILE], serviceOverrides }) {
   const client = createBackendClient(server.url)
   const uploadedFiles = []
   function sendRequest(request) {
@@ -60,7 +61,10 @@ async function pickSpreadsheet(owner, { csv, assets = [PICKED_FILE] }) {
     return uploadCsv(owner, csv)
   }
   getDocumentAsync.mockResolvedValue({ assets })
-  await renderApp(owner, 'import', { backendClient: { ...client, sendRequest } })
+  await renderApp(owner, 'import', {
+    backendClient: { ...client, sendRequest },
+    ...serviceOverrides,
+  })
   await pressButton('Choose a file')
   return uploadedFiles
 }
@@ -81,6 +85,19 @@ describe('import', () => {
     await screen.findByText('Does this look right?')
     await pressAndroidBackButton()
     expect(await screen.findByText('Which column is which?')).toBeOnTheScreen()
+  })
+
+  testOnAndroid('the back button closes a screen that covers the review', async () => {
+    const owner = await newOwner(server)
+    const event = await owner.addEvent({ name: 'Gala' })
+    const notifier = createFakeNotifier()
+    await pickSpreadsheet(owner, { csv: 'Name\nUrn', serviceOverrides: { notifier } })
+    await pressButton('Review the rows')
+    await screen.findByText('Does this look right?')
+    act(() => notifier.pressNotification({ eventId: event.id }))
+    await screen.findByRole('heading', { name: 'Gala' })
+    await pressAndroidBackButton()
+    expect(await screen.findByText('Does this look right?')).toBeOnTheScreen()
   })
 
   test('ticking "Use headings as categories" removes the heading from the import', async () => {

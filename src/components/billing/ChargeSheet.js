@@ -1,5 +1,6 @@
 // Adds, edits or removes one charge. `onEdit({ previous, next }, sendRequest)` applies the change.
 import { chargeFormSchema } from '../../../rules/schemas/receiptForms.js'
+import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
 import Chip from '../common/Chip.js'
@@ -47,7 +48,7 @@ export default function ChargeSheet({ title, charge, suggestions = [], onEdit, o
   return (
     <Sheet title={title} isDirty={isDirty} footer={footer}>
       {suggestions.length > 0 && (
-        <ChipRow>
+        <ChipRow gutter={FORM_PADDING}>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion.name}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 import { byName } from '../../../rules/names.js'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
-import { useItemSearch } from '../../hooks/useItemSearch.js'
+import { useFilteredItems } from '../../hooks/useFilteredItems.js'
 import { useTable } from '../../hooks/useReplica.js'
 import { formatCount } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
@@ -40,16 +40,9 @@ export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }
   const [query, setQuery] = useState('')
   const [categoryId, setCategoryId] = useState(null)
   const [quantities, setQuantities] = useState({})
-  const searchResults = useItemSearch(query)
+  const results = useFilteredItems({ query, categoryId })
 
   const sortedCategories = useMemo(() => [...categories.values()].sort(byName), [categories])
-  const results = useMemo(
-    () =>
-      searchResults && categoryId
-        ? searchResults.filter(({ item }) => item.categoryId === categoryId)
-        : searchResults,
-    [searchResults, categoryId],
-  )
   const setQuantity = useCallback(
     (itemId, qty) => setQuantities((previous) => ({ ...previous, [itemId]: qty })),
     [],

@@ -9,6 +9,7 @@ import { useRecord, useReplica } from '../../hooks/useReplica.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { getStartOfDay } from '../../utils/dates.js'
 import { getDefaultEventTimes } from '../../utils/eventTimes.js'
+import BackdropCover from '../backdrops/BackdropCover.js'
 import { submitBooking } from '../booking/submitBooking.js'
 import ListRow from '../common/ListRow.js'
 import Photo from '../common/Photo.js'
@@ -58,7 +59,10 @@ export default function NewEventForm({ startAt, endAt, itemId, qty: initialQty, 
       )}
       {backdrop && (
         <RowGroup label="Deploys">
-          <ListRow title={backdrop.name} leading={<Photo url={backdrop.coverUrl} size={44} />} />
+          <ListRow
+            title={backdrop.name}
+            leading={<BackdropCover backdrop={backdrop} size={44} />}
+          />
         </RowGroup>
       )}
     </EventForm>

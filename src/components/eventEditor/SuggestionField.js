@@ -1,6 +1,7 @@
 // A text field that suggests values of `eventField` from the workspace's events, latest first.
 import { useMemo } from 'react'
 import { findSuggestedEvents } from '../../../rules/events/eventSearch.js'
+import { FORM_PADDING } from '../../constants/sizes.js'
 import { useEventTimeline } from '../../hooks/useEventTimeline.js'
 import Chip from '../common/Chip.js'
 import ChipRow from '../common/ChipRow.js'
@@ -28,7 +29,7 @@ export default function SuggestionField({ eventField, onSelectSuggestion, ...fie
     <Stack gap={2}>
       <TextField {...fieldProps} />
       {suggestedEvents.length > 0 && (
-        <ChipRow>
+        <ChipRow gutter={FORM_PADDING}>
           {suggestedEvents.map((event) => (
             <Chip
               key={event.id}

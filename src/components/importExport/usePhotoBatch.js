@@ -57,19 +57,12 @@ export function usePhotoBatch() {
     return itemEdits.createItem(target.id, { ...target.newItem, photoUrls: photoNames })
   }
 
-  /** Saved photos leave the batch even when a later one fails, so a retry repeats none. */
   async function savePhotos() {
-    const savedNames = []
-    try {
-      for (const group of groups) {
-        await replica.enqueueEdits(buildEdit(group))
-        savedNames.push(...group.photoNames)
-      }
-    } finally {
-      setPhotos((current) =>
-        current.filter((photo) => !photo.isLeftOut && !savedNames.includes(photo.photoName)),
-      )
-    }
+    await replica.enqueueEdits(...groups.map(buildEdit))
+    const savedNames = groups.flatMap((group) => group.photoNames)
+    setPhotos((current) =>
+      current.filter((photo) => !photo.isLeftOut && !savedNames.includes(photo.photoName)),
+    )
   }
 
   return {

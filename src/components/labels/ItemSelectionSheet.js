@@ -19,5 +19,13 @@ export default function ItemSelectionSheet(props) {
       photoUrl: item.photoUrls[0],
     }))
   }, [results, locations])
-  return <SelectionSheet pluralNoun="items" options={options} onSearch={setQuery} {...props} />
+  return (
+    <SelectionSheet
+      pluralNoun="items"
+      query={query}
+      options={options}
+      onSearch={setQuery}
+      {...props}
+    />
+  )
 }

@@ -24,5 +24,13 @@ export default function LocationSelectionSheet(props) {
   const options = allOptions.filter(({ title, subtitle }) =>
     nameKey(`${title} ${subtitle}`).includes(nameKey(query)),
   )
-  return <SelectionSheet pluralNoun="locations" options={options} onSearch={setQuery} {...props} />
+  return (
+    <SelectionSheet
+      pluralNoun="locations"
+      query={query}
+      options={options}
+      onSearch={setQuery}
+      {...props}
+    />
+  )
 }

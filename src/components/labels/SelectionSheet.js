@@ -14,7 +14,14 @@ import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 
 /** `options` is `[{ id, title, subtitle, photoUrl?, icon? }]`, or null while a search is pending. */
-export default function SelectionSheet({ pluralNoun, options, initialIds, onSearch, onClose }) {
+export default function SelectionSheet({
+  pluralNoun,
+  query,
+  options,
+  initialIds,
+  onSearch,
+  onClose,
+}) {
   const [ids, setIds] = useState(initialIds)
   const selectedIds = new Set(ids)
   const areAllSelected = options?.length > 0 && options.every(({ id }) => selectedIds.has(id))
@@ -68,6 +75,7 @@ export default function SelectionSheet({ pluralNoun, options, initialIds, onSear
         <SearchField label={`Search ${pluralNoun}`} onSearch={onSearch} />
       </Stack>
       <VirtualList
+        scrollKey={query}
         data={options}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}

@@ -1,6 +1,6 @@
 // An item's photos: a swipeable pager with thumbnails. Pressing a photo shows it uncropped.
 import { useRef, useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { COVER_PHOTO_HEIGHTS, MIN_TOUCH_SIZE, RADIUS } from '../../../constants/sizes.js'
 import { useLayout } from '../../../hooks/useLayout.js'
 import { usePalette } from '../../../hooks/usePalette.js'
@@ -21,6 +21,10 @@ export default function ItemGallery({ item }) {
   const handleScroll = ({ nativeEvent }) =>
     setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
 
+  // On rotation a native ScrollView keeps its offset, which then lies between two pages.
+  const realignPager = () =>
+    pagerRef.current.scrollTo({ x: pageIndex * pageWidth, animated: false })
+
   return (
     <Stack gap={8}>
       <View
@@ -34,6 +38,7 @@ export default function ItemGallery({ item }) {
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onScroll={handleScroll}
+          onContentSizeChange={Platform.OS === 'web' ? undefined : realignPager}
         >
           {photoUrls.map((url, index) => (
             <Touchable

@@ -1,4 +1,5 @@
 // Imports a spreadsheet in steps: file, columns, review and result.
+import { useIsFocused } from '@react-navigation/native'
 import { useUnsavedChangesGuard } from '../../../components/common/useUnsavedChangesGuard.js'
 import ColumnsStep from '../../../components/importExport/ColumnsStep.js'
 import DoneStep from '../../../components/importExport/DoneStep.js'
@@ -19,8 +20,11 @@ const COMPONENTS_BY_STEP = {
 
 export default function ImportScreen() {
   const importFlow = useSpreadsheetImport()
+  const isFocused = useIsFocused()
   useUnsavedChangesGuard(importFlow.step === 'columns' || importFlow.step === 'review')
-  useAndroidBackButton(importFlow.step === 'review', () => importFlow.goToStep('columns'))
+  useAndroidBackButton(isFocused && importFlow.step === 'review', () =>
+    importFlow.goToStep('columns'),
+  )
   const Step = COMPONENTS_BY_STEP[importFlow.step]
   return <Step importFlow={importFlow} />
 }
