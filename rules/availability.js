@@ -61,6 +61,10 @@ export function available(stock, itemId, window, exceptEventId) {
   return stock.items.get(itemId).qtyOwned - (stock.reuseStock ? peakHeld(holds) : totalHeld(holds))
 }
 
+/** Uses the peak, because consecutive holds can sum to more than `qtyOwned` with no event short. */
+export const getShortQuantity = (stock, item, window) =>
+  Math.max(0, peakHeld(holdsDuring(stock, item.id, window)) - item.qtyOwned)
+
 /** The events behind some holds, earliest first, each with its units. */
 export function eventsHolding(holds) {
   const byId = new Map()

@@ -1,4 +1,4 @@
-// A backdrop's lines joined to their items, and its rental value.
+// A backdrop's lines, its rental value and the number of free sets.
 import { subtotalOf } from './money.js'
 
 /** Returns `[{ item, qty }]`. `items` is a Map by id; a line whose item was deleted is skipped. */
@@ -14,3 +14,14 @@ export const listBackdropsWithItem = (backdrops, itemId) =>
 /** `itemLines` is the result of `joinLineItems`. */
 export const calculateRentalValue = (itemLines) =>
   subtotalOf(itemLines.map(({ item, qty }) => ({ qty, unitPrice: item.rentalPrice })))
+
+/** Sums the quantities of lines with the same `itemId`, keeping the order of first appearance. */
+export function mergeLines(lines) {
+  const quantities = new Map()
+  for (const { itemId, qty } of lines) quantities.set(itemId, (quantities.get(itemId) ?? 0) + qty)
+  return Array.from(quantities, ([itemId, qty]) => ({ itemId, qty }))
+}
+
+/** Returns how many whole sets are free. `lines` is a non-empty array of `{ qty, availableQty }`. */
+export const countFreeSets = (lines) =>
+  Math.min(...lines.map(({ qty, availableQty }) => Math.floor(availableQty / qty)))

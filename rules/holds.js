@@ -13,12 +13,15 @@ export const uncountedQty = (line) =>
 
 export const ownQty = (line) => line.qty - line.subHiredQty
 
+/** Missing units count against a line's sub-hired part first. */
+export const getSupplierMissingQty = (line) => Math.min(line.missingQty, line.subHiredQty)
+
 /**
  * Where the business's own units on a line are. Counted units are put down to the supplier first,
  * so that a unit is never promised while it may still be at the venue.
  */
 export function ownUnits(line) {
-  const lost = Math.max(line.missingQty - line.subHiredQty, line.writtenOffQty)
+  const lost = Math.max(line.missingQty - getSupplierMissingQty(line), line.writtenOffQty)
   const sound = Math.max(0, ownQty(line) - lost - line.repairQty - line.scrappedQty)
   const away = Math.min(uncountedQty(line), sound)
   return { away, back: sound - away, missing: lost - line.writtenOffQty, repair: line.repairQty }

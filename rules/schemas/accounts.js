@@ -4,6 +4,7 @@ import { LIMITS } from '../limits.js'
 import { flag } from './fields.js'
 
 export const CODE_LENGTH = 8
+export const MIN_PASSWORD_LENGTH = 8
 export const RESET_CODE_TTL_MINUTES = 30
 
 const EMAIL_MESSAGE = 'Enter an e-mail address such as you@example.com.'
@@ -19,7 +20,10 @@ const password = z
   .string('Enter your password.')
   .max(LIMITS.password, `Use at most ${LIMITS.password} characters.`)
 
-const newPassword = password.min(8, 'Use at least 8 characters.')
+const newPassword = password.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+)
 
 const currentPassword = password.min(1, 'Enter your password.')
 

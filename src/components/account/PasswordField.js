@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import { useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
+import { MIN_PASSWORD_LENGTH } from '../../../rules/schemas/accounts.js'
 import { MIN_TOUCH_SIZE } from '../../constants/sizes.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import FieldContainer from '../common/FieldContainer.js'
@@ -15,7 +16,11 @@ export default function PasswordField({ label, error, isNew, onChange, ...inputP
   const inputStyle = useInputStyle(error)
   const [isVisible, setIsVisible] = useState(false)
   return (
-    <FieldContainer label={label} error={error} hint={isNew && 'At least 8 characters.'}>
+    <FieldContainer
+      label={label}
+      error={error}
+      hint={isNew && `At least ${MIN_PASSWORD_LENGTH} characters.`}
+    >
       <View style={styles.container}>
         <TextInput
           aria-label={label}

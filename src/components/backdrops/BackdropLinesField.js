@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash-2'
 import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { calculateRentalValue, joinLineItems } from '../../../rules/backdrops.js'
+import { calculateRentalValue, joinLineItems, mergeLines } from '../../../rules/backdrops.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useTable } from '../../hooks/useReplica.js'
 import { openSheet } from '../../store/sheetStore.js'
@@ -21,13 +21,6 @@ import Stepper from '../common/Stepper.js'
 
 // The remaining lines are outside the viewport, so they mount in a background render.
 const INITIAL_LINE_COUNT = 4
-
-/** Sums the quantities of lines with the same `itemId`, keeping the order of first appearance. */
-function mergeLines(lines) {
-  const quantities = new Map()
-  for (const { itemId, qty } of lines) quantities.set(itemId, (quantities.get(itemId) ?? 0) + qty)
-  return Array.from(quantities, ([itemId, qty]) => ({ itemId, qty }))
-}
 
 function swapLines(lines, firstIndex, secondIndex) {
   const swappedLines = [...lines]

@@ -1,5 +1,6 @@
 // A backdrop's cover, name and notes, and how many sets are free on the selected dates.
 import { StyleSheet } from 'react-native'
+import { countFreeSets } from '../../../rules/backdrops.js'
 import { BACKDROP_TYPE_TITLES } from '../../constants/backdropTypes.js'
 import { COVER_PHOTO_HEIGHTS, GUTTER, RADIUS } from '../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../hooks/useAvailabilityWindow.js'
@@ -13,8 +14,7 @@ import Tag from '../common/Tag.js'
 import BackdropCover from './BackdropCover.js'
 
 function buildStats(lines, isCustomWindow) {
-  const setCounts = lines.map(({ availableQty, qty }) => Math.floor(availableQty / qty))
-  const freeSetCount = Math.min(...setCounts)
+  const freeSetCount = countFreeSets(lines)
   return [
     { label: 'Items', value: lines.length },
     { label: 'Pieces', value: lines.reduce((sum, { qty }) => sum + qty, 0) },

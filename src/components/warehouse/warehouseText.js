@@ -1,6 +1,7 @@
 // The sentences on pull lists and put-away lists.
 import moment from 'moment'
 import pluralize from 'pluralize'
+import { getSupplierMissingQty } from '../../../rules/holds.js'
 import { capitalizeText } from '../../../rules/text.js'
 import { hasPullDifference, isPulled } from '../../../rules/warehouse/pullList.js'
 
@@ -56,9 +57,10 @@ const formatSupplierReturn = (qty, supplier) =>
   supplier ? `${qty} back to supplier (${supplier})` : `${qty} back to supplier`
 
 /** Missing units count against `subHiredQty` first. */
-export function formatSubHireStatus({ subHiredQty, missingQty, supplier }) {
-  if (missingQty >= subHiredQty) return `The supplier’s ${subHiredQty} count as missing`
-  return formatSupplierReturn(subHiredQty - missingQty, supplier)
+export function formatSubHireStatus(line) {
+  const returnQty = line.subHiredQty - getSupplierMissingQty(line)
+  if (returnQty === 0) return `The supplier’s ${line.subHiredQty} count as missing`
+  return formatSupplierReturn(returnQty, line.supplier)
 }
 
 /** Returns "Keep 80 for Saturday’s wedding; 40 go back to A1". */

@@ -12,6 +12,7 @@ import { reserveItemForEvent } from '../../booking/reserveForEvent.js'
 import ActionBar from '../../common/ActionBar.js'
 import ActionButton from '../../common/ActionButton.js'
 import AppText from '../../common/AppText.js'
+import DeferredContent from '../../common/DeferredContent.js'
 import IconButton from '../../common/IconButton.js'
 import NotFoundScreen from '../../common/NotFoundScreen.js'
 import Screen, { DetailPaneContext } from '../../common/Screen.js'
@@ -40,6 +41,7 @@ export default function ItemDetail({ itemId }) {
 
   const { availableQty, color } = describeAvailability(stock, item, window)
   const openEditor = () => navigation.navigate('ItemEditor', { itemId })
+  const hasPhotos = item.photoUrls.length > 0
   const stats = [
     { label: 'Owned', value: item.qtyOwned },
     { label: isCustom ? 'Available' : 'Free today', value: availableQty, color },
@@ -77,7 +79,7 @@ export default function ItemDetail({ itemId }) {
       footer={footer}
       refreshControl={<SyncRefreshControl />}
     >
-      {item.photoUrls.length > 0 && <ItemGallery key={item.photoUrls.length} item={item} />}
+      {hasPhotos && <ItemGallery key={item.photoUrls.length} item={item} />}
       <Stack gap={4}>
         {category && <Tag title={category.name} />}
         <AppText variant="title" role="heading" aria-level={2}>
@@ -93,7 +95,9 @@ export default function ItemDetail({ itemId }) {
       {!isDetailPane && <AvailabilityNote itemId={itemId} />}
       <StatsCard stats={stats} />
       <ItemAttributes item={item} />
-      <ReservationCalendar key={dayRange.firstDay} item={item} initialDay={dayRange.firstDay} />
+      <DeferredContent isEnabled={hasPhotos}>
+        <ReservationCalendar key={dayRange.firstDay} item={item} initialDay={dayRange.firstDay} />
+      </DeferredContent>
     </Screen>
   )
 }

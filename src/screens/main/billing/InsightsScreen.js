@@ -44,7 +44,7 @@ function Reports({ billingReports, stockQuery }) {
   const [workspaceReport] = billingReports
   const report =
     billingReports.find(({ currency }) => currency === selectedCurrency) ?? workspaceReport
-  // The stock rankings start below the viewport, so they are rendered at low priority.
+  // On a phone the stock rankings start below the viewport, so they are rendered at low priority.
   const stockReport = useDeferredValue(stockQuery.data)
   const rankings = [
     formatTopEarners(report),

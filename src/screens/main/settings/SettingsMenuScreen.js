@@ -1,5 +1,6 @@
 // The Settings screen: groups of rows in one column, or in two on a wide window.
 import { StyleSheet } from 'react-native'
+import DeferredContent from '../../../components/common/DeferredContent.js'
 import Screen from '../../../components/common/Screen.js'
 import Stack from '../../../components/common/Stack.js'
 import ReminderSettings from '../../../components/reminders/ReminderSettings.js'
@@ -14,7 +15,7 @@ import { useLayout } from '../../../hooks/useLayout.js'
 const GROUP_GAP = 22
 
 export default function SettingsMenuScreen() {
-  const { isSplitView } = useLayout()
+  const { isTablet, isSplitView } = useLayout()
   return (
     <Screen title="Settings" contentWidth={isSplitView ? 'wide' : 'form'}>
       <Stack gap={GROUP_GAP} style={isSplitView && styles.columns}>
@@ -26,8 +27,10 @@ export default function SettingsMenuScreen() {
           <DeviceSettings />
         </Stack>
         <Stack fill={isSplitView} gap={GROUP_GAP}>
-          <ScreenLinks />
-          <AccountSettings />
+          <DeferredContent isEnabled={!isTablet}>
+            <ScreenLinks />
+            <AccountSettings />
+          </DeferredContent>
         </Stack>
       </Stack>
     </Screen>
