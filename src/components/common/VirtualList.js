@@ -12,9 +12,6 @@ const SCROLL_ANCHORING = { disabled: true }
 // Each batch of the first render costs a commit and a layout. The default batch is 2 rows.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 12 }
 
-// FlashList's default on a phone. Its default on web renders twice as many rows out of view.
-const DRAW_DISTANCE = 250
-
 // FlashList computes a layout for every row of `data`, so the initial render gets only this many.
 const MAX_VISIBLE_ROW_COUNT = 30
 
@@ -79,7 +76,6 @@ export default function VirtualList({
       ListFooterComponent={isTruncated ? null : ListFooterComponent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
       CellRendererComponent={ListCell}
       overrideProps={OVERRIDE_PROPS}
       {...props}
