@@ -3,9 +3,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash-2'
-import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { calculateRentalValue, joinLineItems, mergeLines } from '../../../rules/backdrops.js'
+import { useIsInitialRender } from '../../hooks/useIsInitialRender.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
 import { useTable } from '../../hooks/useReplica.js'
 import { openSheet } from '../../store/sheetStore.js'
@@ -32,7 +32,7 @@ function swapLines(lines, firstIndex, secondIndex) {
 export default function BackdropLinesField({ value, onChange, error }) {
   const items = useTable('items')
   const formatAmount = useMoneyFormatter()
-  const renderedCount = useDeferredValue(Infinity, INITIAL_LINE_COUNT)
+  const renderedCount = useIsInitialRender() ? INITIAL_LINE_COUNT : Infinity
   const lines = value.filter(({ itemId }) => items.has(itemId))
   const rentalValue = formatAmount(calculateRentalValue(joinLineItems(lines, items)))
 
