@@ -1,6 +1,8 @@
 // Catalog search. It diffs each new version of the tables, so an edit reindexes only the changed items.
 import { LIMITS } from '../limits.js'
+import { createIndexReader } from './indexReader.js'
 import { createInvertedIndex } from './invertedIndex.js'
+import { concatLists } from './keyLists.js'
 import { rankDocuments } from './ranking.js'
 import { createThesaurus } from './thesaurus.js'
 import { getFieldTexts, normalizeText, tokenizeText } from './tokens.js'
@@ -11,57 +13,62 @@ const padNumber = (digits) => digits.padStart(10, '0')
 const createSortKey = (item) =>
   [normalizeText(item.name).replace(/\d+/g, padNumber), item.id].join('\0')
 
-function getBucketResults({ keys: results, synonym }) {
-  results.sort((a, b) => a.sortIndex - b.sortIndex)
-  return synonym ? results.map(({ item }) => ({ item, matchedSynonym: synonym })) : results
-}
+const compareSortKeys = (a, b) => (a.sortKey < b.sortKey ? -1 : 1)
+const compareSortIndexes = (a, b) => a.sortIndex - b.sortIndex
+
+const getBucketResults = ({ keys: results, synonym }) =>
+  synonym ? results.map(({ item }) => ({ item, matchedSynonym: synonym })) : results
 
 export function createCatalogSearch() {
   // The index's document keys are the result objects themselves, so a query needs no lookup per result.
   const index = createInvertedIndex()
-  const entriesById = new Map()
-  const resultsBySortKey = new Map()
+  const itemIds = new Set()
   let tables = {}
   let thesaurus
-  let sortKeys = []
-  let unindexedSortKeys = []
+  let reader = null
+  let entries = []
+  let unindexedEntries = []
   let allResults = []
 
   const getCategoryName = (item) => tables.categories.get(item.categoryId)?.name
-  const getResults = (keys) => keys.map(resultsBySortKey.get, resultsBySortKey)
-  const filterExistingKeys = (keys) => keys.filter(resultsBySortKey.has, resultsBySortKey)
 
   function removeStaleEntries() {
-    entriesById.forEach(({ result, sortKey, categoryName }, id) => {
-      const item = tables.items.get(id)
-      if (item === result.item && getCategoryName(item) === categoryName) return
-      entriesById.delete(id)
-      resultsBySortKey.delete(sortKey)
-      index.removeDocument(result)
+    const staleResults = []
+    entries = entries.filter(({ result, categoryName }) => {
+      const { item } = result
+      const isCurrent = tables.items.get(item.id) === item && getCategoryName(item) === categoryName
+      if (!isCurrent) staleResults.push(result)
+      return isCurrent
     })
-    sortKeys = filterExistingKeys(sortKeys)
-    unindexedSortKeys = filterExistingKeys(unindexedSortKeys)
+    staleResults.forEach(({ item }) => itemIds.delete(item.id))
+    index.removeDocuments(staleResults)
   }
 
   function addMissingEntries() {
     tables.items.forEach((item, id) => {
-      if (entriesById.has(id)) return
-      const result = { item, sortIndex: 0 }
-      const sortKey = createSortKey(item)
-      entriesById.set(id, { result, sortKey, categoryName: getCategoryName(item) })
-      resultsBySortKey.set(sortKey, result)
-      sortKeys.push(sortKey)
-      unindexedSortKeys.push(sortKey)
+      if (itemIds.has(id)) return
+      itemIds.add(id)
+      entries.push({
+        result: { item, sortIndex: 0 },
+        sortKey: createSortKey(item),
+        categoryName: getCategoryName(item),
+        isIndexed: false,
+      })
     })
   }
 
   function sortEntries() {
-    allResults = getResults(sortKeys.sort())
-    allResults.forEach((result, sortIndex) => {
+    allResults = entries.sort(compareSortKeys).map(({ result }, sortIndex) => {
       result.sortIndex = sortIndex
+      return result
     })
     // Indexing in name order leaves the postings nearly sorted, which makes sorting results cheap.
-    unindexedSortKeys.sort()
+    unindexedEntries = entries.filter((entry) => !entry.isIndexed)
+  }
+
+  function indexEntry(entry) {
+    index.addDocument(entry.result, getFieldTexts(entry.result.item, entry.categoryName))
+    entry.isIndexed = true
   }
 
   /** `nextTables` is `{ items, categories, synonyms }`: immutable Maps of immutable records by id. */
@@ -75,15 +82,14 @@ export function createCatalogSearch() {
       removeStaleEntries()
       addMissingEntries()
       sortEntries()
+      reader = null
     }
   }
 
   /** Indexes at most `batchSize` new or changed items. Returns true while more remain. */
   function indexNextBatch(batchSize) {
-    for (const result of getResults(unindexedSortKeys.splice(0, batchSize))) {
-      index.addDocument(result, getFieldTexts(result.item, getCategoryName(result.item)))
-    }
-    return unindexedSortKeys.length > 0
+    unindexedEntries.splice(0, batchSize).forEach(indexEntry)
+    return unindexedEntries.length > 0
   }
 
   /** Returns `[{ item, matchedSynonym? }]` in rank order, or every item when `query` has no words. */
@@ -91,10 +97,11 @@ export function createCatalogSearch() {
     const words = tokenizeText(query.slice(0, LIMITS.shortText))
     if (words.length === 0) return allResults
     indexNextBatch(Infinity)
-    return [].concat(...rankDocuments(index, thesaurus, words).map(getBucketResults))
+    reader ??= createIndexReader(index, compareSortIndexes)
+    return concatLists(rankDocuments(reader, thesaurus, words).map(getBucketResults))
   }
 
-  const getUnindexedCount = () => unindexedSortKeys.length
+  const getUnindexedCount = () => unindexedEntries.length
 
   return { setTables, getUnindexedCount, indexNextBatch, searchItems }
 }

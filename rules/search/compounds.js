@@ -1,41 +1,29 @@
 // Matches a compound however it is spaced: "cakestand" finds "cake stand", and the reverse.
-import { stemWord } from './tokens.js'
+import { isNumber, stemWord } from './tokens.js'
 
 const MIN_PART_LENGTH = 2
 
 // Numbers are excluded, because "1 20" is not "120".
-const isCompoundPart = (word) => word.length >= MIN_PART_LENGTH && !/^\d/.test(word)
+const isCompoundPart = (word) => word.length >= MIN_PART_LENGTH && !isNumber(word)
 
-/** Returns the terms of the two-word phrases that spell `word`. */
-function findSplitTerms({ vocabulary, findPhrase }, word) {
+/** Returns the stems of each two-word phrase that spells `word` and starts with an indexed stem. */
+export function findSplitStems(vocabulary, word) {
   if (!isCompoundPart(word)) return []
-  const terms = []
+  const phrases = []
   for (let offset = MIN_PART_LENGTH; offset <= word.length - MIN_PART_LENGTH; offset++) {
     const firstPart = word.slice(0, offset)
-    if (!vocabulary.findByStem(firstPart)) continue
-    terms.push(findPhrase([firstPart, stemWord(word.slice(offset))]))
+    if (vocabulary.findByStem(firstPart)) phrases.push([firstPart, stemWord(word.slice(offset))])
   }
-  return terms
+  return phrases
 }
 
-/** Returns the terms that spell `words[wordIndex]` and the next word as one. */
-function findJoinedTerms({ vocabulary }, words, wordIndex) {
-  const parts = words.slice(wordIndex, wordIndex + 2)
-  if (parts.length < 2 || !parts.every(isCompoundPart)) return []
-  const compound = parts.join('')
+/** Matches `words[wordIndex]` and the next word, spelled as one. */
+export function matchJoinedWords(reader, words, wordIndex) {
+  const word = words[wordIndex]
+  const nextWord = words[wordIndex + 1]
+  if (!nextWord || !isCompoundPart(word) || !isCompoundPart(nextWord)) return []
   const isPrefix = wordIndex + 2 === words.length
-  const prefixTerms = isPrefix ? vocabulary.findByPrefix(compound) : []
-  return [vocabulary.findByStem(stemWord(compound)), ...prefixTerms]
-}
-
-/** Returns, for each of `words`, the terms that match it with different spacing. */
-export function findCompoundTerms(index, words) {
-  const joinedTermsByWord = words.map((_, wordIndex) => findJoinedTerms(index, words, wordIndex))
-  return words.map((word, wordIndex) =>
-    [
-      ...findSplitTerms(index, word),
-      ...joinedTermsByWord[wordIndex],
-      ...(joinedTermsByWord[wordIndex - 1] ?? []),
-    ].filter(Boolean),
-  )
+  return isPrefix
+    ? reader.matchPrefix(word + nextWord)
+    : reader.matchStem(stemWord(word + nextWord))
 }

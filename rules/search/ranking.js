@@ -1,73 +1,82 @@
 // Finds the documents that match every query word, as buckets `{ keys, cost, synonym }` in rank order.
 // The documents in one bucket matched each word through the same matcher.
+import { removeDuplicates } from './keyLists.js'
 import { buildFuzzyMatchers, buildMatchers } from './matchers.js'
-import { extractIntersection } from './setOperations.js'
 
 // Typos are matched only when a query has fewer results than this.
 const MIN_RESULT_COUNT = 3
 const STOP_WORDS = new Set(['and', 'by', 'for', 'of', 'the', 'with'])
 
-const sortByCost = (list) => [...list].sort((a, b) => a.cost - b.cost)
+const compareCosts = (a, b) => a.cost - b.cost
+const isEmpty = (list) => list.length === 0
+const countPostings = (matchers) =>
+  matchers.reduce((count, { field }) => count + field.keys.length, 0)
 
-function countPostings(matchers) {
-  let postingCount = 0
-  for (const { keySets } of matchers) {
-    postingCount = keySets.reduce((count, keys) => count + keys.size, postingCount)
-  }
-  return postingCount
+/** Keeps each document only in the first of `buckets` that contains it. */
+function deduplicateBuckets(buckets) {
+  const keyLists = removeDuplicates(buckets.map((bucket) => bucket.keys))
+  return buckets.map(({ cost, synonym }, index) => ({ keys: keyLists[index], cost, synonym }))
 }
 
-/** Puts each document in the bucket of the first of `matchers` that contains it. */
-function createBuckets(matchers) {
-  // A Set keeps insertion order, so each matcher's new keys form one contiguous range of the union.
-  const union = new Set()
-  const ranges = matchers.map(({ keySets, cost, synonym }) => {
-    const start = union.size
-    keySets.forEach((keySet) => keySet.forEach(union.add, union))
-    return { start, end: union.size, cost, synonym }
+/** Splits each bucket by the first of `matchers` that contains each document, and drops the others. */
+function splitBuckets(buckets, matchers) {
+  const nextBuckets = []
+  buckets.forEach((bucket) => {
+    let remainingKeys = bucket.keys
+    for (let index = 0; index < matchers.length; index++) {
+      const { field, cost, synonym } = matchers[index]
+      const keys = field.filterKeys(remainingKeys)
+      if (keys.length === 0) continue
+      nextBuckets.push({ keys, cost: bucket.cost + cost, synonym: bucket.synonym ?? synonym })
+      if (keys.length === remainingKeys.length || index === matchers.length - 1) break
+      const matchedKeys = new Set(keys)
+      remainingKeys = remainingKeys.filter((key) => !matchedKeys.has(key))
+    }
   })
-  const keys = Array.from(union)
-  return ranges.map(({ start, end, cost, synonym }) => ({
-    keys: keys.slice(start, end),
+  return nextBuckets
+}
+
+/** One word can match most of the catalog, so this uses the keys that its matches keep sorted. */
+function matchOneWord(matchers) {
+  const buckets = matchers.map(({ field, cost, synonym }) => ({
+    keys: field.getSortedKeys(),
     cost,
     synonym,
   }))
+  const isSingleMatch = matchers.length === matchers[0].match.length
+  return isSingleMatch ? buckets : deduplicateBuckets(buckets)
 }
 
-/** Splits `bucket` by the first of `matchers` that contains each document, and drops the others. */
-function splitBucket(bucket, matchers) {
-  const remainingKeys = new Set(bucket.keys)
-  const buckets = []
-  for (const { keySets, cost, synonym } of matchers) {
-    if (remainingKeys.size === 0) break
-    const keys = [].concat(...keySets.map((keySet) => extractIntersection(remainingKeys, keySet)))
-    if (keys.length === 0) continue
-    buckets.push({ keys, cost: bucket.cost + cost, synonym: bucket.synonym ?? synonym })
-  }
-  return buckets
-}
-
-function matchAllWords(matchersByWord) {
+function matchSeveralWords(reader, matchersByWord) {
   // Starting from the rarest word minimizes the number of candidates.
-  const [rarestMatchers, ...otherMatchers] = matchersByWord
-    .map(sortByCost)
-    .sort((a, b) => countPostings(a) - countPostings(b))
-  let buckets = createBuckets(rarestMatchers)
-  for (const matchers of otherMatchers) {
-    buckets = buckets.flatMap((bucket) => splitBucket(bucket, matchers))
-  }
-  return sortByCost(buckets)
+  const rarestFirst = [...matchersByWord].sort((a, b) => countPostings(a) - countPostings(b))
+  const candidates = rarestFirst[0].map(({ field, cost, synonym }) => ({
+    keys: field.keys,
+    cost,
+    synonym,
+  }))
+  const buckets = deduplicateBuckets(rarestFirst.slice(1).reduce(splitBuckets, candidates))
+  buckets.forEach(({ keys }) => reader.sortKeys(keys))
+  return buckets.sort(compareCosts)
 }
 
-function matchQuery(index, thesaurus, words) {
-  const matchersByWord = buildMatchers(index, thesaurus, words)
-  const buckets = matchAllWords(matchersByWord)
+function matchAllWords(reader, matchersByWord) {
+  if (matchersByWord.some(isEmpty)) return []
+  matchersByWord.forEach((matchers) => matchers.sort(compareCosts))
+  if (matchersByWord.length === 1) return matchOneWord(matchersByWord[0])
+  return matchSeveralWords(reader, matchersByWord)
+}
+
+function matchQuery(reader, thesaurus, words) {
+  const matchersByWord = buildMatchers(reader, thesaurus, words)
+  const buckets = matchAllWords(reader, matchersByWord)
   const resultCount = buckets.reduce((count, { keys }) => count + keys.length, 0)
   if (resultCount >= MIN_RESULT_COUNT) return buckets
 
-  const fuzzyMatchersByWord = buildFuzzyMatchers(index, thesaurus, words, matchersByWord)
-  if (fuzzyMatchersByWord.flat().length === 0) return buckets
+  const fuzzyMatchersByWord = buildFuzzyMatchers(reader, thesaurus, words, matchersByWord)
+  if (fuzzyMatchersByWord.every(isEmpty)) return buckets
   return matchAllWords(
+    reader,
     matchersByWord.map((matchers, wordIndex) => matchers.concat(fuzzyMatchersByWord[wordIndex])),
   )
 }
@@ -76,11 +85,11 @@ function matchQuery(index, thesaurus, words) {
  * `words` is a non-empty list of normalized query words. Stop words are optional, so "mr and mrs"
  * finds "Mr & Mrs". The whole query is matched too, because a synonym phrase may contain one.
  */
-export function rankDocuments(index, thesaurus, words) {
-  const buckets = matchQuery(index, thesaurus, words)
+export function rankDocuments(reader, thesaurus, words) {
+  const buckets = matchQuery(reader, thesaurus, words)
   const contentWords = words.filter((word) => !STOP_WORDS.has(word))
   if (contentWords.length === 0 || contentWords.length === words.length) return buckets
 
-  const allBuckets = sortByCost([...buckets, ...matchQuery(index, thesaurus, contentWords)])
-  return createBuckets(allBuckets.map((bucket) => ({ ...bucket, keySets: [bucket.keys] })))
+  const contentBuckets = matchQuery(reader, thesaurus, contentWords)
+  return deduplicateBuckets(buckets.concat(contentBuckets).sort(compareCosts))
 }

@@ -1,10 +1,14 @@
 // Finds the synonyms of the words and phrases in a query. Synonymy is not transitive across groups.
 import { appendToKey } from '../collections.js'
 import { BUILT_IN_GROUPS } from './builtInGroups.js'
+import { memoize } from './memoize.js'
 import { stemWord, tokenizeText } from './tokens.js'
 import { createWordList } from './wordList.js'
 
-const parsePhrase = (label) => ({ label, stems: tokenizeText(label).map(stemWord) })
+function parsePhrase(label) {
+  const stems = tokenizeText(label).map(stemWord)
+  return { label, stems, stemmedText: stems.join(' ') }
+}
 
 /** `workspaceGroups` is a list of term lists, used in addition to BUILT_IN_GROUPS. */
 export function createThesaurus(workspaceGroups) {
@@ -22,20 +26,25 @@ export function createThesaurus(workspaceGroups) {
 
   /**
    * `stemsByWord[n]` lists the candidate stems of query word n. Returns, for each word, the synonyms
-   * `{ label, stems }` of every phrase in the query that includes the word.
+   * `{ label, stemmedText }` of every phrase in the query that includes the word.
    */
   function findSynonyms(stemsByWord) {
     const synonymsByWord = stemsByWord.map(() => [])
+    function addEntrySynonyms({ stems, synonyms }, start) {
+      const isInQuery = stems.every((stem, offset) => stemsByWord[start + offset]?.includes(stem))
+      if (isInQuery) stems.forEach((_, offset) => synonymsByWord[start + offset].push(...synonyms))
+    }
     stemsByWord.forEach((firstStems, start) => {
-      const entries = firstStems.flatMap((stem) => entriesByFirstStem.get(stem) ?? [])
-      for (const { stems, synonyms } of entries) {
-        const isInQuery = stems.every((stem, offset) => stemsByWord[start + offset]?.includes(stem))
-        if (!isInQuery) continue
-        for (const list of synonymsByWord.slice(start, start + stems.length)) list.push(...synonyms)
-      }
+      firstStems.forEach((stem) => {
+        entriesByFirstStem.get(stem)?.forEach((entry) => addEntrySynonyms(entry, start))
+      })
     })
     return synonymsByWord
   }
 
-  return { stemList, findSynonyms }
+  return {
+    findSynonyms,
+    findStemsByPrefix: stemList.findByPrefix,
+    findStemsByTypo: memoize(stemList.findByTypo),
+  }
 }

@@ -1,5 +1,6 @@
 // Converts text to search tokens: lowercase, without accents, and stemmed to the singular.
 import pluralize from 'pluralize'
+import { memoize } from './memoize.js'
 
 const ASCII_TEXT = /^[ -~]*$/
 const ASCII_WORDS = /[a-z]+|\d+/g
@@ -13,9 +14,6 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 // Thai, Lao, Burmese, Korean, Khmer, Japanese and Chinese join words without spaces.
 const UNSEGMENTED_RUNS = /[\u0e01-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u3041-\u9fff]+/g
 const POSSIBLE_PLURAL = /^[a-z]{2,30}s$/
-const MAX_CACHED_STEMS = 10_000
-
-const stemCache = new Map()
 
 // Nouns whose singular and plural get different stems from pluralize's default rules.
 const SINGULAR_RULES = [
@@ -44,15 +42,14 @@ export function tokenizeText(text) {
   return normalizedText.replace(UNSEGMENTED_RUNS, ' $& ').match(UNICODE_WORDS) ?? []
 }
 
+export const isNumber = (word) => word[0] >= '0' && word[0] <= '9'
+
 export const isUnsegmented = (word) => word.search(UNSEGMENTED_RUNS) >= 0
 
+const getSingular = memoize(pluralize.singular)
+
 /** A stem is for comparison only. It is not always a word, so it must not be displayed. */
-export function stemWord(word) {
-  if (!POSSIBLE_PLURAL.test(word)) return word
-  if (stemCache.size >= MAX_CACHED_STEMS) stemCache.clear()
-  if (!stemCache.has(word)) stemCache.set(word, pluralize.singular(word))
-  return stemCache.get(word)
-}
+export const stemWord = (word) => (POSSIBLE_PLURAL.test(word) ? getSingular(word) : word)
 
 /** Returns the text of each searched field, in ranking order. */
 export const getFieldTexts = (item, categoryName = '') => [

@@ -1,6 +1,7 @@
 // A set of words with lookup by prefix and by single-character typo.
 import { distance } from 'fastest-levenshtein'
 import { appendToKey } from '../collections.js'
+import { isNumber } from './tokens.js'
 
 const AFFIX_LENGTH = 2
 
@@ -31,6 +32,8 @@ export function createWordList() {
     appendToKey(wordsByPrefix, word[0], word)
     if (word.length < AFFIX_LENGTH) return
     appendToKey(wordsByPrefix, word.slice(0, AFFIX_LENGTH), word)
+    // A number is never matched as a typo.
+    if (isNumber(word)) return
     for (const key of getTypoKeys(word, word.length)) appendToKey(wordsByTypoKey, key, word)
   }
 

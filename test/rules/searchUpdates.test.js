@@ -93,7 +93,7 @@ test('the result of an empty query is cached while the tables are unchanged', ()
 })
 
 test('the index finds the same items as a linear scan', () => {
-  const itemsArbitrary = fc.array(itemArbitrary, { maxLength: 12 })
+  const itemsArbitrary = fc.array(itemArbitrary, { maxLength: 100, size: 'max' })
   const property = fc.property(itemsArbitrary, textArbitrary, (items, query) => {
     const results = searchCatalog(items, query, { synonymGroups: [SYNONYM_GROUP] })
     const expected = items.map(createItem).filter((item) => matchesByScan(item, query))
@@ -123,6 +123,55 @@ test('any sequence of edits and partial indexing gives the results of a new inde
     )
   })
   fc.assert(property, PROPERTY_OPTIONS)
+})
+
+test('searches between edits give the results of a new index', () => {
+  const stepArbitrary = fc.record({
+    index: fc.nat(5),
+    fields: fc.option(itemArbitrary),
+    query: textArbitrary,
+  })
+  const property = fc.property(fc.array(stepArbitrary, { maxLength: 20, size: 'max' }), (steps) => {
+    const catalogSearch = createCatalogSearch()
+    let tables = createTables([], { synonymGroups: [['zo', 'ki qa']] })
+    for (const { index, fields, query } of steps) {
+      tables = replaceItem(tables, index, fields)
+      catalogSearch.setTables(tables)
+      const expected = createIndexedSearch(tables).searchItems(query)
+      assert.deepEqual(catalogSearch.searchItems(query), expected)
+    }
+  })
+  fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 30 })
+})
+
+test('earlier searches do not change the results of a query', () => {
+  const itemsArbitrary = fc.array(itemArbitrary, { minLength: 60, maxLength: 60 })
+  const queriesArbitrary = fc.array(textArbitrary, { minLength: 10, maxLength: 10 })
+  const property = fc.property(
+    itemsArbitrary,
+    queriesArbitrary,
+    (items, [query, ...earlierQueries]) => {
+      const tables = createTables(items, { synonymGroups: [SYNONYM_GROUP] })
+      const catalogSearch = createIndexedSearch(tables)
+      earlierQueries.forEach(catalogSearch.searchItems)
+      assert.deepEqual(
+        catalogSearch.searchItems(query),
+        createIndexedSearch(tables).searchItems(query),
+      )
+    },
+  )
+  fc.assert(property, PROPERTY_OPTIONS)
+})
+
+test('a prefix can match more terms than a function call can take as arguments', () => {
+  const items = Array.from({ length: 400 }, (_, itemIndex) => ({
+    name: 'Crate',
+    description: Array.from(
+      { length: 500 },
+      (_, index) => 1_000_000 + itemIndex * 500 + index,
+    ).join(' '),
+  }))
+  assert.equal(searchCatalog(items, '1').length, items.length)
 })
 
 test('any item is found by its own name', () => {
