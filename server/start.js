@@ -7,6 +7,7 @@ import { startChores } from './chores.js'
 import { connect } from './db/connection.js'
 import { migrate, migrationState } from './db/migrate.js'
 import { drain } from './http/drain.js'
+import { createHttpServer } from './http/httpServer.js'
 import { createPhotoFiles } from './photos/files.js'
 
 // Longer than a proxy's own 60 seconds, and than the 10 between a device's polls.
@@ -48,7 +49,7 @@ export async function startServer({
   const files = createPhotoFiles(settings.photoFolder)
   const services = { db, files, mailer, clock, log, settings }
 
-  const server = wrap(createApp(services)).listen(settings.port, settings.host)
+  const server = createHttpServer(wrap(createApp(services))).listen(settings.port, settings.host)
   server.keepAliveTimeout = KEEP_ALIVE
   await once(server, 'listening')
   const stopChores = startChores(services)
