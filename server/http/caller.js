@@ -7,7 +7,7 @@ export const bearerTokenHash = (request) =>
   digest(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '')
 
 /**
- * Gives `{ tokenHash, userId, email, memberId, role, workspaceId }`, or nothing on a public route.
+ * Returns the row of `findSession`, or an empty object on a public route.
  * `meantFor` is the workspace that the request was made in, which the caller may since have left.
  */
 export function identify(db, access, tokenHash, at, meantFor) {

@@ -8,7 +8,7 @@ import { planImport } from '../../rules/imports/planImport.js'
 import { buildPreview, findBlockingProblem } from '../../rules/imports/preview.js'
 import { LIMITS } from '../../rules/limits.js'
 import { Refusal } from '../../rules/refusal.js'
-import { syncStateOf } from '../sync/queries.js'
+import { getLastRevision } from '../sync/queries.js'
 import { mapInSlices } from '../timeSlicing.js'
 import { cacheAnalysis } from './analysisCache.js'
 import { iterateCatalogItems, loadCatalog } from './catalogQueries.js'
@@ -42,7 +42,7 @@ export async function analyzeSheet(call, sheets, options) {
     createRowParser(layout, options.decimalMark),
   )
   // The revision is read first, so a write between the slices makes the commit plan again.
-  const catalogRevision = syncStateOf(call).lastRevision
+  const catalogRevision = getLastRevision(call)
   const catalog = loadCatalog(call, await mapInSlices(iterateCatalogItems(call), (item) => item))
   await yieldToEventLoop()
   const plan = planImport(parsedRows, catalog, randomUUID)

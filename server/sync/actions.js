@@ -8,7 +8,7 @@ import { changedEvents } from '../events/queries.js'
 import { receiptSummaries } from '../receipts/queries.js'
 import { members } from '../workspaces/memberQueries.js'
 import { findWorkspace } from '../workspaces/queries.js'
-import { nthRevisionAfter, syncStateOf, tombstonesBetween } from './queries.js'
+import { getLastRevision, nthRevisionAfter, tombstonesBetween } from './queries.js'
 
 const PAGE_SIZE = 1000
 
@@ -38,11 +38,13 @@ function changesBetween(call, after, upTo) {
 }
 
 export function listChanges(call) {
+  const { initialRevision, syncEpoch: epoch } = call
   const { after } = call.query
-  const { lastRevision, syncEpoch: epoch } = syncStateOf(call)
-  if (after >= lastRevision) {
-    return { rows: [], next: null, cursor: lastRevision, latest: lastRevision, epoch }
+  if (after >= initialRevision) {
+    return { rows: [], next: null, cursor: initialRevision, latest: initialRevision, epoch }
   }
+  // `initialRevision` was read before this transaction, so a write may have followed it.
+  const lastRevision = getLastRevision(call)
   const cursor =
     nthRevisionAfter(call, Object.keys(CHANGED_BY_TABLE), after, PAGE_SIZE) ?? lastRevision
   const next = cursor < lastRevision ? cursor : null

@@ -6,15 +6,15 @@ export const takeRevision = (db, workspaceId) =>
     workspaceId,
   ).lastRevision
 
-export const syncStateOf = ({ db, workspaceId }) =>
-  db.get('SELECT lastRevision, syncEpoch FROM workspaces WHERE id = ?', workspaceId)
+export const getLastRevision = ({ db, workspaceId }) =>
+  db.get('SELECT lastRevision FROM workspaces WHERE id = ?', workspaceId).lastRevision
 
 /**
  * Calls `write(bulkCall)`, whose `nextRevision` counts in memory instead of updating the workspace
  * for each row. Returns the range used, as `{ afterRevision, lastRevision }`.
  */
 export function writeInBulk(call, write) {
-  const afterRevision = syncStateOf(call).lastRevision
+  const afterRevision = getLastRevision(call)
   let lastRevision = afterRevision
   write({ ...call, nextRevision: () => ++lastRevision })
   call.db.run('UPDATE workspaces SET lastRevision = ? WHERE id = ?', lastRevision, call.workspaceId)
