@@ -1,4 +1,5 @@
 // Mounts the route table. docs/architecture.md describes a route's fields.
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import express from 'express'
 import { LIMITS } from '../../rules/limits.js'
 import { invalid, notFound } from '../../rules/refusal.js'
@@ -44,15 +45,23 @@ const checkInput = (route) => (request, response, next) => {
   next()
 }
 
-const runRead = (route, call) =>
-  route.isTimeSliced ? route.handle(call) : call.db.read(() => route.handle(call))
+/** Returns the response as JSON text. */
+async function runRead(route, call) {
+  const result = route.isTimeSliced
+    ? await route.handle(call)
+    : call.db.read(() => route.handle(call))
+  // The reads of one event loop turn then write their responses back to back, which takes much less
+  // CPU time than alternating between handling a request and writing to a socket.
+  await yieldToEventLoop()
+  return JSON.stringify(result)
+}
 
 const createResponder = (route) => async (request, response) => {
   const { call } = response.locals
   if (route.send) return route.send(call, response)
   const json =
     route.method === 'get'
-      ? JSON.stringify(await runRead(route, call))
+      ? await runRead(route, call)
       : await runWrite(route, call, attemptOf(request, call))
   sendJson(request, response, route.status ?? 200, json)
 }
