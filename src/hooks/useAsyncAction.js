@@ -3,19 +3,23 @@ import { useRef, useState } from 'react'
 import { Refusal } from '../../rules/refusal.js'
 import { isRetryableError } from '../services/backendClient.js'
 import { useDevice } from './useDevice.js'
+import { useReplica } from './useReplica.js'
 
 const KEY_REUSED_MESSAGE = 'Your earlier try was saved after all. Check it before you save again.'
 
 /**
- * Returns `{ isPending, error, onRetry, runAction }`, which ErrorBanner accepts as `source`.
+ * Returns `{ isPending, error, onRetry, runAction, runNewAction }`, a `source` for ErrorBanner.
  * `runAction(callback)` calls `callback(sendRequest)` and captures anything it throws.
  */
 export function useAsyncAction() {
   const device = useDevice()
+  const replica = useReplica()
   const [state, setState] = useState({ isPending: false, error: null, onRetry: null })
   const isRunningRef = useRef(false)
   // An idempotency key is reused until the server gives a final response, so a retry applies once.
   const retryKeysRef = useRef(new Map())
+  // What the user could see when the action began, which distinguishes a repeat from a retry.
+  const snapshotRef = useRef(replica?.takeSnapshot())
 
   async function sendRequest(request) {
     const endpoint = `${request.method} ${request.path}`
@@ -23,7 +27,7 @@ export function useAsyncAction() {
       request.idempotencyKey ?? retryKeysRef.current.get(endpoint) ?? device.services.generateId()
     retryKeysRef.current.delete(endpoint)
     try {
-      return await device.sendRequest({ ...request, idempotencyKey })
+      return await device.sendRequest({ ...request, idempotencyKey, snapshot: snapshotRef.current })
     } catch (error) {
       if (isRetryableError(error)) retryKeysRef.current.set(endpoint, idempotencyKey)
       if (error.code === 'key_reused') error.message = KEY_REUSED_MESSAGE
@@ -55,5 +59,12 @@ export function useAsyncAction() {
     }
   }
 
-  return { ...state, runAction }
+  /** Like `runAction`, for a screen that stays mounted across unrelated actions. */
+  function runNewAction(callback) {
+    retryKeysRef.current.clear()
+    snapshotRef.current = replica.takeSnapshot()
+    return runAction(callback)
+  }
+
+  return { ...state, runAction, runNewAction }
 }

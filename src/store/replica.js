@@ -5,6 +5,7 @@ import { Refusal } from '../../rules/refusal.js'
 import { OFFLINE_BOOKING_MESSAGE } from '../constants/messages.js'
 import { isOfflineError } from '../services/backendClient.js'
 import { createRecordCache } from '../services/recordCache.js'
+import { createDuplicateWriteGuard } from './duplicateWriteGuard.js'
 import { createOutboxStore } from './outboxStore.js'
 import { createPlaceholderStore } from './placeholderStore.js'
 import { createRecordsStore } from './recordsStore.js'
@@ -68,6 +69,14 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
     showToast: services.showToast,
   })
 
+  const { takeSnapshot, executeOnce } = createDuplicateWriteGuard({
+    storage: services.storage,
+    scope,
+    recordsStore,
+    executeRequest,
+    pullChanges,
+  })
+
   function referencesUnsentRecord(request) {
     const requestJson = JSON.stringify([request.path, request.body])
     return outboxStore
@@ -80,8 +89,8 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
   /** Sends `request` immediately, bypassing the outbox. Throws code `offline` without a connection. */
   async function sendRequest(request) {
     const isWrite = request.method !== 'get'
-    const isBooking = isWrite && request.kind === 'events'
-    const shouldFailFast = isBooking && !connectionStore.getState().isOnline
+    const isEventWrite = isWrite && request.kind === 'events'
+    const shouldFailFast = isEventWrite && !connectionStore.getState().isOnline
     const timeoutMs = shouldFailFast ? OFFLINE_TIMEOUT_MS : request.timeoutMs
     try {
       if (isWrite && referencesUnsentRecord(request)) {
@@ -89,13 +98,18 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
         await sendToServer({ method: 'get', path: '/health', timeoutMs })
         await flushOutbox()
       }
-      const responseBody = await executeRequest({ ...request, timeoutMs })
+      const responseBody = await executeOnce({ ...request, timeoutMs })
       // The caller reads the result from `recordsStore` next, so a deferred publish is flushed.
       recordsStore.publishTables()
       if (isWrite) syncChanges()
       return responseBody
     } catch (error) {
-      if (isBooking && isOfflineError(error)) throw new Refusal('offline', OFFLINE_BOOKING_MESSAGE)
+      // The write may have been committed, or refused because the replica is stale. The Conflict
+      // sheet does its own pull.
+      if (isWrite && error.code !== 'short') syncChanges()
+      if (request.isBooking && isOfflineError(error)) {
+        throw new Refusal('offline', OFFLINE_BOOKING_MESSAGE)
+      }
       throw error
     }
   }
@@ -120,6 +134,7 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
     loadOutbox,
     pullChanges,
     syncChanges,
+    takeSnapshot,
     sendRequest,
     enqueueEdits,
     closeReplica,

@@ -65,8 +65,6 @@ export function createTallyStore({ storage, generateId, showToast }, replica) {
       await replica.sendRequest({ ...warehouseRequests.checkIn(eventId, lines), idempotencyKey })
     } catch (error) {
       if (error.code === 'key_reused') return false
-      // The refusal means that the event changed, so its saved counts are pulled for display.
-      if (error.status === 409) replica.syncChanges()
       throw error
     }
     await completeAttempt(eventId, idempotencyKey, lines)

@@ -15,6 +15,12 @@ const BOOKING_REQUESTS = {
   'check-in': warehouseRequests.checkIn(randomUUID(), []),
 }
 
+const OTHER_EVENT_REQUESTS = {
+  close: eventRequests.setStatus(randomUUID(), 'closed'),
+  'write-off': warehouseRequests.writeOff(randomUUID(), {}, 'missing'),
+  'deposit change': eventRequests.patchEvent(randomUUID(), { deposit: '50.00' }),
+}
+
 const UNUSABLE_SERVERS = {
   'never responds': () => {},
   'is replaced by a captive portal': (request, response) => response.end('<h1>Guest Wi-Fi</h1>'),
@@ -43,6 +49,13 @@ for (const [name, request] of Object.entries(BOOKING_REQUESTS)) {
       message: 'Connect to book so availability stays accurate',
     })
     assert.deepEqual(getEntries(replica), [])
+  })
+}
+
+for (const [name, request] of Object.entries(OTHER_EVENT_REQUESTS)) {
+  test(`an offline ${name} is not described as a booking`, async (t) => {
+    const { replica } = await createOfflineDevice(t)
+    await assert.rejects(replica.sendRequest(request), { message: 'Offline' })
   })
 }
 

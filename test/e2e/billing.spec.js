@@ -7,7 +7,15 @@ import {
 } from '../support/billing.js'
 import { june } from '../support/dates.js'
 import { uploadPhoto } from '../support/uploads.js'
-import { expect, getButton, getField, getText, pressButton, test } from './fixtures.js'
+import {
+  dropNextResponse,
+  expect,
+  getButton,
+  getField,
+  getText,
+  pressButton,
+  test,
+} from './fixtures.js'
 
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true })
 const getRow = (page, label) => getText(page, label).first().locator('..')
@@ -72,9 +80,7 @@ test('5 lost at 45.00 and 3 repairs at 15.00 with 8% tax bill 291.60', async ({
 test('Retry after a lost response takes one number', async ({ page, owner, signIn }) => {
   const event = await bookArchesAndVases(owner)
   await signIn(page, owner, `/events/${event.id}/receipt`)
-  await page.route('**/events/*/receipts', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  })
+  await dropNextResponse(page, '**/events/*/receipts')
   await getField(page, 'Deposit').fill('50')
   await pressButton(page, 'Save')
   await expect(getButton(page, 'Retry')).toBeVisible()

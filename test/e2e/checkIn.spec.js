@@ -2,7 +2,16 @@ import { newMember } from '../support/apiUser.js'
 import { june } from '../support/dates.js'
 import { plainPicture } from '../support/uploads.js'
 import { fetchEvent, fetchLine, getEventTimes, markGalaOut } from '../support/warehouse.js'
-import { expect, getButton, getField, getSheet, getText, pressButton, test } from './fixtures.js'
+import {
+  dropNextResponse,
+  expect,
+  getButton,
+  getField,
+  getSheet,
+  getText,
+  pressButton,
+  test,
+} from './fixtures.js'
 import { startTapCounter } from './tapCounter.js'
 
 const getCheckInPath = (event) => `/events/${event.id}/check-in`
@@ -102,7 +111,7 @@ test('a tally whose response was lost is cleared after a reload', async ({
 }) => {
   const { event } = await markGalaOut(owner)
   await signIn(page, owner, getCheckInPath(event))
-  await page.route('**/check-ins', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+  await dropNextResponse(page, '**/check-ins')
 
   await getField(page, 'Returned, Chair').fill('30')
   const failedRequest = page.waitForEvent('requestfailed')

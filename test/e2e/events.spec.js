@@ -7,6 +7,7 @@ import {
   selectMenuAction,
 } from './bookingSteps.js'
 import {
+  dropNextResponse,
   expect,
   getButton,
   getField,
@@ -167,4 +168,53 @@ test.describe('in Los Angeles at 17:30 on 10 June', () => {
     await expect(getButton(page, /^Dinner.*Today, 7:00/)).toBeVisible()
     await expect(getText(page, 'No events today.')).toBeHidden()
   })
+})
+
+for (const [buttonName, eventCount] of [
+  ['Keep one', 1],
+  ['Save again', 2],
+]) {
+  test(`"${buttonName}" leaves ${eventCount} of an event that is entered again after a lost response`, async ({
+    page,
+    owner,
+    signIn,
+  }) => {
+    async function submitNewEvent() {
+      await pressButton(page, 'New event')
+      await fillFields(page, { 'Event name': 'Gala', 'Client name': 'Ada Obi' })
+      await pressButton(page, 'Save')
+    }
+    await owner.addEvent()
+    await signIn(page, owner)
+    await dropNextResponse(page, '**/api/v1/events')
+    await submitNewEvent()
+    await expect(getButton(page, 'Retry')).toBeVisible()
+    await pressButton(page, 'Back')
+    await pressButton(page, 'Discard')
+    await expect(getText(page, 'Gala')).toBeVisible()
+
+    await submitNewEvent()
+    await pressButton(page, buttonName)
+
+    await expect(getEventTitle(page, 'Gala')).toBeVisible()
+    const { rows } = await owner.get('/events')
+    expect(rows.filter(({ name }) => name === 'Gala')).toHaveLength(eventCount)
+  })
+}
+
+test('an event can be marked out again after a lost response and an undo', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  const event = await owner.book(await owner.addItem(), 1)
+  await signIn(page, owner, `/events/${event.id}`)
+  await dropNextResponse(page, '**/status')
+  await pressButton(page, 'Mark out')
+  await expect(getButton(page, 'Check in returns')).toBeVisible()
+
+  await selectMenuAction(page, 'Undo mark out')
+  await pressButton(page, 'Mark out')
+
+  await expect(getButton(page, 'Check in returns')).toBeVisible()
 })

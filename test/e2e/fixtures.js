@@ -17,6 +17,10 @@ export const getSheet = (page) => page.getByRole('dialog')
 export const pressButton = (scope, name) => getButton(scope, name).click()
 export const openTab = (page, name) => page.getByRole('tab', { name }).click()
 
+/** Lets the next request that matches `urlPattern` reach the server, and drops its response. */
+export const dropNextResponse = (page, urlPattern) =>
+  page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 })
+
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   async server({}, provide) {

@@ -8,7 +8,15 @@ import {
   readSample,
 } from '../support/imports.js'
 import { plainPicture } from '../support/uploads.js'
-import { expect, getButton, getSheet, getText, pressButton, test } from './fixtures.js'
+import {
+  dropNextResponse,
+  expect,
+  getButton,
+  getSheet,
+  getText,
+  pressButton,
+  test,
+} from './fixtures.js'
 
 async function chooseFiles(page, buttonName, files) {
   const fileChooser = page.waitForEvent('filechooser')
@@ -71,8 +79,7 @@ test('the user chooses another sheet and corrects a column', async ({ page, owne
 
 test('Retry finishes an import whose response was lost', async ({ page, owner, signIn }) => {
   await signIn(page, owner, '/import')
-  const dropResponse = (route) => route.fetch().then(() => route.abort())
-  await page.route('**/commit', dropResponse, { times: 1 })
+  await dropNextResponse(page, '**/commit')
   await chooseSpreadsheet(page, readSample('clean'))
   await pressButton(page, 'Review the rows')
   await pressButton(page, 'Import 4 items')

@@ -22,6 +22,7 @@ import Stack from '../common/Stack.js'
 import VirtualList from '../common/VirtualList.js'
 import DateBadge from '../events/DateBadge.js'
 import BookingSheet from './BookingSheet.js'
+import { confirmRepeats } from './confirmRepeats.js'
 
 const NO_EVENTS = {
   icon: CalendarDays,
@@ -61,7 +62,7 @@ export default function EventPickerSheet({
 
   const selectEvent = (event) =>
     action.runAction(async (sendRequest) => {
-      const result = await onSelect(event, sendRequest)
+      const result = await onSelect(event, confirmRepeats(sendRequest))
       if (result) onClose(result)
     })
 

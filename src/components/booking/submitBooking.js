@@ -20,16 +20,17 @@ async function loadConflict(replica, { eventId, buildProposedEvent }, shortages,
 }
 
 /**
- * `booking` is `{ request, eventId?, buildProposedEvent, canChangeDates? }`, where
+ * `booking` is `{ request, eventId?, buildProposedEvent, canChangeDates?, onConflict? }`, where
  * `buildProposedEvent(savedEvent, items)` applies the same change locally.
  * Returns the saved event, or undefined when the user cancels the Conflict sheet.
  */
 export async function submitBooking(replica, sendRequest, booking) {
-  const { request, canChangeDates } = booking
+  const { request, canChangeDates, onConflict } = booking
   try {
     return await sendRequest(request)
   } catch (error) {
     if (error.code !== 'short') throw error
+    onConflict?.()
     return openSheet(ConflictSheet, {
       request,
       canChangeDates,
@@ -51,13 +52,18 @@ const countUnits = (event) => event.reservations.reduce((sum, line) => sum + lin
 
 async function submitAddition(replica, sendRequest, { request, eventId, lines }) {
   const previousEvent = replica.recordsStore.getState().events.get(eventId)
+  let hadConflict = false
   const event = await submitBooking(replica, sendRequest, {
     request,
     eventId,
     buildProposedEvent: (savedEvent, items) => withAdded(savedEvent, joinLineItems(lines, items)),
+    onConflict() {
+      hadConflict = true
+    },
   })
+  if (!event) return undefined
   // The fixes in the Conflict sheet may have dropped everything that was being added.
-  if (event && countUnits(event) !== countUnits(previousEvent)) showAddedToast(event)
+  if (!hadConflict || countUnits(event) !== countUnits(previousEvent)) showAddedToast(event)
   return event
 }
 

@@ -1,6 +1,7 @@
 // The event editor's fields. `children` are rendered above them.
 import { eventFormSchema } from '../../../rules/schemas/eventForms.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
+import { confirmRepeats } from '../booking/confirmRepeats.js'
 import OfflineBookingBanner from '../booking/OfflineBookingBanner.js'
 import FormField from '../common/FormField.js'
 import FormScreen from '../common/FormScreen.js'
@@ -20,7 +21,7 @@ export default function EventForm({ title, initialEvent, onSubmit, onSaved, chil
   const disableGuard = useUnsavedChangesGuard(isDirty)
 
   const handleSubmit = createSubmitHandler(async (values, sendRequest) => {
-    const savedEvent = await onSubmit(values, sendRequest)
+    const savedEvent = await onSubmit(values, confirmRepeats(sendRequest))
     if (!savedEvent) return
     disableGuard()
     onSaved(savedEvent)

@@ -26,7 +26,7 @@ export function useEventActions(event) {
   const action = useAsyncAction()
   const eventId = event.id
   const hasLines = event.reservations.length > 0
-  const statusActions = createStatusActions({ event, replica, runAction: action.runAction })
+  const statusActions = createStatusActions({ event, replica, runAction: action.runNewAction })
 
   const createLink = (title, icon, screen, params = { eventId }) => ({
     title,
@@ -76,7 +76,7 @@ export function useEventActions(event) {
       isDestructive: true,
     })
     if (isConfirmed) {
-      action.runAction((sendRequest) =>
+      action.runNewAction((sendRequest) =>
         sendRequest(eventRequests.removeBackdrop(eventId, backdropId)),
       )
     }

@@ -4,3 +4,6 @@
 export function createRequestBuilder(kind) {
   return (method, path, body) => ({ method, path: `/${kind}${path}`, body, kind })
 }
+
+/** Marks a request that changes what is reserved, so that it fails offline with the booking message. */
+export const markAsBooking = (request, isBooking = true) => ({ ...request, isBooking })

@@ -1,5 +1,6 @@
 // Request builders for pulling, checking in and resolving incidents.
 import { hasPulledUnits } from '../../../rules/warehouse/pullList.js'
+import { markAsBooking } from './requestBuilder.js'
 
 const buildRequest = (eventId, resource, body) => ({
   method: 'post',
@@ -10,7 +11,7 @@ const buildRequest = (eventId, resource, body) => ({
 
 // `units` is `{ reservationId, qty }`.
 export const warehouseRequests = {
-  checkIn: (eventId, lines) => buildRequest(eventId, 'check-ins', { lines }),
+  checkIn: (eventId, lines) => markAsBooking(buildRequest(eventId, 'check-ins', { lines })),
   getCheckInStatus: (eventId, idempotencyKey) => ({
     method: 'get',
     path: `/events/${eventId}/check-in-status?key=${idempotencyKey}`,
