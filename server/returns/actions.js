@@ -11,7 +11,8 @@ import {
 import { changeItem } from '../catalog/itemActions.js'
 import { items, stockItems } from '../catalog/itemQueries.js'
 import { eventAction } from '../events/actions.js'
-import { findEventDetails } from '../events/queries.js'
+import { commitEvent } from '../events/commit.js'
+import { findEvent, findEventDetails } from '../events/queries.js'
 import { isIdempotencyKeyUsed } from '../http/replies.js'
 import { requirePhotos } from '../photos/queries.js'
 
@@ -35,13 +36,20 @@ export const holdForRepair = eventAction(withRepairHold)
 
 export const markRepaired = eventAction(withRepaired)
 
-export const writeOff = eventAction((event, units, call) => {
-  const settled = withWriteOff(event, units)
-  const [before, after] = [event, settled].map((version) => lineById(version, units.reservationId))
+function lowerQtyOwned(call, itemId, lostQty) {
   // A corrected count can reopen an event whose item has since been deleted.
-  if (stockItems(call, [before.itemId]).get(before.itemId).deletedAt) return settled
-  const item = items.find(call, before.itemId)
-  const lost = writtenOffTotal(after) - writtenOffTotal(before)
-  changeItem(call, item, { qtyOwned: Math.max(0, item.qtyOwned - lost) })
-  return settled
-})
+  if (stockItems(call, [itemId]).get(itemId).deletedAt) return undefined
+  const item = items.find(call, itemId)
+  return changeItem(call, item, { qtyOwned: Math.max(0, item.qtyOwned - lostQty) })
+}
+
+/** The response includes `changedItem`, so that a device updates the event and `qtyOwned` together. */
+export function writeOff(call) {
+  const units = call.body
+  const event = findEvent(call, call.params.id)
+  const settledEvent = withWriteOff(event, units)
+  const line = lineById(event, units.reservationId)
+  const lostQty = writtenOffTotal(lineById(settledEvent, line.id)) - writtenOffTotal(line)
+  const changedItem = lowerQtyOwned(call, line.itemId, lostQty)
+  return { ...commitEvent(call, event, settledEvent), changedItem }
+}

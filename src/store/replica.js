@@ -45,9 +45,15 @@ export async function openReplica(services, { id: userId, workspaceId }, sendAut
     }
   }
 
+  // A write-off returns its item with the event. One without the other would miscount the stock.
+  function applyResponse(kind, { changedItem, ...record }) {
+    if (changedItem) recordsStore.applyResponse('items', changedItem)
+    recordsStore.applyResponse(kind, record)
+  }
+
   async function executeRequest(request) {
     const responseBody = await sendToServer(await placeholderStore.resolveRequest(request))
-    if (request.kind) recordsStore.applyResponse(request.kind, responseBody)
+    if (request.kind) applyResponse(request.kind, responseBody)
     return responseBody
   }
 

@@ -13,15 +13,14 @@ import AppText from '../common/AppText.js'
 import Card from '../common/Card.js'
 import Photo from '../common/Photo.js'
 import Tag from '../common/Tag.js'
+import { describeOutcomes } from '../warehouse/countFields.js'
 import LineEditorSheet from './LineEditorSheet.js'
 
 const describeCounts = (line) =>
   joinDetails(
     line.subHiredQty > 0 &&
       `${line.subHiredQty} sub-hired${line.supplier && ` from ${line.supplier}`}`,
-    line.returnedQty > 0 && `${line.returnedQty} returned`,
-    line.damagedQty > 0 && `${line.damagedQty} damaged`,
-    line.missingQty > 0 && `${line.missingQty} missing`,
+    ...describeOutcomes([line]),
   )
 
 export default function EventLineRow({ event, line, qty }) {

@@ -18,7 +18,7 @@ import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
 import Tag from '../common/Tag.js'
 import TitledSection from '../common/TitledSection.js'
-import { formatCounts } from './countFields.js'
+import { describeOutcomes } from './countFields.js'
 import { INCIDENT_KINDS } from './incidentActions.js'
 import { formatPullDifferences } from './warehouseText.js'
 
@@ -36,7 +36,8 @@ export default function EventWarehouseSection({ event }) {
   const navigation = useNavigation()
   const hasTally = useHasUnsubmittedTally(event.id)
   const pullRows = usePullRows(event)
-  const totals = getCheckInTotals(event.reservations ?? [])
+  const lines = event.reservations ?? []
+  const totals = getCheckInTotals(lines)
   const incidents = listEventIncidents(event)
   const pullDifferences = formatPullDifferences(pullRows)
   const hasPullList = pullRows.length > 0 && !['returned', 'closed'].includes(event.status)
@@ -68,7 +69,7 @@ export default function EventWarehouseSection({ event }) {
             icon={PackageCheck}
             title="Return count"
             subtitle={joinDetails(
-              formatCounts(totals),
+              describeOutcomes(lines).join(', '),
               totals.remainingQty > 0 && `${totals.remainingQty} left to count`,
             )}
             onPress={() => openScreen('CheckIn')}

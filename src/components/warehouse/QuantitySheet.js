@@ -1,6 +1,7 @@
 // A sheet with one large stepper. It stays open, with Retry, until `onSubmit` succeeds.
 import { useState } from 'react'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { isRetryableError } from '../../services/backendClient.js'
 import AppText from '../common/AppText.js'
 import ErrorBanner from '../common/ErrorBanner.js'
 import Sheet from '../common/Sheet.js'
@@ -13,16 +14,33 @@ export default function QuantitySheet({
   itemName,
   message,
   initialQty,
-  range,
+  range = {},
   formatSubmitTitle,
   isDestructive,
   onSubmit,
   onClose,
 }) {
-  const [qty, setQty] = useState(initialQty)
+  const [enteredQty, setEnteredQty] = useState(initialQty)
   const action = useAsyncAction()
+  // An unanswered request may itself have lowered `range.max`, and its retry must be identical.
+  const isOutcomeUnknown = action.isPending || (action.error && isRetryableError(action.error))
+  const qty = isOutcomeUnknown ? enteredQty : Math.min(enteredQty, range.max ?? Infinity)
+
+  if (qty < range.min) {
+    return (
+      <Sheet
+        title={title}
+        subtitle={itemName}
+        footer={<LargeButton title="Done" onPress={() => onClose(false)} />}
+      >
+        <AppText color="muted">These have already been dealt with, so none are left.</AppText>
+      </Sheet>
+    )
+  }
+
   const submitQty = () =>
     action.runAction(async (sendRequest) => {
+      setEnteredQty(qty)
       await onSubmit(qty, sendRequest)
       onClose(true)
     })
@@ -42,7 +60,13 @@ export default function QuantitySheet({
   return (
     <Sheet title={title} subtitle={itemName} footer={footer}>
       <AppText color="muted">{message}</AppText>
-      <CounterRow title="How many" itemName={itemName} value={qty} onChange={setQty} {...range} />
+      <CounterRow
+        title="How many"
+        itemName={itemName}
+        value={qty}
+        onChange={setEnteredQty}
+        {...range}
+      />
     </Sheet>
   )
 }

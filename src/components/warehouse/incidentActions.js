@@ -3,7 +3,7 @@ import { warehouseRequests } from '../../services/requests/warehouseRequests.js'
 import { openSheet } from '../../store/sheetStore.js'
 import { showToast } from '../../store/toastStore.js'
 import { showAffectedEvents } from '../booking/showAffectedEvents.js'
-import QuantitySheet from './QuantitySheet.js'
+import IncidentSheet from './IncidentSheet.js'
 
 const MARK_FOUND = {
   title: 'Found',
@@ -54,13 +54,11 @@ export const INCIDENT_KINDS = {
 
 /** Asks for a quantity, then sends the request of `resolution`. */
 export async function resolveIncident(replica, incident, resolution) {
-  const { event, line, itemName } = incident
+  const { event, line } = incident
   const { buildRequest, successMessage, reducesStock, ...sheetProps } = resolution
-  const isSaved = await openSheet(QuantitySheet, {
+  const isSaved = await openSheet(IncidentSheet, {
     ...sheetProps,
-    itemName,
-    initialQty: incident.qty,
-    range: { min: 1, max: incident.qty },
+    incident,
     onSubmit: (qty, sendRequest) =>
       sendRequest(buildRequest(event.id, { reservationId: line.id, qty }, incident.kind)),
   })

@@ -38,7 +38,10 @@ export const WAREHOUSE_SCENARIOS = [
   {
     screen: 'Repairs',
     path: '/repairs?eventId={Okafor & Hale wedding}',
-    views: { 'damage photo': [openSheetWith('View the damage photo')] },
+    views: {
+      'damage photo': [openSheetWith('View the damage photo')],
+      IncidentSheet: [openSheetWith(/^Write off/)],
+    },
   },
   {
     screen: 'Labels',
