@@ -1,3 +1,4 @@
+import { createDamagedReturn } from '../support/billing.js'
 import { june } from '../support/dates.js'
 import {
   createEvent,
@@ -217,4 +218,26 @@ test('an event can be marked out again after a lost response and an undo', async
   await pressButton(page, 'Mark out')
 
   await expect(getButton(page, 'Check in returns')).toBeVisible()
+})
+
+test('Close event names the unbilled amount and the missing units', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  const event = await createDamagedReturn(owner)
+  await signIn(page, owner, `/events/${event.id}`)
+  await selectMenuAction(page, 'Close event')
+  await expect(getSheet(page)).toContainText('no receipt for its $960.00')
+  await expect(getSheet(page)).toContainText('5 missing units')
+  expect((await owner.get(`/events/${event.id}`)).status).toBe('returned')
+})
+
+test('confirming Close event closes it', async ({ page, owner, signIn }) => {
+  const event = await createDamagedReturn(owner)
+  await signIn(page, owner, `/events/${event.id}`)
+  await selectMenuAction(page, 'Close event')
+  await expect(getButton(page, 'Keep it open')).toBeVisible()
+  await pressButton(page, 'Close event')
+  await expect.poll(async () => (await owner.get(`/events/${event.id}`)).status).toBe('closed')
 })

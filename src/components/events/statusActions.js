@@ -10,6 +10,7 @@ import { canMoveTo } from '../../../rules/events/status.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { submitBooking } from '../booking/submitBooking.js'
 import { confirmAction } from '../common/dialogs.js'
+import { confirmClosing } from './confirmClosing.js'
 import { markEventOut } from './markEventOut.js'
 
 const CANCEL_DISPLAY = { title: 'Cancel event', icon: Ban, color: 'danger' }
@@ -45,7 +46,7 @@ const confirmCancellation = (event) =>
   })
 
 /** Returns `{ [targetStatus]: { title, icon, onPress } }` for the transitions that are allowed now. */
-export function createStatusActions({ event, replica, runAction }) {
+export function createStatusActions({ event, replica, hasTally, runAction }) {
   function submitStatus(status, sendRequest) {
     if (status === 'out') return markEventOut(replica, sendRequest, event)
     return submitBooking(replica, sendRequest, {
@@ -57,6 +58,7 @@ export function createStatusActions({ event, replica, runAction }) {
 
   async function changeStatus(status) {
     if (status === 'cancelled' && !(await confirmCancellation(event))) return
+    if (status === 'closed' && !(await confirmClosing(replica, event, { hasTally }))) return
     runAction((sendRequest) => submitStatus(status, sendRequest))
   }
 

@@ -11,6 +11,7 @@ import Theater from 'lucide-react-native/icons/theater'
 import { canCheckIn } from '../../../rules/events/returns.js'
 import { isLive } from '../../../rules/holds.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
+import { useHasUnsubmittedTally } from '../../hooks/useHasUnsubmittedTally.js'
 import { useReplica } from '../../hooks/useReplica.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
 import { openSheet } from '../../store/sheetStore.js'
@@ -26,7 +27,13 @@ export function useEventActions(event) {
   const action = useAsyncAction()
   const eventId = event.id
   const hasLines = event.reservations.length > 0
-  const statusActions = createStatusActions({ event, replica, runAction: action.runNewAction })
+  const hasTally = useHasUnsubmittedTally(eventId)
+  const statusActions = createStatusActions({
+    event,
+    replica,
+    hasTally,
+    runAction: action.runNewAction,
+  })
 
   const createLink = (title, icon, screen, params = { eventId }) => ({
     title,
