@@ -116,14 +116,17 @@ function createBrowserNotifier() {
     })
   }
 
-  // Polling is used because setTimeout overflows after 24.8 days and pauses during system sleep.
-  setInterval(() => {
+  function deliverDueNotifications() {
+    const now = Date.now()
     for (const [id, pending] of pendingById) {
-      if (pending.fireAt > Date.now()) continue
+      if (pending.fireAt > now) continue
       pendingById.delete(id)
-      showNotification(pending)
+      if (now < pending.expiresAt) showNotification(pending)
     }
-  }, BROWSER_POLL_INTERVAL_MS)
+  }
+
+  // Polling is used because setTimeout overflows after 24.8 days and pauses during system sleep.
+  setInterval(deliverDueNotifications, BROWSER_POLL_INTERVAL_MS)
 
   return defineNotifier({
     async schedule(kind, fireAt, payload) {
@@ -136,7 +139,11 @@ function createBrowserNotifier() {
       for (const notification of deliveredByTag.values()) notification.close()
       deliveredByTag.clear()
     },
-    listPending: async () => [...pendingById.values()],
+    // After system sleep, a reconciliation can precede the next poll and would cancel the due ones.
+    async listPending() {
+      deliverDueNotifications()
+      return [...pendingById.values()]
+    },
     async permission() {
       if (!isSupported) return 'unsupported'
       return Notification.permission === 'default' ? 'prompt' : Notification.permission

@@ -21,6 +21,10 @@ export function addLocalDays(time, dayCount, getUtcOffset) {
   return toInstant(toWallTime(time, getUtcOffset) + dayCount * DAY, getUtcOffset)
 }
 
+/** Returns the midnight that ends the local date of `time`. */
+export const getLocalDayEnd = (time, getUtcOffset) =>
+  toInstant(Date.parse(getLocalDate(time, getUtcOffset)) + DAY, getUtcOffset)
+
 /** Returns 07:00 on the local date of `time`. */
 export const getLocalMorning = (time, getUtcOffset) =>
   toInstant(Date.parse(getLocalDate(time, getUtcOffset)) + MORNING_TIME_OF_DAY, getUtcOffset)

@@ -1,12 +1,19 @@
 // The reminder plan, shared by device notifications and the server's daily digest.
 import { isLive } from '../holds.js'
 import { DAY, HOUR } from '../time.js'
-import { addLocalDays, getLocalMorning } from './localTime.js'
+import { addLocalDays, getLocalDayEnd, getLocalMorning } from './localTime.js'
 
 // No notification trigger repeats daily from a start date, so the repetition is expanded.
 const OVERDUE_REMINDER_COUNT = 14
 
 export const getFirstOverdueTime = (event) => Date.parse(event.returnDueAt) + HOUR
+
+/** Returns the time from which an undelivered reminder is untrue, or is replaced by the next one. */
+export function getExpiryTime({ kind, fireAt, event }, getUtcOffset) {
+  if (kind === 'upcoming') return Date.parse(event.startAt)
+  if (kind === 'dayOf') return getLocalDayEnd(fireAt, getUtcOffset)
+  return addLocalDays(fireAt, 1, getUtcOffset)
+}
 
 function planStartReminders(event, { from, leadHours, getUtcOffset }) {
   const startTime = Date.parse(event.startAt)

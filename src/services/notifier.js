@@ -4,7 +4,8 @@
  * Every method except `subscribeToPresses` returns a promise.
  *
  * schedule(kind, fireAt, payload)  `fireAt` is epoch ms, or null to deliver immediately.
- *                                  `payload` is `{ id, title, body, eventId }`.
+ *                                  `payload` is `{ id, title, body, eventId, expiresAt }`. A notifier
+ *                                  that controls delivery drops a late one from `expiresAt`.
  * cancel(id)                       Cancels one pending notification.
  * cancelAll()                      Cancels pending notifications and dismisses delivered ones.
  * listPending()                    Resolves with `[{ id, title, body }]`.

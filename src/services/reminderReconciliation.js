@@ -1,6 +1,6 @@
 // Makes the notifier's pending notifications equal to the reminder plan.
 import { isOverdue } from '../../rules/holds.js'
-import { getFirstOverdueTime, planReminders } from '../../rules/reminders/plan.js'
+import { getExpiryTime, getFirstOverdueTime, planReminders } from '../../rules/reminders/plan.js'
 import { HOUR } from '../../rules/time.js'
 import { formatReminderText } from '../utils/reminderText.js'
 import { getDeviceUtcOffset } from '../utils/timeZone.js'
@@ -24,6 +24,7 @@ const getNotificationId = ({ kind, fireAt, event }) => getIdPrefix(event, kind) 
 const buildPayload = (reminder) => ({
   id: getNotificationId(reminder),
   eventId: reminder.event.id,
+  expiresAt: reminder.fireAt && getExpiryTime(reminder, getDeviceUtcOffset),
   ...formatReminderText(reminder.kind, reminder.event),
 })
 
@@ -38,15 +39,17 @@ async function scheduleReminder({ notifier, crashReporter }, reminder) {
   }
 }
 
-/** Alerts immediately, once, for each overdue event that had no overdue notification scheduled. */
+/** Alerts immediately, once, for each overdue event whose first alert time was missed. */
 async function alertOverdueEvents(services, events, pendingIds) {
   const now = Date.now()
   const storedKeys = (await services.storage.getValue(ALERTED_RETURNS_KEY)) ?? []
 
   async function ensureAlerted(event) {
     if (storedKeys.includes(getReturnKey(event))) return true
+    const firstAlertTime = getFirstOverdueTime(event)
+    if (isSchedulable(firstAlertTime)) return false
     const wasScheduled = pendingIds.some((id) => id.startsWith(getIdPrefix(event, 'overdue')))
-    if (wasScheduled) return now >= getFirstOverdueTime(event)
+    if (wasScheduled) return now >= firstAlertTime
     return scheduleReminder(services, { kind: 'overdue', fireAt: null, event })
   }
 

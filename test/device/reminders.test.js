@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { HOUR, toIso } from '../../rules/time.js'
+import { HOUR, MINUTE, toIso } from '../../rules/time.js'
 import { getReminderStore } from '../../src/store/reminderStore.js'
 import { openBusiness } from '../support/business.js'
 import { june, TEST_NOW } from '../support/dates.js'
@@ -142,6 +142,24 @@ test('an event whose overdue alert is scheduled gets no immediate alert', async 
   await syncReminders()
   await syncReminders(toIso(Date.parse(event.returnDueAt) + HOUR / 2))
   assert.deepEqual(state.delivered, [])
+})
+
+test('an event found 5 minutes overdue alerts only an hour after it was due', async (t) => {
+  const { owner, event, syncReminders, state } = await setUpDevice(t)
+  const dueTime = Date.parse(event.returnDueAt)
+  await owner.setStatus(event, 'out')
+  await syncReminders(toIso(dueTime + 5 * MINUTE))
+  assert.deepEqual(state.delivered, [])
+  assert.equal(state.pending[0].fireAt, dueTime + HOUR)
+})
+
+test('the upcoming reminder expires at the start, and the day-of one at midnight', async (t) => {
+  const { syncReminders, state } = await setUpDevice(t)
+  await syncReminders()
+  assert.deepEqual(
+    state.pending.map(({ expiresAt }) => toIso(expiresAt)),
+    [june(10, 10), june(11, 0)],
+  )
 })
 
 test('one rejected notification does not block the next', async (t) => {

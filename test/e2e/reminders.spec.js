@@ -1,4 +1,4 @@
-import { HOUR, toIso } from '../../rules/time.js'
+import { DAY, HOUR, toIso } from '../../rules/time.js'
 import { TEST_NOW } from '../support/dates.js'
 import { expect, getText, test } from './fixtures.js'
 
@@ -65,6 +65,22 @@ test('the upcoming reminder fires at the lead time', async ({ page, owner, signI
   await expect.poll(() => getShownTitles(page)).toHaveLength(1)
   await page.clock.fastForward('31:00')
   await expect.poll(() => getShownTitles(page)).toContain('Coming up: Gala')
+})
+
+test('after 5 days of sleep, only the latest overdue reminder fires', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  await addOverdueEvent(owner)
+  await owner.addEvent({ name: 'Gala', startAt: addHours(48), endAt: addHours(54) })
+  await recordNotifications(page)
+  await signIn(page, owner)
+  await expect.poll(() => getShownTitles(page)).toHaveLength(1)
+  await page.clock.fastForward(5 * DAY)
+  await expect
+    .poll(() => getShownTitles(page))
+    .toEqual(['Overdue return: Wedding', 'Overdue return: Wedding'])
 })
 
 test('clicking a notification opens its event', async ({ page, owner, signIn }) => {
