@@ -21,14 +21,18 @@ const getHeading = (page, name) => page.getByRole('heading', { name, exact: true
 const getRow = (page, label) => getText(page, label).first().locator('..')
 const getPrintFrame = (page) => page.frameLocator('#print-frame')
 
-test('a six-digit deposit fits in its field', async ({ page, owner, signIn }) => {
-  const event = await bookArchesAndVases(owner, { deposit: '125000.00' })
-  await signIn(page, owner, `/events/${event.id}/quote`)
-  const overflowWidth = await getField(page, 'Deposit').evaluate(
-    (input) => input.scrollWidth - input.clientWidth,
-  )
-  expect(overflowWidth).toBe(0)
-})
+for (const [label, text] of Object.entries({ Deposit: '125000.00', 'Tax %': '14.9975' })) {
+  test(`${text} fits in ${label} on a small phone`, async ({ page, owner, signIn }) => {
+    const event = await bookArchesAndVases(owner)
+    await page.setViewportSize({ width: 360, height: 640 })
+    await signIn(page, owner, `/events/${event.id}/receipt`)
+    await getField(page, label).fill(text)
+    const overflowWidth = await getField(page, label).evaluate(
+      (input) => input.scrollWidth - input.clientWidth,
+    )
+    expect(overflowWidth).toBe(0)
+  })
+}
 
 test('acceptance check 7: a receipt totals 328.00 and takes the next number', async ({
   page,
