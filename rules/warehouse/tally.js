@@ -14,6 +14,8 @@ export const EMPTY_COUNT = {
   damagePhotoUrl: null,
 }
 
+export const isNonEmptyCount = (count) => Object.values(count).some(Boolean)
+
 export const getCount = (counts, line) => counts[line.id] ?? EMPTY_COUNT
 
 /** Returns `line` with the quantities of `count` added to its saved counts. */
@@ -120,6 +122,6 @@ export function subtractSavedLines(counts, savedLines) {
     if (count) remainingCounts[savedLine.reservationId] = subtractCount(count, savedLine)
   }
   return Object.fromEntries(
-    Object.entries(remainingCounts).filter(([, count]) => Object.values(count).some(Boolean)),
+    Object.entries(remainingCounts).filter(([, count]) => isNonEmptyCount(count)),
   )
 }

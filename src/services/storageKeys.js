@@ -6,3 +6,4 @@ const createPrefixBuilder = (namespace) => (scope) =>
 export const getCachePrefix = createPrefixBuilder('cache')
 export const getOutboxPrefix = createPrefixBuilder('outbox')
 export const getPlaceholderPrefix = createPrefixBuilder('placeholders')
+export const getTallyPrefix = createPrefixBuilder('tallies')

@@ -9,9 +9,10 @@ export async function readEntries(storage, keyPrefix) {
   return entries.filter(([, value]) => value !== null)
 }
 
-export async function removeUserKeys(storage, userId) {
+/** Removes every key whose scope contains `scopeId`, which is a user id or a workspace id. */
+export async function removeScopedKeys(storage, scopeId) {
   const keys = await storage.listKeys('')
-  await storage.removeKeys(keys.filter((key) => key.split('/').includes(userId)))
+  await storage.removeKeys(keys.filter((key) => key.split('/').includes(scopeId)))
 }
 
 /** Removes the record cache of every scope except `retainedScope`, which may be undefined. */

@@ -6,7 +6,7 @@ import { sweepOrphans } from '../services/orphanSweep.js'
 import { sessionRequests } from '../services/requests/sessionRequests.js'
 import {
   removeOtherCaches,
-  removeUserKeys,
+  removeScopedKeys,
   writeWithEviction,
 } from '../services/storageOperations.js'
 import { openReplica } from './replica.js'
@@ -112,6 +112,12 @@ export function createDevice(services) {
     return replica ? replica.sendRequest(request) : sendWithToken(token, request)
   }
 
+  /** Deletes the unsent work and preferences of `scopeId`, a user or workspace with no open replica. */
+  async function discardStoredData(scopeId) {
+    await removeScopedKeys(storage, scopeId)
+    await sweepLocalPhotos(0)
+  }
+
   /** The outbox is retained for this user's next sign-in, unless `shouldDiscardOutbox` is set. */
   async function signOut({ shouldDiscardOutbox = false } = {}) {
     const { token, user, replica } = sessionStore.getState()
@@ -123,10 +129,7 @@ export function createDevice(services) {
     sessionStore.setState(SIGNED_OUT_STATE)
     await replica?.closeReplica()
     await Promise.all([tokenStorage.deleteToken(), clearOtherScopes()])
-    if (shouldDiscardOutbox) {
-      await removeUserKeys(storage, user.id)
-      await sweepLocalPhotos(0)
-    }
+    if (shouldDiscardOutbox) await discardStoredData(user.id)
   }
 
   return {
@@ -136,6 +139,7 @@ export function createDevice(services) {
     startSession,
     refreshAccount,
     sendRequest,
+    discardStoredData,
     signOut,
   }
 }

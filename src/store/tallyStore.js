@@ -7,6 +7,7 @@ import { createStore } from 'zustand/vanilla'
 import { Refusal } from '../../rules/refusal.js'
 import { buildCheckInLines, subtractSavedLines } from '../../rules/warehouse/tally.js'
 import { warehouseRequests } from '../services/requests/warehouseRequests.js'
+import { getTallyPrefix } from '../services/storageKeys.js'
 import { readEntries } from '../services/storageOperations.js'
 
 const SAVED_ELSEWHERE_MESSAGE =
@@ -19,7 +20,7 @@ export const needsReconciliation = (tally, event) =>
   tally?.attempts.length > 0 && tally.verifiedRevision !== event.revision
 
 export function createTallyStore({ storage, generateId, showToast }, replica) {
-  const keyPrefix = `tallies/${replica.scope}/`
+  const keyPrefix = getTallyPrefix(replica.scope)
   const store = createStore(() => ({
     tallies: new Map(),
     isLoaded: false,

@@ -34,7 +34,6 @@ async function submitPasswordChange(currentPassword) {
 }
 
 async function submitWorkspaceDeletion(confirmation) {
-  await renderAsOwner('settings')
   await pressButton('Delete workspace')
   await fillField('Type DELETE to confirm', confirmation)
   await pressButton('Delete everything')
@@ -86,13 +85,25 @@ test('Change password reports a wrong current password', async () => {
 })
 
 test('deleting the workspace requires the confirmation word', async () => {
+  await renderAsOwner('settings')
   await submitWorkspaceDeletion('yes')
   expect(await screen.findByText('Type the word DELETE.')).toBeOnTheScreen()
 })
 
 test('deleting the workspace opens workspace set-up', async () => {
+  await renderAsOwner('settings')
   await submitWorkspaceDeletion('delete')
   expect(await screen.findByText('Start your workspace')).toBeOnTheScreen()
+})
+
+test('deleting the workspace removes its data from the device', async () => {
+  const { owner, services } = await renderAsOwner('settings')
+  const tallyKey = `tallies/${owner.user.id}/${owner.workspace.id}/event`
+  await services.storage.setValue(tallyKey, { counts: {}, attempts: [] })
+  await submitWorkspaceDeletion('delete')
+  await waitFor(() =>
+    expect([...services.storage.jsonByKey.keys()].join()).not.toContain(owner.workspace.id),
+  )
 })
 
 test('leaving opens workspace set-up', async () => {

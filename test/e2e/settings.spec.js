@@ -80,18 +80,20 @@ test('signing in after signing out opens Home', async ({ page, owner, signIn }) 
   await expect(page).toHaveTitle(/^Home/)
 })
 
-test('a removed member sees an explanation at the next poll', async ({
+test('a removed member sees an explanation and Join at the next poll', async ({
   page,
   server,
   owner,
   signIn,
 }) => {
   const member = await newMember(server, owner)
+  await page.setViewportSize({ width: 360, height: 640 })
   await signIn(page, member, '/team')
   await expect(getText(page, '2 people')).toBeVisible()
   await removeMember(owner, member)
   await page.clock.fastForward(10_000)
   await expect(getText(page, 'You were removed from your workspace')).toBeVisible()
+  await expect(getButton(page, 'Join workspace')).toBeInViewport({ ratio: 1 })
 })
 
 test('the public page deletes a sole Owner’s account', async ({ page, owner, openApp }) => {

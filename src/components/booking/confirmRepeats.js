@@ -7,6 +7,7 @@ const confirmRepeat = () =>
     message: 'Your earlier try went through after all. Saving again adds it a second time.',
     confirmTitle: 'Save again',
     cancelTitle: 'Keep one',
+    isDestructive: true,
   })
 
 /** Returns `sendRequest`, changed to ask before it applies such a write a second time. */

@@ -6,7 +6,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import Trash from 'lucide-react-native/icons/trash-2'
 import UserX from 'lucide-react-native/icons/user-x'
 import { useDevice } from '../../hooks/useDevice.js'
-import { useIsOwner, useOutbox, useWorkspace } from '../../hooks/useReplica.js'
+import { useIsOwner, useWorkspace } from '../../hooks/useReplica.js'
 import { resetBrowserPath } from '../../services/browserPath.js'
 import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
@@ -18,7 +18,6 @@ export default function AccountSettings() {
   const device = useDevice()
   const workspace = useWorkspace()
   const isOwner = useIsOwner()
-  const unsentCount = useOutbox((state) => state.entries.length)
 
   async function requestSignOut() {
     await confirmSignOut(device)
@@ -46,7 +45,7 @@ export default function AccountSettings() {
             icon={DoorOpen}
             color="danger"
             title="Leave workspace"
-            onPress={() => confirmLeave(device, workspace, unsentCount)}
+            onPress={() => confirmLeave(device, workspace)}
           />
         )}
         <ListRow

@@ -3,13 +3,14 @@ import { z } from 'zod'
 import { passwordChangeSchema } from '../../../rules/schemas/accounts.js'
 import { accountRequests } from '../../services/requests/accountRequests.js'
 import { workspaceRequests } from '../../services/requests/workspaceRequests.js'
+import { countUnsentWork } from '../../services/unsentWork.js'
 import { openSheet } from '../../store/sheetStore.js'
 import { showToast } from '../../store/toastStore.js'
-import { formatCount } from '../../utils/text.js'
 import { CODE_INPUT_PROPS } from '../account/inputProps.js'
 import PasswordField from '../account/PasswordField.js'
 import { confirmRequest } from '../common/confirmRequest.js'
 import FormSheet from '../common/FormSheet.js'
+import { formatUnsentWork } from '../sync/formatUnsentWork.js'
 
 const deletionFormSchema = z.object({
   confirmation: z.string().trim().toUpperCase().pipe(z.literal('DELETE', 'Type the word DELETE.')),
@@ -31,9 +32,10 @@ export const changePassword = () =>
     },
   })
 
-export function confirmLeave(device, workspace, unsentCount) {
-  const unsentWarning =
-    unsentCount > 0 ? ` ${formatCount(unsentCount, 'edit')} on this device won’t be sent.` : ''
+export async function confirmLeave(device, workspace) {
+  const { scope } = device.sessionStore.getState().replica
+  const unsentWork = formatUnsentWork(await countUnsentWork(device.services.storage, scope))
+  const unsentWarning = unsentWork && ` ${unsentWork} on this device won’t be sent unless you do.`
   return confirmRequest({
     title: 'Leave this workspace?',
     message: `What you added stays with ${workspace.name}. You will need its invite code to come back.${unsentWarning}`,
@@ -58,6 +60,7 @@ export const confirmWorkspaceDeletion = (device, workspace) =>
     async onSubmit(values, sendRequest) {
       await sendRequest(workspaceRequests.deleteWorkspace())
       await device.refreshAccount()
+      await device.discardStoredData(workspace.id)
       showToast('The workspace was deleted.')
     },
   })

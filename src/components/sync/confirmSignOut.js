@@ -3,6 +3,7 @@ import { hasUnsavedCounts } from '../../../rules/warehouse/tally.js'
 import { getTallyStore } from '../../store/tallyStoreRegistry.js'
 import { formatCount } from '../../utils/text.js'
 import { confirmAction } from '../common/dialogs.js'
+import { formatTallyCount } from './formatUnsentWork.js'
 
 async function countUnsubmittedTallies(device, replica) {
   const tallyStore = getTallyStore(device, replica)
@@ -26,8 +27,8 @@ async function listWarnings(device, replica) {
   }
   if (tallyCount > 0) {
     warnings.push({
-      title: `${formatCount(tallyCount, 'check-in')} not submitted`,
-      nextStep: 'A check-in waits until you come back and save it.',
+      title: `${formatTallyCount(tallyCount)} not submitted`,
+      nextStep: 'A count waits until you come back and save it.',
     })
   }
   return warnings
@@ -35,7 +36,7 @@ async function listWarnings(device, replica) {
 
 const confirmWarnings = (warnings) =>
   confirmAction({
-    title: warnings.map(({ title }) => title).join(', '),
+    title: warnings.map(({ title }) => title).join(',\n'),
     message: [
       'Your team can’t see this work. It stays on this device, hidden from anyone else.',
       ...warnings.map(({ nextStep }) => nextStep),

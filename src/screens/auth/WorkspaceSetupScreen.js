@@ -8,12 +8,12 @@ import {
 import { CODE_INPUT_PROPS } from '../../components/account/inputProps.js'
 import ActionButton from '../../components/common/ActionButton.js'
 import AppText from '../../components/common/AppText.js'
-import Banner from '../../components/common/Banner.js'
 import BrandedLayout from '../../components/common/BrandedLayout.js'
 import ErrorBanner from '../../components/common/ErrorBanner.js'
 import FormField from '../../components/common/FormField.js'
 import Stack from '../../components/common/Stack.js'
 import CurrencyField from '../../components/settings/CurrencyField.js'
+import UnsentWorkBanner from '../../components/sync/UnsentWorkBanner.js'
 import { useDevice, useSession } from '../../hooks/useDevice.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
 import { resetBrowserPath } from '../../services/browserPath.js'
@@ -22,8 +22,7 @@ import { sessionRequests } from '../../services/requests/sessionRequests.js'
 const MEMBERSHIP_END_NOTICES = {
   removed: {
     title: 'You were removed from your workspace',
-    message:
-      'Its records are no longer on this device. To come back, ask the Owner for the new invite code.',
+    message: 'To come back, ask the Owner for the new invite code.',
   },
   workspace_deleted: {
     title: 'Your workspace was deleted',
@@ -81,10 +80,13 @@ export default function WorkspaceSetupScreen({ navigation }) {
   const { signOut } = useDevice()
   const user = useSession((session) => session.user)
   const notice = MEMBERSHIP_END_NOTICES[user.membershipEndReason]
-  const [mode, setMode] = useState(CREATE_MODE)
+  const initialMode = user.membershipEndReason === 'removed' ? JOIN_MODE : CREATE_MODE
+  const [mode, setMode] = useState(initialMode)
+  // The notice replaces the heading, so that the form fits on a small phone.
+  const heading = notice && mode === initialMode ? notice : mode
   return (
-    <BrandedLayout title={mode.title} message={mode.message}>
-      {notice && <Banner color="caution" {...notice} />}
+    <BrandedLayout title={heading.title} message={heading.message}>
+      <UnsentWorkBanner user={user} />
       <WorkspaceForm key={mode.title} mode={mode} />
       <ActionButton
         variant="outlined"
