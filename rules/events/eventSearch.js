@@ -1,16 +1,12 @@
 // Finds events by name, client or venue.
+import { memoizeByObject } from '../memoize.js'
 import { tokenizeText } from '../search/tokens.js'
 
-const searchTextCache = new WeakMap()
-
 // Every word is preceded by a space, so that a substring match on " word" is a prefix match.
-function getSearchText(event) {
-  if (!searchTextCache.has(event)) {
-    const words = tokenizeText(`${event.name} ${event.clientName} ${event.venue}`)
-    searchTextCache.set(event, ` ${words.join(' ')}`)
-  }
-  return searchTextCache.get(event)
-}
+const getSearchText = memoizeByObject((event) => {
+  const words = tokenizeText(`${event.name} ${event.clientName} ${event.venue}`)
+  return ` ${words.join(' ')}`
+})
 
 /** Returns the `events` in which every word of `query` is the prefix of a word. */
 export function filterEventsByQuery(events, query) {

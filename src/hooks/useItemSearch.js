@@ -1,5 +1,6 @@
 // Searches the local catalog, for the Catalog tab and every item picker. All screens share one index.
 import { useEffect, useMemo, useState } from 'react'
+import { memoizeByObject } from '../../rules/memoize.js'
 import { createCatalogSearch } from '../../rules/search/catalogSearch.js'
 import { useReplica, useTable } from './useReplica.js'
 
@@ -7,12 +8,8 @@ const IDLE_BATCH_SIZE = 150
 // Used while a query is waiting. A search indexes up to this many items synchronously.
 const URGENT_BATCH_SIZE = 1000
 
-const searchesByReplica = new WeakMap()
-
-function getCatalogSearch(replica) {
-  if (!searchesByReplica.has(replica)) searchesByReplica.set(replica, createCatalogSearch())
-  return searchesByReplica.get(replica)
-}
+// One search for each replica.
+const getCatalogSearch = memoizeByObject(() => createCatalogSearch())
 
 /** Indexes one batch per timer tick, so rendering is not blocked. Returns a function that stops it. */
 function startBackgroundIndexing(catalogSearch, batchSize, onComplete) {

@@ -6,13 +6,24 @@ import {
   parseLocationPath,
 } from '../../rules/locationPaths.js'
 import { listDescendants, pathOf } from '../../rules/locations.js'
+import { memoizeByObject } from '../../rules/memoize.js'
 import { locationEdits } from '../services/requests/locationRequests.js'
 import { filterOptions } from '../utils/options.js'
 import { useDevice } from './useDevice.js'
-import { useLocationTree } from './useLocationTree.js'
-import { useReplica } from './useReplica.js'
+import { getChildrenByParentId } from './useLocationTree.js'
+import { useReplica, useTable } from './useReplica.js'
 
 const NO_LOCATION_OPTION = { id: null, title: 'No location' }
+
+const toOption = (locations, { id }) => ({ id, title: pathOf(locations, id) })
+
+const getAllOptions = memoizeByObject((locations) =>
+  listDescendants(getChildrenByParentId(locations), null).map((location) =>
+    toOption(locations, location),
+  ),
+)
+
+const getLocationIndex = memoizeByObject((locations) => indexLocations(locations.values()))
 
 function describeCreation(locations, { location, missingNodes }) {
   const names = missingNodes.map((node) => node.name)
@@ -27,13 +38,9 @@ function describeCreation(locations, { location, missingNodes }) {
 export function useLocationOptions() {
   const { generateId } = useDevice().services
   const replica = useReplica()
-  const { locations, childrenByParentId } = useLocationTree()
+  const locations = useTable('locations')
 
   return useMemo(() => {
-    const toOption = ({ id }) => ({ id, title: pathOf(locations, id) })
-    const allOptions = listDescendants(childrenByParentId, null).map(toOption)
-    const locationIndex = indexLocations(locations.values())
-
     async function createLocations(parsedPath) {
       const { locationId, newLocations } = buildMissingLocations(parsedPath, generateId)
       await replica.enqueueEdits(...newLocations.map(locationEdits.createLocation))
@@ -41,14 +48,15 @@ export function useLocationOptions() {
     }
 
     return function searchOptions(query) {
+      const allOptions = getAllOptions(locations)
       if (query.trim() === '') return { options: [NO_LOCATION_OPTION, ...allOptions] }
 
       const options = filterOptions(allOptions, query)
-      const parsedPath = parseLocationPath(locationIndex, query)
+      const parsedPath = parseLocationPath(getLocationIndex(locations), query)
       if (parsedPath.problem) return { options, problem: parsedPath.problem }
       if (parsedPath.missingNodes.length === 0) {
         const otherOptions = options.filter((option) => option.id !== parsedPath.location.id)
-        return { options: [toOption(parsedPath.location), ...otherOptions] }
+        return { options: [toOption(locations, parsedPath.location), ...otherOptions] }
       }
       const createRecord = () => createLocations(parsedPath)
       const createOption = { ...describeCreation(locations, parsedPath), createRecord }
@@ -56,5 +64,5 @@ export function useLocationOptions() {
       const isCompletePath = parsedPath.location && /\d$/.test(query.trim())
       return { options: isCompletePath ? [createOption, ...options] : [...options, createOption] }
     }
-  }, [locations, childrenByParentId, generateId, replica])
+  }, [locations, generateId, replica])
 }

@@ -70,6 +70,7 @@ export default function DropdownField({
           <OptionDropdown
             ref={dropdownRef}
             listId={listId}
+            isOpen={isOpen}
             position={listPosition}
             searchPlaceholder={searchPlaceholder}
             onSelect={selectOption}

@@ -19,6 +19,7 @@ function scrollOptionIntoView(element) {
 export default function OptionDropdown({
   ref,
   listId,
+  isOpen,
   position,
   searchLabel,
   searchPlaceholder,
@@ -30,7 +31,10 @@ export default function OptionDropdown({
   const palette = usePalette()
   const [query, setQuery] = useState('')
   const [activeIndex, setActiveIndex] = useState(NO_ACTIVE_INDEX)
-  const { options, problem } = useMemo(() => searchOptions(query), [searchOptions, query])
+  const { options, problem } = useMemo(
+    () => (isOpen ? searchOptions(query) : { options: [] }),
+    [isOpen, searchOptions, query],
+  )
   const activeOption = options[activeIndex]
 
   function changeQuery(text) {
