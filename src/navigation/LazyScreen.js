@@ -1,9 +1,10 @@
 // Renders the route's component from lazyScreens.js. Unlike React.lazy, it can retry a failed download.
+import { memo } from 'react'
 import ScreenPlaceholder from '../components/recovery/ScreenPlaceholder.js'
 import { loadLazyScreens, useLazyScreenStore } from './lazyScreenStore.js'
 import { STACK_SCREENS } from './stackScreens.js'
 
-export default function LazyScreen({ navigation, route }) {
+function LazyScreen({ navigation, route }) {
   const { lazyExports, hasFailed } = useLazyScreenStore()
   if (lazyExports) {
     const ScreenComponent = lazyExports[route.name]
@@ -20,3 +21,5 @@ export default function LazyScreen({ navigation, route }) {
     />
   )
 }
+
+export default memo(LazyScreen)

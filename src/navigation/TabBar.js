@@ -1,4 +1,5 @@
 // The tab buttons: a bottom bar on a phone, or a side rail when `isRail` is set.
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import AppText from '../components/common/AppText.js'
@@ -6,6 +7,27 @@ import Icon from '../components/common/Icon.js'
 import Touchable from '../components/common/Touchable.js'
 import { usePalette } from '../hooks/usePalette.js'
 import { TAB_SCREENS } from './tabScreens.js'
+
+const TabButton = memo(function TabButton({ name, icon, isActive, isRail, onSelect }) {
+  const palette = usePalette()
+  const color = isActive ? 'accent' : 'subtle'
+  return (
+    <Touchable
+      role="tab"
+      label={name}
+      aria-selected={isActive}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
+    >
+      <View style={[styles.indicator, isActive && { backgroundColor: palette.raised }]}>
+        <Icon source={icon} color={color} />
+      </View>
+      <AppText variant="smallStrong" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {name}
+      </AppText>
+    </Touchable>
+  )
+})
 
 export default function TabBar({ activeTab, isRail, onSelectTab }) {
   const palette = usePalette()
@@ -18,32 +40,16 @@ export default function TabBar({ activeTab, isRail, onSelectTab }) {
       role="tablist"
       style={[containerStyle, { backgroundColor: palette.card, borderColor: palette.separator }]}
     >
-      {TAB_SCREENS.map(({ name, icon }) => {
-        const isActive = name === activeTab
-        const color = isActive ? 'accent' : 'subtle'
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={name}
-            aria-selected={isActive}
-            onPress={() => onSelectTab(name)}
-            style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
-          >
-            <View style={[styles.indicator, isActive && { backgroundColor: palette.raised }]}>
-              <Icon source={icon} color={color} />
-            </View>
-            <AppText
-              variant="smallStrong"
-              color={color}
-              maxFontSizeMultiplier={1.3}
-              style={styles.label}
-            >
-              {name}
-            </AppText>
-          </Touchable>
-        )
-      })}
+      {TAB_SCREENS.map(({ name, icon }) => (
+        <TabButton
+          key={name}
+          name={name}
+          icon={icon}
+          isActive={name === activeTab}
+          isRail={isRail}
+          onSelect={onSelectTab}
+        />
+      ))}
     </View>
   )
 }

@@ -24,7 +24,7 @@ export default function TabNavigator() {
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
       {...(Platform.OS === 'web' && WEB_NAVIGATOR_PROPS)}
     >
       {TAB_SCREENS.map(({ name, component }) => (

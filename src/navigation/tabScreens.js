@@ -4,11 +4,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import House from 'lucide-react-native/icons/house'
 import Theater from 'lucide-react-native/icons/theater'
 import DashboardScreen from '../screens/main/DashboardScreen.js'
-import LazyScreen from './LazyScreen.js'
+import PrerenderedTab from './PrerenderedTab.js'
 
 export const TAB_SCREENS = [
   { name: 'Home', path: '', icon: House, component: DashboardScreen },
-  { name: 'Catalog', path: 'catalog', icon: Armchair, component: LazyScreen },
-  { name: 'Backdrops', path: 'backdrops', icon: Theater, component: LazyScreen },
-  { name: 'Events', path: 'events', icon: CalendarDays, component: LazyScreen },
+  { name: 'Catalog', path: 'catalog', icon: Armchair, component: PrerenderedTab },
+  { name: 'Backdrops', path: 'backdrops', icon: Theater, component: PrerenderedTab },
+  { name: 'Events', path: 'events', icon: CalendarDays, component: PrerenderedTab },
 ]

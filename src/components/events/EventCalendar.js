@@ -13,11 +13,11 @@ import Stack from '../common/Stack.js'
 
 const MAX_DOTS = 3
 
-/** `range` is `{ unit, time }`, where `unit` is 'upcoming', 'month' or 'day'. */
+/** `range` is `{ unit: 'upcoming' }`, or `{ unit, time }` with a `unit` of 'month' or 'day'. */
 export default function EventCalendar({ range, onRangeChange }) {
   const timeline = useEventTimeline()
   const now = useNow()
-  const { unit, time } = range
+  const { unit, time = now } = range
   const monthEntries = useMemo(
     () =>
       filterByPeriod(timeline, time, 'month').filter(({ event }) => event.status !== 'cancelled'),
@@ -49,7 +49,7 @@ export default function EventCalendar({ range, onRangeChange }) {
         <Chip
           title="Upcoming"
           isSelected={unit === 'upcoming'}
-          onPress={() => onRangeChange({ unit: 'upcoming', time: now })}
+          onPress={() => onRangeChange({ unit: 'upcoming' })}
         />
         <Chip
           title={`All of ${moment(time).format('MMMM')}`}

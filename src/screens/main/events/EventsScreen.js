@@ -34,7 +34,7 @@ export default function EventsScreen({ navigation }) {
   const now = useNow()
   const { selectedId, selectRecord } = useDetailSelection('Event', 'eventId')
   const [query, setQuery] = useState('')
-  const [range, setRange] = useState({ unit: 'upcoming', time: now })
+  const [range, setRange] = useState({ unit: 'upcoming' })
   const isSearching = query.trim() !== ''
 
   const events = useMemo(
