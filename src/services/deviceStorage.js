@@ -13,11 +13,18 @@ const indexedDbAdapter = {
 
 const stringStorage = Platform.OS === 'web' ? indexedDbAdapter : AsyncStorage
 
+const parseValue = (json) => (json ? JSON.parse(json) : null)
+
+const getValue = async (key) => parseValue(await stringStorage.getItem(key))
+
 export const deviceStorage = {
   /** Returns null for a missing `key`. */
-  async getValue(key) {
-    const json = await stringStorage.getItem(key)
-    return json ? JSON.parse(json) : null
+  getValue,
+
+  async getValues(keys) {
+    if (Platform.OS === 'web') return (await indexedDb.getMany(keys)).map(parseValue)
+    // AsyncStorage.multiGet would hold every value in native memory at once.
+    return Promise.all(keys.map(getValue))
   },
 
   setValue: (key, value) => stringStorage.setItem(key, JSON.stringify(value)),

@@ -11,7 +11,7 @@ async function readReferringJson(storage) {
   const keys = await storage.listKeys('')
   const isIgnored = (key) => IGNORED_PREFIXES.some((prefix) => key.startsWith(prefix))
   const referringKeys = keys.filter((key) => !isIgnored(key))
-  return JSON.stringify(await Promise.all(referringKeys.map((key) => storage.getValue(key))))
+  return JSON.stringify(await storage.getValues(referringKeys))
 }
 
 /**

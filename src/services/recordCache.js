@@ -96,7 +96,7 @@ export function createRecordCache({ storage, generateId }, scope) {
     async loadSnapshot() {
       const manifest = await storage.getValue(manifestKey)
       if (!manifest) return null
-      const chunks = await Promise.all(manifest.chunkKeys.map((key) => storage.getValue(key)))
+      const chunks = await storage.getValues(manifest.chunkKeys)
       if (chunks.includes(null)) {
         await storage.removeKeys([manifestKey])
         return null

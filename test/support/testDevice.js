@@ -25,19 +25,22 @@ function createMemoryStorage() {
     usedBytes = nextUsedBytes
   }
 
+  async function getValue(key) {
+    const json = jsonByKey.get(key) ?? 'null'
+    if (Buffer.byteLength(json) > MAX_READABLE_BYTES) {
+      throw new Error(`Row too big to fit into CursorWindow: key=${key}`)
+    }
+    return JSON.parse(json)
+  }
+
   return {
     jsonByKey,
     getUsedBytes: () => usedBytes,
     setFreeBytes(freeBytes) {
       capacityBytes = usedBytes + freeBytes
     },
-    async getValue(key) {
-      const json = jsonByKey.get(key) ?? 'null'
-      if (Buffer.byteLength(json) > MAX_READABLE_BYTES) {
-        throw new Error(`Row too big to fit into CursorWindow: key=${key}`)
-      }
-      return JSON.parse(json)
-    },
+    getValue,
+    getValues: (keys) => Promise.all(keys.map(getValue)),
     setValue,
     // One key at a time, as on iOS, so a failure leaves the earlier keys written.
     async setValues(pairs) {

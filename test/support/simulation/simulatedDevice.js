@@ -5,7 +5,7 @@ import { createFaultyNetwork } from './faultyNetwork.js'
 
 const INTERRUPTIBLE_METHODS = {
   backendClient: ['sendRequest'],
-  storage: ['getValue', 'setValue', 'removeKeys', 'listKeys'],
+  storage: ['getValue', 'getValues', 'setValue', 'removeKeys', 'listKeys'],
   tokenStorage: ['readToken', 'writeToken', 'deleteToken'],
   localPhotoStorage: ['getUploadFile', 'listFileNames', 'deletePhoto'],
 }
