@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import PackageSearch from 'lucide-react-native/icons/package-search'
 import Truck from 'lucide-react-native/icons/truck'
 import { useState } from 'react'
+import { ALERT_PAGE_SIZE } from '../../hooks/useDashboardLimits.js'
 import { useIsOwner } from '../../hooks/useReplica.js'
 import { formatDateTime, formatDay } from '../../utils/dates.js'
 import { formatShortLines } from '../../utils/eventText.js'
@@ -13,8 +14,6 @@ import ListRow from '../common/ListRow.js'
 import RowGroup from '../common/RowGroup.js'
 import TitledSection from '../common/TitledSection.js'
 import ShowMoreButton from './ShowMoreButton.js'
-
-const PAGE_SIZE = 5
 
 const createShortAlert = ({ event, lines }) => ({
   key: `short/${event.id}`,
@@ -47,23 +46,24 @@ const createMissingAlert = (missingCount, isOwner) => ({
   screen: 'Repairs',
 })
 
-export default function AlertsSection({ dashboard }) {
+/** At most `rowLimit` alerts are rendered. See useDashboardLimits. */
+export default function AlertsSection({ dashboard, rowLimit }) {
   const navigation = useNavigation()
   const isOwner = useIsOwner()
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
+  const [visibleCount, setVisibleCount] = useState(ALERT_PAGE_SIZE)
   const { shortEvents, notMarkedOutEvents, missingCount } = dashboard
   const alerts = [
     ...shortEvents.map(createShortAlert),
     ...(missingCount > 0 ? [createMissingAlert(missingCount, isOwner)] : []),
     ...notMarkedOutEvents.map(createNotMarkedOutAlert).reverse(),
   ]
-  if (alerts.length === 0) return null
+  if (rowLimit === 0 || alerts.length === 0) return null
 
   return (
     <TitledSection title="Needs attention" count={alerts.length} badgeColor="caution">
       <RowGroup>
         {alerts
-          .slice(0, visibleCount)
+          .slice(0, Math.min(visibleCount, rowLimit))
           .map(({ key, icon, color, title, subtitle, screen, params }) => (
             <ListRow
               key={key}

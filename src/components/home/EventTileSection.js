@@ -9,7 +9,7 @@ import ShowMoreButton from './ShowMoreButton.js'
 
 const PAGE_SIZE = 6
 
-/** At most `tileLimit` tiles are rendered. See useDashboardTileLimits. */
+/** At most `tileLimit` tiles are rendered. See useDashboardLimits. */
 export default function EventTileSection({
   title,
   events,

@@ -15,7 +15,7 @@ import NotificationPermissionBanner from '../../components/reminders/Notificatio
 import SyncRefreshControl from '../../components/sync/SyncRefreshControl.js'
 import { GUTTER } from '../../constants/sizes.js'
 import { useDashboard } from '../../hooks/useDashboard.js'
-import { useDashboardTileLimits } from '../../hooks/useDashboardTileLimits.js'
+import { useDashboardLimits } from '../../hooks/useDashboardLimits.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import { useWorkspace } from '../../hooks/useReplica.js'
 import { getHintTargetRef } from '../../store/hintTargetStore.js'
@@ -24,7 +24,7 @@ import { openSheet } from '../../store/sheetStore.js'
 export default function DashboardScreen({ navigation }) {
   const workspace = useWorkspace()
   const dashboard = useDashboard()
-  const tileLimits = useDashboardTileLimits(dashboard)
+  const limits = useDashboardLimits(dashboard)
   const { isTablet } = useLayout()
   const openEvents = () => navigation.navigate('Events')
 
@@ -71,36 +71,36 @@ export default function DashboardScreen({ navigation }) {
             title="Overdue returns"
             badgeColor="danger"
             events={dashboard.overdueEvents}
-            tileLimit={tileLimits.overdueEvents}
+            tileLimit={limits.overdueEvents}
             emptyMessage="Nothing is overdue."
           />
-          <AlertsSection dashboard={dashboard} />
+          <AlertsSection dashboard={dashboard} rowLimit={limits.alerts} />
           {isTablet && <BusinessLinks />}
         </Stack>
         <Stack gap={GUTTER} fill={isTablet}>
           <EventTileSection
             title="Today"
             events={dashboard.todayEvents}
-            tileLimit={tileLimits.todayEvents}
+            tileLimit={limits.todayEvents}
             emptyMessage="No events today."
             onPressAll={openEvents}
           />
           <EventTileSection
             title="Next 7 days"
             events={dashboard.upcomingEvents}
-            tileLimit={tileLimits.upcomingEvents}
+            tileLimit={limits.upcomingEvents}
             emptyMessage="Nothing is booked for the next 7 days. Start with New event."
             onPressAll={openEvents}
           />
           <EventTileSection
             title="Still out"
             events={dashboard.outEvents}
-            tileLimit={tileLimits.outEvents}
+            tileLimit={limits.outEvents}
           />
           <EventTileSection
             title="Ready to bill"
             events={[...dashboard.unbilledEvents].reverse()}
-            tileLimit={tileLimits.unbilledEvents}
+            tileLimit={limits.unbilledEvents}
           />
           {!isTablet && <BusinessLinks />}
         </Stack>
