@@ -20,7 +20,9 @@ export default function EventCover({ event, height, isHiddenIfEmpty, style }) {
     useShallow((records) => selectPhotoUrls(records, event.reservations ?? [])),
   )
   if (photoUrls.length === 0) {
-    return isHiddenIfEmpty ? null : <Photo icon={PartyPopper} style={{ height }} />
+    return isHiddenIfEmpty ? null : (
+      <Photo icon={PartyPopper} style={[styles.placeholder, { height }]} />
+    )
   }
   return (
     <Stack row gap={2} style={style}>
@@ -31,4 +33,8 @@ export default function EventCover({ event, height, isHiddenIfEmpty, style }) {
   )
 }
 
-const styles = StyleSheet.create({ photo: { flex: 1 } })
+const styles = StyleSheet.create({
+  photo: { flex: 1 },
+  // Centers the icon below the date that EventTile shows over the cover.
+  placeholder: { paddingTop: 32 },
+})

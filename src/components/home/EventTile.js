@@ -114,5 +114,11 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: 14,
   },
-  footer: { minHeight: 60, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 12 },
+  footer: {
+    minHeight: 60,
+    alignContent: 'center',
+    paddingHorizontal: 14,
+    paddingTop: 4,
+    paddingBottom: 12,
+  },
 })
