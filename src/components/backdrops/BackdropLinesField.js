@@ -1,9 +1,6 @@
 // Edits a backdrop's ordered lines. `value` is an array of `{ itemId, qty }`.
-import ArrowDown from 'lucide-react-native/icons/arrow-down'
-import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Plus from 'lucide-react-native/icons/plus'
-import Trash from 'lucide-react-native/icons/trash-2'
-import { StyleSheet, View } from 'react-native'
+import { useCallback, useLayoutEffect, useRef } from 'react'
 import { calculateRentalValue, joinLineItems, mergeLines } from '../../../rules/backdrops.js'
 import { useIsInitialRender } from '../../hooks/useIsInitialRender.js'
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter.js'
@@ -12,22 +9,11 @@ import { openSheet } from '../../store/sheetStore.js'
 import ItemPickerSheet from '../booking/ItemPickerSheet.js'
 import ActionButton from '../common/ActionButton.js'
 import FieldContainer from '../common/FieldContainer.js'
-import IconButton from '../common/IconButton.js'
-import ListRow from '../common/ListRow.js'
-import Photo from '../common/Photo.js'
 import RowGroup from '../common/RowGroup.js'
-import Stack from '../common/Stack.js'
-import Stepper from '../common/Stepper.js'
+import BackdropLineEditor from './BackdropLineEditor.js'
 
 // The remaining lines are outside the viewport, so they mount in a background render.
 const INITIAL_LINE_COUNT = 4
-
-function swapLines(lines, firstIndex, secondIndex) {
-  const swappedLines = [...lines]
-  swappedLines[firstIndex] = lines[secondIndex]
-  swappedLines[secondIndex] = lines[firstIndex]
-  return swappedLines
-}
 
 export default function BackdropLinesField({ value, onChange, error }) {
   const items = useTable('items')
@@ -35,6 +21,13 @@ export default function BackdropLinesField({ value, onChange, error }) {
   const renderedCount = useIsInitialRender() ? INITIAL_LINE_COUNT : Infinity
   const lines = value.filter(({ itemId }) => items.has(itemId))
   const rentalValue = formatAmount(calculateRentalValue(joinLineItems(lines, items)))
+
+  // The ref keeps `updateLines` stable, so that an edit re-renders only the lines that it changes.
+  const linesRef = useRef(lines)
+  useLayoutEffect(() => {
+    linesRef.current = lines
+  })
+  const updateLines = useCallback((getLines) => onChange(getLines(linesRef.current)), [onChange])
 
   async function addItems() {
     const addedLines = await openSheet(ItemPickerSheet, {
@@ -44,45 +37,16 @@ export default function BackdropLinesField({ value, onChange, error }) {
     if (addedLines) onChange(mergeLines([...lines, ...addedLines]))
   }
 
-  function renderLine(line, index) {
-    const { name, photoUrls, rentalPrice, qtyOwned } = items.get(line.itemId)
-    const setQuantity = (qty) =>
-      onChange(lines.map((other) => (other === line ? { ...line, qty } : other)))
-    return (
-      <View key={line.itemId}>
-        <ListRow
-          title={name}
-          subtitle={`${formatAmount(rentalPrice)} each · ${qtyOwned} owned`}
-          leading={<Photo url={photoUrls[0]} size={44} />}
-        />
-        <Stack row wrap gap={0} style={styles.controls}>
-          <Stepper label={`${name} quantity`} min={1} value={line.qty} onChange={setQuantity} />
-          <Stack row gap={0}>
-            <IconButton
-              variant="plain"
-              icon={ArrowUp}
-              label={`Move ${name} up`}
-              disabled={index === 0}
-              onPress={() => onChange(swapLines(lines, index, index - 1))}
-            />
-            <IconButton
-              variant="plain"
-              icon={ArrowDown}
-              label={`Move ${name} down`}
-              disabled={index === lines.length - 1}
-              onPress={() => onChange(swapLines(lines, index, index + 1))}
-            />
-            <IconButton
-              variant="plain"
-              icon={Trash}
-              label={`Remove ${name}`}
-              onPress={() => onChange(lines.filter((other) => other !== line))}
-            />
-          </Stack>
-        </Stack>
-      </View>
-    )
-  }
+  const renderLine = ({ itemId, qty }, index) => (
+    <BackdropLineEditor
+      key={itemId}
+      item={items.get(itemId)}
+      qty={qty}
+      index={index}
+      isLast={index === lines.length - 1}
+      onUpdateLines={updateLines}
+    />
+  )
 
   return (
     <FieldContainer
@@ -95,12 +59,3 @@ export default function BackdropLinesField({ value, onChange, error }) {
     </FieldContainer>
   )
 }
-
-const styles = StyleSheet.create({
-  controls: {
-    justifyContent: 'space-between',
-    paddingLeft: 14,
-    paddingRight: 6,
-    paddingBottom: 10,
-  },
-})

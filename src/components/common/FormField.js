@@ -1,4 +1,5 @@
 // Binds a field to react-hook-form. `as` is any component with `value`, `onChange` and `error` props.
+import { memo } from 'react'
 import { useController } from 'react-hook-form'
 import TextField from './TextField.js'
 
@@ -8,7 +9,7 @@ function findErrorMessage(error) {
   return error.message ?? Object.values(error).map(findErrorMessage).find(Boolean)
 }
 
-export default function FormField({ control, name, as: Field = TextField, ...props }) {
+function FormField({ control, name, as: Field = TextField, ...props }) {
   const { field, fieldState } = useController({ control, name })
   const { ref, value, onChange } = field
   return (
@@ -21,3 +22,6 @@ export default function FormField({ control, name, as: Field = TextField, ...pro
     />
   )
 }
+
+// useForm re-renders its owner once after the mount, and again on each change of the form's state.
+export default memo(FormField)

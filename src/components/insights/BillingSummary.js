@@ -1,4 +1,5 @@
 // One currency's totals and monthly chart, with chips to select another currency.
+import { memo } from 'react'
 import { formatMoney } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
 import Banner from '../common/Banner.js'
@@ -7,7 +8,7 @@ import ChipRow from '../common/ChipRow.js'
 import StatsCard from '../common/StatsCard.js'
 import MonthlyBillingCard from './MonthlyBillingCard.js'
 
-export default function BillingSummary({ report, currencies, onSelectCurrency }) {
+function BillingSummary({ report, currencies, onSelectCurrency }) {
   const stats = [
     { label: 'Billed', value: formatMoney(report.billed, report.currency) },
     { label: 'Tax', value: formatMoney(report.tax, report.currency) },
@@ -44,3 +45,5 @@ export default function BillingSummary({ report, currencies, onSelectCurrency })
     </>
   )
 }
+
+export default memo(BillingSummary)
