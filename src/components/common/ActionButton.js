@@ -1,6 +1,7 @@
 // A text button. `variant` is 'filled' (one per screen), 'outlined', 'destructive' or 'link'.
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { BORDER_WIDTH, FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS } from '../../constants/sizes.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 import { useLayout } from '../../hooks/useLayout.js'
 import { usePalette } from '../../hooks/usePalette.js'
 import AppText from './AppText.js'
@@ -27,6 +28,7 @@ export default function ActionButton({
   ...props
 }) {
   const palette = usePalette()
+  const colorStyles = useColorStyles()
   const { hasLargeText } = useLayout()
   const { content, background, border } = VARIANT_COLORS[variant]
   return (
@@ -38,7 +40,8 @@ export default function ActionButton({
         small && styles.small,
         variant === 'link' && styles.link,
         fill && styles.fill,
-        { backgroundColor: palette[background], borderColor: palette[border] ?? 'transparent' },
+        colorStyles.background[background],
+        colorStyles.border[border],
         style,
       ]}
       {...props}
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.field,
     borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
   },
   small: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 12 },
   link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },

@@ -1,8 +1,7 @@
 // Themed text. `variant` is a key of TEXT_STYLES and `color` is a palette key.
 import { StyleSheet, Text } from 'react-native'
-import { PALETTES } from '../../constants/palettes.js'
 import { TEXT_STYLES } from '../../constants/sizes.js'
-import { usePalette } from '../../hooks/usePalette.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 
 export default function AppText({
   variant = 'body',
@@ -11,24 +10,13 @@ export default function AppText({
   style,
   ...props
 }) {
-  const colorStyle = colorStylesByScheme[usePalette().scheme][color]
+  const colorStyle = useColorStyles().text[color]
   return (
     <Text
       style={[styles.text, styles[variant], colorStyle, align && { textAlign: align }, style]}
       {...props}
     />
   )
-}
-
-// Web renders a registered style as a class, which is cheaper than an inline style.
-const createColorStyles = ({ scheme, ...colors }) =>
-  StyleSheet.create(
-    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-  )
-
-const colorStylesByScheme = {
-  dark: createColorStyles(PALETTES.dark),
-  light: createColorStyles(PALETTES.light),
 }
 
 const styles = StyleSheet.create({

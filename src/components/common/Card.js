@@ -2,18 +2,18 @@
 import { createContext, use } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GAP, RADIUS } from '../../constants/sizes.js'
-import { usePalette } from '../../hooks/usePalette.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 import Touchable from './Touchable.js'
 
 export const CardColorContext = createContext('card')
 
 /** With `onPress` the whole card is a button. */
 export default function Card({ noPadding, style, ...props }) {
-  const backgroundColor = usePalette()[use(CardColorContext)]
+  const backgroundStyle = useColorStyles().background[use(CardColorContext)]
   const Container = props.onPress ? Touchable : View
   return (
     <Container
-      style={[styles.card, !noPadding && styles.padded, { backgroundColor }, style]}
+      style={[styles.card, !noPadding && styles.padded, backgroundStyle, style]}
       {...props}
     />
   )

@@ -1,7 +1,7 @@
 // A filter or option chip, 36 points high inside a 44-point touch target.
 import { StyleSheet, View } from 'react-native'
 import { BORDER_WIDTH, MIN_TOUCH_SIZE } from '../../constants/sizes.js'
-import { usePalette } from '../../hooks/usePalette.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 import AppText from './AppText.js'
 import Icon from './Icon.js'
 import Touchable from './Touchable.js'
@@ -16,11 +16,9 @@ export default function Chip({
   role = 'checkbox',
   ...props
 }) {
-  const palette = usePalette()
+  const { background, border } = useColorStyles()
   const contentColor = isSelected ? 'onAccent' : 'foreground'
-  const colorStyle = isSelected
-    ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
-    : { borderColor: palette.outline }
+  const colorStyle = isSelected ? [background.accentFill, border.accentFill] : border.outline
   return (
     <Touchable
       role={role}

@@ -1,17 +1,19 @@
 // A decorative lucide icon. `color` is a palette key. The parent control has the accessibility label.
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette.js'
 
 function Icon({ source: LucideIcon, color = 'foreground', size = 22 }) {
-  const palette = usePalette()
+  const iconProps = { color: usePalette()[color], size, strokeWidth: 1.9 }
+  if (Platform.OS === 'web') return <LucideIcon {...iconProps} style={styles.icon} />
+  // A native SVG view does its own hit testing, so a parent keeps touches away from it.
   return (
-    <View aria-hidden style={styles.container}>
-      <LucideIcon color={palette[color]} size={size} strokeWidth={1.9} />
+    <View aria-hidden style={styles.icon}>
+      <LucideIcon {...iconProps} />
     </View>
   )
 }
 
 export default memo(Icon)
 
-const styles = StyleSheet.create({ container: { flexShrink: 0, pointerEvents: 'none' } })
+const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: 'none' } })

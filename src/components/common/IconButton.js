@@ -1,7 +1,7 @@
 // A round icon button. `variant` is 'tonal', 'filled' or 'plain'; `label` is the accessibility label.
 import { StyleSheet } from 'react-native'
 import { MIN_TOUCH_SIZE } from '../../constants/sizes.js'
-import { usePalette } from '../../hooks/usePalette.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 import Icon from './Icon.js'
 import Touchable from './Touchable.js'
 
@@ -18,13 +18,14 @@ export default function IconButton({
   style,
   ...props
 }) {
-  const palette = usePalette()
+  const colorStyles = useColorStyles()
   const { content, background } = VARIANT_COLORS[variant]
   return (
     <Touchable
       style={[
         styles.button,
-        { width: size, height: size, backgroundColor: palette[background] },
+        size !== MIN_TOUCH_SIZE && { width: size, height: size },
+        colorStyles.background[background],
         style,
       ]}
       {...props}
@@ -35,5 +36,11 @@ export default function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 999,
+  },
 })

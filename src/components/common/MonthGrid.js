@@ -59,6 +59,7 @@ export default function MonthGrid({
         onPress={() => onSelectDay(day)}
         style={[
           styles.day,
+          getDayMarker && styles.markableDay,
           day === today && { borderColor: palette.accentFill },
           isSelected && { backgroundColor: palette.accentFill },
         ]}
@@ -70,15 +71,15 @@ export default function MonthGrid({
         >
           {moment(day).date()}
         </AppText>
-        {getDayMarker && (
+        {marker && (
           <AppText
             variant="label"
-            color={isSelected ? 'onAccent' : marker?.color}
+            color={isSelected ? 'onAccent' : marker.color}
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
             style={styles.marker}
           >
-            {marker?.text ?? '\u00a0'}
+            {marker.text}
           </AppText>
         )}
       </Touchable>
@@ -141,5 +142,7 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderColor: 'transparent',
   },
+  // Aligned to the top, so that a day's number stays in line whether or not it has a marker.
+  markableDay: { justifyContent: 'flex-start', paddingVertical: 3.5 },
   marker: { lineHeight: 13 },
 })

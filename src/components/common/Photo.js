@@ -1,7 +1,7 @@
 // A server or local photo, with `icon` as the fallback.
 import Flower from 'lucide-react-native/icons/flower-2'
 import { StyleSheet, View } from 'react-native'
-import { usePalette } from '../../hooks/usePalette.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 import { usePhotoFailure } from '../../hooks/usePhotoFailure.js'
 import { usePhotoUri } from '../../hooks/usePhotoUri.js'
 import Icon from './Icon.js'
@@ -18,14 +18,14 @@ export default function Photo({
   label = '',
   style,
 }) {
-  const palette = usePalette()
+  const colorStyles = useColorStyles()
   const { uri, thumbnailUri, uploadProgress } = usePhotoUri(url, { isFullSize })
   const { hasFailed, retryCount, markFailed } = usePhotoFailure(uri)
-  const squareStyle = size && { width: size, height: size, borderRadius: 10 }
+  const squareStyle = size && [{ width: size, height: size }, styles.square]
   return (
     <View
       aria-hidden={!label}
-      style={[styles.container, squareStyle, { backgroundColor: palette.raised }, style]}
+      style={[squareStyle, styles.container, colorStyles.background.raised, style]}
     >
       {(!uri || hasFailed) && <Icon source={icon} color="subtle" size={size < 80 ? 22 : 34} />}
       {Boolean(uri) && (
@@ -48,5 +48,6 @@ export default function Photo({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  square: { borderRadius: 10 },
   progressBar: { position: 'absolute', left: 8, right: 8, bottom: 8 },
 })

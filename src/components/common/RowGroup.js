@@ -1,15 +1,14 @@
 // A card of rows with separators, an optional `label` above and an optional `footnote` below.
 import { Children } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { usePalette } from '../../hooks/usePalette.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 import AppText from './AppText.js'
 import Card from './Card.js'
 import GroupHeading from './GroupHeading.js'
 import Stack from './Stack.js'
 
 export default function RowGroup({ label, footnote, children }) {
-  const palette = usePalette()
-  const separatorStyle = { borderTopWidth: 1, borderColor: palette.separator }
+  const separatorStyle = [styles.separator, useColorStyles().border.separator]
   return (
     <Stack gap={8}>
       {Boolean(label) && <GroupHeading style={styles.caption}>{label}</GroupHeading>}
@@ -29,4 +28,7 @@ export default function RowGroup({ label, footnote, children }) {
   )
 }
 
-const styles = StyleSheet.create({ caption: { paddingHorizontal: 4 } })
+const styles = StyleSheet.create({
+  separator: { borderTopWidth: 1 },
+  caption: { paddingHorizontal: 4 },
+})

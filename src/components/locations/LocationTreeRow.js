@@ -4,9 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Plus from 'lucide-react-native/icons/plus'
 import { StyleSheet, View } from 'react-native'
-import { kindInside, LOCATION_KINDS } from '../../../rules/locations.js'
+import { kindInside } from '../../../rules/locations.js'
 import { GAP, MIN_TOUCH_SIZE, RADIUS } from '../../constants/sizes.js'
-import { usePalette } from '../../hooks/usePalette.js'
+import { useColorStyles } from '../../hooks/useColorStyles.js'
 import { formatCount } from '../../utils/text.js'
 import AppText from '../common/AppText.js'
 import Icon from '../common/Icon.js'
@@ -30,20 +30,17 @@ export default function LocationTreeRow({
   onAddChild,
   onOpenMenu,
 }) {
-  const palette = usePalette()
+  const colorStyles = useColorStyles()
   const isAisle = location.kind === 'aisle'
   const childKind = kindInside(location)
   const title = formatLocationTitle(location)
   const countText = formatCount(itemCount, 'item')
   const rowStyle = [
     styles.row,
-    isAisle ? styles.firstRow : styles.innerRow,
+    styles[location.kind],
     isLastInAisle && styles.lastRow,
-    {
-      paddingLeft: LOCATION_KINDS.indexOf(location.kind) * INDENT_WIDTH,
-      backgroundColor: palette.card,
-      borderColor: palette.separator,
-    },
+    colorStyles.background.card,
+    colorStyles.border.separator,
   ]
 
   return (
@@ -84,8 +81,9 @@ export default function LocationTreeRow({
 
 const styles = StyleSheet.create({
   row: { paddingRight: 4 },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  innerRow: { borderTopWidth: 1 },
+  aisle: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  shelf: { borderTopWidth: 1, paddingLeft: INDENT_WIDTH },
+  bin: { borderTopWidth: 1, paddingLeft: 2 * INDENT_WIDTH },
   lastRow: {
     marginBottom: GAP,
     borderBottomLeftRadius: RADIUS.card,

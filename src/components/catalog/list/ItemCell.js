@@ -1,10 +1,11 @@
 // One search result, as a row or as a grid tile. Availability is computed here, per visible cell.
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
+import { shallow } from 'zustand/shallow'
 import { pathOf } from '../../../../rules/locations.js'
 import { BORDER_WIDTH, GAP } from '../../../constants/sizes.js'
+import { useColorStyles } from '../../../hooks/useColorStyles.js'
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter.js'
-import { usePalette } from '../../../hooks/usePalette.js'
 import { useTable } from '../../../hooks/useReplica.js'
 import { useStock } from '../../../hooks/useStock.js'
 import { joinDetails } from '../../../utils/text.js'
@@ -29,7 +30,7 @@ function ItemCell({
   onOpen,
   onToggle,
 }) {
-  const palette = usePalette()
+  const colorStyles = useColorStyles()
   const stock = useStock()
   const locations = useTable('locations')
   const formatAmount = useMoneyFormatter()
@@ -55,7 +56,7 @@ function ItemCell({
       onLongPress={() => onToggle(itemId)}
       style={[
         isGrid ? styles.tile : styles.row,
-        { borderColor: (isChecked ?? isActive) ? palette.accentFill : palette.card },
+        colorStyles.border[(isChecked ?? isActive) ? 'accentFill' : 'card'],
       ]}
     >
       <Photo
@@ -88,7 +89,10 @@ function ItemCell({
   )
 }
 
-export default memo(ItemCell)
+// While `isUpdateDeferred` is set, a recycled cell keeps showing its previous item.
+const arePropsEqual = (props, nextProps) => nextProps.isUpdateDeferred || shallow(props, nextProps)
+
+export default memo(ItemCell, arePropsEqual)
 
 const styles = StyleSheet.create({
   row: {

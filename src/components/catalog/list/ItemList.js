@@ -1,5 +1,5 @@
 // A virtualized list or photo grid of search results, with pull to refresh and multi-select.
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
@@ -7,6 +7,8 @@ import VirtualList from '../../common/VirtualList.js'
 import SyncRefreshControl from '../../sync/SyncRefreshControl.js'
 import ItemCell from './ItemCell.js'
 
+const MIN_ROW_HEIGHT = 90
+const MIN_TILE_HEIGHT = 200
 const MIN_TILE_WIDTH = 190
 const MIN_GRID_COLUMN_COUNT = 2
 
@@ -25,18 +27,20 @@ export default function ItemList({
 }) {
   const { window } = useAvailabilityWindow()
   const { fontScale } = useWindowDimensions()
-  const [gridColumnCount, setGridColumnCount] = useState(MIN_GRID_COLUMN_COUNT)
-  const columnCount = isGrid ? gridColumnCount : 1
+  const [listSize, setListSize] = useState({ width: 0, height: Infinity })
+  const fittingTileCount = Math.floor(listSize.width / (MIN_TILE_WIDTH * fontScale))
+  const columnCount = isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1
+  const visibleRowCount = Math.ceil(listSize.height / (isGrid ? MIN_TILE_HEIGHT : MIN_ROW_HEIGHT))
+  // True in the render that shows new results. React then re-renders with false, at low priority.
+  const isFilterNew = useDeferredValue(filterKey) !== filterKey
   const activeIndex = activeItemId && results?.findIndex(({ item }) => item.id === activeItemId)
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A hidden screen reports a width of 0.
-    if (layout.width === 0) return
-    const fittingTileCount = Math.floor(layout.width / (MIN_TILE_WIDTH * fontScale))
-    setGridColumnCount(Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount))
+    if (layout.width > 0) setListSize(layout)
   }
 
-  const renderResult = ({ item: { item, matchedSynonym } }) => (
+  const renderResult = ({ item: { item, matchedSynonym }, index }) => (
     <ItemCell
       itemId={item.id}
       matchedSynonym={matchedSynonym}
@@ -44,6 +48,7 @@ export default function ItemList({
       isGrid={isGrid}
       isActive={item.id === activeItemId}
       isChecked={selection.selectedIds?.has(item.id)}
+      isUpdateDeferred={isFilterNew && index >= visibleRowCount * columnCount}
       onOpen={onOpenItem}
       onToggle={selection.toggleItem}
     />
