@@ -55,6 +55,38 @@ test('a covered screen shows a change only when it is uncovered', async ({
   await expect(getRow(page, 2)).toBeVisible()
 })
 
+test.describe('a tab that has not been visited', () => {
+  test('is rendered but hidden', async ({ page, owner, signIn }) => {
+    await signIn(page, owner)
+    await expect(page.getByLabel('Search events')).toBeAttached()
+    await expect(page.getByLabel('Search events')).toBeHidden()
+  })
+
+  test('shows the changes since it was rendered', async ({ page, owner, signIn }) => {
+    await signIn(page, owner)
+    await expect(page.getByText('Your catalog is empty')).toBeAttached()
+    await owner.addItem({ name: 'Vase 1' })
+    await owner.patch('/workspace', { name: 'Renamed business' })
+    await runPoll(page)
+    await expect(page.getByText('Renamed business')).toBeVisible()
+
+    await openTab(page, 'Catalog')
+    await expect(getRow(page, 1)).toBeVisible()
+  })
+})
+
+test('a new search also replaces the rows below the viewport', async ({ page, owner, signIn }) => {
+  for (let number = 1; number <= ITEM_COUNT / 2; number += 1) {
+    await owner.addItem({ name: `Vase ${number}` })
+    await owner.addItem({ name: `Wreath ${number}` })
+  }
+  await signIn(page, owner, '/catalog')
+  await expect(getRow(page, 15)).toBeAttached()
+  await getField(page, 'Search catalog').fill('wreath')
+  await expect(getButton(page, /^Wreath 15,/)).toBeAttached()
+  await expect(getRenderedRows(page)).toHaveCount(0)
+})
+
 test.describe('a scrolled catalog', () => {
   test.beforeEach(async ({ page, owner, signIn }) => {
     for (let number = 1; number <= ITEM_COUNT; number += 1) {
