@@ -39,17 +39,15 @@ async function scheduleReminder({ notifier, crashReporter }, reminder) {
   }
 }
 
-/** Alerts immediately, once, for each overdue event whose first alert time was missed. */
+/** Alerts immediately, once, for each overdue event that had no overdue notification scheduled. */
 async function alertOverdueEvents(services, events, pendingIds) {
   const now = Date.now()
   const storedKeys = (await services.storage.getValue(ALERTED_RETURNS_KEY)) ?? []
 
   async function ensureAlerted(event) {
     if (storedKeys.includes(getReturnKey(event))) return true
-    const firstAlertTime = getFirstOverdueTime(event)
-    if (isSchedulable(firstAlertTime)) return false
     const wasScheduled = pendingIds.some((id) => id.startsWith(getIdPrefix(event, 'overdue')))
-    if (wasScheduled) return now >= firstAlertTime
+    if (wasScheduled) return now >= getFirstOverdueTime(event)
     return scheduleReminder(services, { kind: 'overdue', fireAt: null, event })
   }
 

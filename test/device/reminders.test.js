@@ -144,12 +144,12 @@ test('an event whose overdue alert is scheduled gets no immediate alert', async 
   assert.deepEqual(state.delivered, [])
 })
 
-test('an event found 5 minutes overdue alerts only an hour after it was due', async (t) => {
+test('an event found 5 minutes overdue alerts at once and an hour after it was due', async (t) => {
   const { owner, event, syncReminders, state } = await setUpDevice(t)
   const dueTime = Date.parse(event.returnDueAt)
   await owner.setStatus(event, 'out')
   await syncReminders(toIso(dueTime + 5 * MINUTE))
-  assert.deepEqual(state.delivered, [])
+  assert.equal(state.delivered.length, 1)
   assert.equal(state.pending[0].fireAt, dueTime + HOUR)
 })
 
