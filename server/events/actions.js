@@ -12,7 +12,7 @@ import { copyOfEvent, newEvent } from '../../rules/events/newEvent.js'
 import { withStatus } from '../../rules/events/status.js'
 import { Refusal } from '../../rules/refusal.js'
 import { backdrops } from '../backdrops/queries.js'
-import { requireStockItems, stockItems } from '../catalog/itemQueries.js'
+import { findStockItems, requireStockItems } from '../catalog/itemQueries.js'
 import { mapInSlices } from '../timeSlicing.js'
 import { changeEvent, commitEvent } from './commit.js'
 import { pageOfHistory } from './historyQueries.js'
@@ -55,7 +55,7 @@ export function createEvent(call) {
 export function duplicateEvent(call) {
   const { fixes, ...details } = call.body
   const original = findEvent(call, call.params.id)
-  const items = stockItems(call, itemIdsOf(original.reservations))
+  const items = findStockItems(call, itemIdsOf(original.reservations))
   const reservations = original.reservations.filter((line) => !items.get(line.itemId).deletedAt)
   const copy = copyOfEvent({ ...original, reservations }, { ...details, id: randomUUID() })
   return commitEvent(call, null, copy, { fixes })

@@ -1,6 +1,6 @@
 // Counts the available units of some items, or of the whole catalog, during a window.
 import { available } from '../../rules/availability.js'
-import { iterateItemBatches, requireStockItems, stockItems } from '../catalog/itemQueries.js'
+import { findStockItems, iterateItemBatches, requireStockItems } from '../catalog/itemQueries.js'
 import { mapInSlices } from '../timeSlicing.js'
 import { loadStock } from './stock.js'
 
@@ -17,7 +17,7 @@ async function countWholeCatalog(call, window) {
   const batches = iterateItemBatches(call, { columns: 'id' })
   const rowsByBatch = await mapInSlices(batches, (batch) => {
     const itemIds = batch.map((item) => item.id)
-    return call.db.read(() => countAvailableUnits(call, stockItems(call, itemIds), window))
+    return call.db.read(() => countAvailableUnits(call, findStockItems(call, itemIds), window))
   })
   return rowsByBatch.flat()
 }

@@ -7,10 +7,8 @@ const MAX_LOOKUP_ITEM_COUNT = 10
 // GROUP BY lists the columns of eventsHolding, which gives one row per event without a sort.
 const buildHoldsSql = (itemIdTerm) => `
   SELECT e.id, e.name, e.status, e.leavesAt, e.startAt, e.returnDueAt, e.outAt,
-    json_group_array(json_object(
-      'itemId', itemId, 'qty', qty, 'subHiredQty', subHiredQty, 'returnedQty', returnedQty,
-      'damagedQty', damagedQty, 'missingQty', missingQty, 'writtenOffQty', writtenOffQty,
-      'repairQty', repairQty, 'scrappedQty', scrappedQty, 'intakes', json(intakes))) AS reservations
+    json_group_array(json_array(itemId, qty, subHiredQty, returnedQty, damagedQty, missingQty,
+      writtenOffQty, repairQty, scrappedQty, json(intakes))) AS reservations
   FROM events e INDEXED BY eventsHolding CROSS JOIN reservations ON eventId = e.id
   WHERE e.workspaceId = @workspaceId AND e.holdUntil > @from AND e.holdFrom < @until
     AND (e.holdUntil > @checkedInAfter OR e.status NOT IN ('returned', 'closed'))
@@ -24,6 +22,20 @@ const SCAN_SQL = buildHoldsSql('+itemId')
 export const getHoldsSql = (itemCount) =>
   itemCount > MAX_LOOKUP_ITEM_COUNT ? SCAN_SQL : LOOKUP_SQL
 
+// SQLite builds a JSON array much faster than a JSON object. `values` is in the order of the query.
+const toHoldingLine = (values) => ({
+  itemId: values[0],
+  qty: values[1],
+  subHiredQty: values[2],
+  returnedQty: values[3],
+  damagedQty: values[4],
+  missingQty: values[5],
+  writtenOffQty: values[6],
+  repairQty: values[7],
+  scrappedQty: values[8],
+  intakes: values[9],
+})
+
 /**
  * Each event has only the fields that counting needs, and only its lines for `itemIds`. A finished
  * event that was not checked in after `checkedInAfter` is omitted, unless it has units missing or in
@@ -33,5 +45,5 @@ export function listHoldingEvents({ db, workspaceId }, itemIds, { from, until, c
   const parameters = { workspaceId, from, until, checkedInAfter, itemIds: JSON.stringify(itemIds) }
   return db
     .all(getHoldsSql(itemIds.length), parameters)
-    .map((row) => ({ ...row, reservations: JSON.parse(row.reservations) }))
+    .map((row) => ({ ...row, reservations: JSON.parse(row.reservations).map(toHoldingLine) }))
 }

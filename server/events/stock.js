@@ -2,7 +2,7 @@
 import { createStock } from '../../rules/availability.js'
 import { eventWindow, getTurnaroundMs, isLive } from '../../rules/holds.js'
 import { standingOf } from '../../rules/standing.js'
-import { stockItems } from '../catalog/itemQueries.js'
+import { findStockItems } from '../catalog/itemQueries.js'
 import { getReuseStock } from '../workspaces/queries.js'
 import { listHoldingEvents } from './holdQueries.js'
 
@@ -22,7 +22,7 @@ export function loadStock(call, items, { from, until }) {
 
 export function stockAround(call, event) {
   const itemIds = isLive(event) ? event.reservations.map((line) => line.itemId) : []
-  return loadStock(call, stockItems(call, itemIds), eventWindow(event, call.now))
+  return loadStock(call, findStockItems(call, itemIds), eventWindow(event, call.now))
 }
 
 /** An event as the API gives it: each line with `shortBy`, and `warnings` about late returns. */

@@ -9,7 +9,7 @@ import {
   writtenOffTotal,
 } from '../../rules/events/returns.js'
 import { changeItem } from '../catalog/itemActions.js'
-import { items, stockItems } from '../catalog/itemQueries.js'
+import { findStockItems, items } from '../catalog/itemQueries.js'
 import { eventAction } from '../events/actions.js'
 import { commitEvent } from '../events/commit.js'
 import { findEvent, findEventDetails } from '../events/queries.js'
@@ -38,7 +38,7 @@ export const markRepaired = eventAction(withRepaired)
 
 function lowerQtyOwned(call, itemId, lostQty) {
   // A corrected count can reopen an event whose item has since been deleted.
-  if (stockItems(call, [itemId]).get(itemId).deletedAt) return undefined
+  if (findStockItems(call, [itemId]).get(itemId).deletedAt) return undefined
   const item = items.find(call, itemId)
   return changeItem(call, item, { qtyOwned: Math.max(0, item.qtyOwned - lostQty) })
 }
