@@ -1,6 +1,6 @@
 // One search result, as a row or as a grid tile. Availability is computed here, per visible cell.
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 import { pathOf } from '../../../../rules/locations.js'
 import { BORDER_WIDTH, GAP } from '../../../constants/sizes.js'
@@ -19,6 +19,8 @@ import { describeAvailability } from '../describeAvailability.js'
 
 const THUMBNAIL_SIZE = 68
 
+export const getMinCellHeight = (isGrid) => (isGrid ? 200 : 90)
+
 /** `isChecked` is undefined outside multi-select. `isActive` marks the item in the detail pane. */
 function ItemCell({
   itemId,
@@ -27,6 +29,7 @@ function ItemCell({
   isGrid,
   isActive,
   isChecked,
+  isUpdateDeferred,
   onOpen,
   onToggle,
 }) {
@@ -36,6 +39,7 @@ function ItemCell({
   const formatAmount = useMoneyFormatter()
   const item = stock.items.get(itemId)
   if (!item) return null
+  if (isUpdateDeferred) return <View style={{ height: getMinCellHeight(isGrid) }} />
 
   const isSelecting = isChecked !== undefined
   const availability = describeAvailability(stock, item, window)
@@ -89,7 +93,7 @@ function ItemCell({
   )
 }
 
-// While `isUpdateDeferred` is set, a recycled cell keeps showing its previous item.
+// While `isUpdateDeferred` is set, a new cell is blank and a recycled one keeps its previous item.
 const arePropsEqual = (props, nextProps) => nextProps.isUpdateDeferred || shallow(props, nextProps)
 
 export default memo(ItemCell, arePropsEqual)

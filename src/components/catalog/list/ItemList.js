@@ -5,12 +5,12 @@ import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
 import VirtualList from '../../common/VirtualList.js'
 import SyncRefreshControl from '../../sync/SyncRefreshControl.js'
-import ItemCell from './ItemCell.js'
+import ItemCell, { getMinCellHeight } from './ItemCell.js'
 
-const MIN_ROW_HEIGHT = 90
-const MIN_TILE_HEIGHT = 200
 const MIN_TILE_WIDTH = 190
 const MIN_GRID_COLUMN_COUNT = 2
+// FlashList computes a layout for every row of `data`, so it first gets only this many new results.
+const MAX_MOUNTED_CELL_COUNT = 100
 
 const getResultKey = ({ item }) => item.id
 
@@ -30,7 +30,7 @@ export default function ItemList({
   const [listSize, setListSize] = useState({ width: 0, height: Infinity })
   const fittingTileCount = Math.floor(listSize.width / (MIN_TILE_WIDTH * fontScale))
   const columnCount = isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1
-  const visibleRowCount = Math.ceil(listSize.height / (isGrid ? MIN_TILE_HEIGHT : MIN_ROW_HEIGHT))
+  const visibleCellCount = Math.ceil(listSize.height / getMinCellHeight(isGrid)) * columnCount
   // True in the render that shows new results. React then re-renders with false, at low priority.
   const isFilterNew = useDeferredValue(filterKey) !== filterKey
   const activeIndex = activeItemId && results?.findIndex(({ item }) => item.id === activeItemId)
@@ -48,7 +48,7 @@ export default function ItemList({
       isGrid={isGrid}
       isActive={item.id === activeItemId}
       isChecked={selection.selectedIds?.has(item.id)}
-      isUpdateDeferred={isFilterNew && index >= visibleRowCount * columnCount}
+      isUpdateDeferred={isFilterNew && index >= visibleCellCount}
       onOpen={onOpenItem}
       onToggle={selection.toggleItem}
     />
@@ -61,7 +61,7 @@ export default function ItemList({
         key={columnCount}
         initialScrollIndex={activeIndex}
         scrollKey={filterKey}
-        data={results}
+        data={isFilterNew && results ? results.slice(0, MAX_MOUNTED_CELL_COUNT) : results}
         numColumns={columnCount}
         renderItem={renderResult}
         keyExtractor={getResultKey}
