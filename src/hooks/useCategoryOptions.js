@@ -1,12 +1,11 @@
 // The options of the category picker. A name that does not exist is offered for creation.
 import { useCallback } from 'react'
-import { nameKey } from '../../rules/names.js'
+import { byName, nameKey } from '../../rules/names.js'
 import { newCategorySchema } from '../../rules/schemas/catalog.js'
 import { categoryEdits } from '../services/requests/categoryRequests.js'
 import { filterOptions } from '../utils/options.js'
 import { useDevice } from './useDevice.js'
-import { useReplica } from './useReplica.js'
-import { useSortedCategories } from './useSortedCategories.js'
+import { useReplica, useTable } from './useReplica.js'
 
 const NO_CATEGORY_OPTION = { id: null, title: 'No category' }
 
@@ -14,11 +13,13 @@ const NO_CATEGORY_OPTION = { id: null, title: 'No category' }
 export function useCategoryOptions() {
   const { generateId } = useDevice().services
   const replica = useReplica()
-  const categories = useSortedCategories()
+  const categories = useTable('categories')
 
   return useCallback(
     (query) => {
-      const allOptions = categories.map(({ id, name }) => ({ id, title: name }))
+      const allOptions = [...categories.values()]
+        .sort(byName)
+        .map(({ id, name }) => ({ id, title: name }))
       if (query.trim() === '') return { options: [NO_CATEGORY_OPTION, ...allOptions] }
 
       const options = filterOptions(allOptions, query)
