@@ -2,7 +2,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import moment from 'moment'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { BORDER_WIDTH, MIN_TOUCH_SIZE } from '../../constants/sizes.js'
 import { useNow } from '../../hooks/useNow.js'
 import { usePalette } from '../../hooks/usePalette.js'
@@ -15,6 +15,9 @@ import Touchable from './Touchable.js'
 
 // Weeks start on Monday, so that Saturday and Sunday are adjacent.
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']
+
+// The height of a day with a marker, at the largest text that it allows.
+const MAX_WEEK_HEIGHT = 55
 
 /** Returns rows of 7 days, with null for a cell outside `month`. */
 function buildWeeks(month) {
@@ -43,6 +46,8 @@ export default function MonthGrid({
 }) {
   const palette = usePalette()
   const today = getStartOfDay(useNow())
+  const { fontScale } = useWindowDimensions()
+  const weekStyle = { minHeight: Math.min(MIN_TOUCH_SIZE * fontScale, MAX_WEEK_HEIGHT) }
   const changeMonth = (monthOffset) =>
     onMonthChange(moment(month).startOf('month').add(monthOffset, 'months').valueOf())
 
@@ -121,7 +126,7 @@ export default function MonthGrid({
         ))}
       </Stack>
       {buildWeeks(month).map((week, weekIndex) => (
-        <Stack key={weekIndex} row gap={1}>
+        <Stack key={weekIndex} row gap={1} style={weekStyle}>
           {week.map(renderDay)}
         </Stack>
       ))}
