@@ -150,3 +150,9 @@ export function withReserved(event, additions) {
       withAdded(event, additions),
     )
 }
+
+/** True when `event` is not cancelled and has at least the quantities of its `earlierVersion`. */
+export const includesReservations = (event, earlierVersion) =>
+  event.status !== 'cancelled' &&
+  event.reservations !== null &&
+  earlierVersion.reservations.every(({ itemId, qty }) => lineForItem(event, itemId)?.qty >= qty)

@@ -1,6 +1,7 @@
 // Applies a write once when its response is lost and the user repeats it from a reopened sheet or
 // screen, even after a restart. The repeat reuses the first idempotency key, so the server replays it.
 import { v5 as createNameBasedUuid } from 'uuid'
+import { includesReservations } from '../../rules/events/lines.js'
 import { isRetryableError } from '../services/backendClient.js'
 
 const MAX_STORED_KEY_COUNT = 50
@@ -60,7 +61,11 @@ export function createDuplicateWriteGuard({
     // A server that was restored from a backup issues old revisions again, under a new epoch.
     await pullChanges()
     if (recordsStore.getSyncState().epoch !== snapshot.epoch) return false
-    return confirmRepeat ? confirmRepeat() : true
+    const currentRecord = recordsStore.getState()[kind].get(record.id)
+    // After the first write has been undone, the repeat is not a duplicate.
+    const needsConfirmation =
+      confirmRepeat && currentRecord && includesReservations(currentRecord, record)
+    return needsConfirmation ? confirmRepeat() : true
   }
 
   /** Returns the state of the replica that the user can see now. */
@@ -68,7 +73,7 @@ export function createDuplicateWriteGuard({
 
   /**
    * `request.snapshot` is the result of `takeSnapshot` when the user began the action.
-   * `request.confirmRepeat()` is optional, and resolves with whether to apply it a second time.
+   * For an event, the optional `request.confirmRepeat()` resolves with whether to apply it again.
    */
   async function executeOnce(request) {
     // A PATCH sets absolute values, so repeating it is harmless.

@@ -163,6 +163,28 @@ test('a cursor from before a server restore does not make a repeat deliberate', 
   assert.equal(await fetchWriteOffCount(device), 1)
 })
 
+const buildDeclinedDeploy = (device) => ({
+  ...WRITES['a deploy'].buildRequest(device),
+  confirmRepeat: async () => false,
+})
+
+test('a repeat that the user declines applies once', async (t) => {
+  const device = await setUpDevice(t)
+  await sendWithLostResponse(device, buildDeclinedDeploy(device))
+  await device.replica.syncChanges()
+  await beginAction(device.replica)(buildDeclinedDeploy(device))
+  assert.equal(await WRITES['a deploy'].fetchCount(device), 1)
+})
+
+test('a repeat of a deploy that has since been removed applies without confirmation', async (t) => {
+  const device = await setUpDevice(t)
+  await sendWithLostResponse(device, buildDeclinedDeploy(device))
+  await device.owner.delete(`/events/${device.draftEvent.id}/backdrops/${device.backdrop.id}`)
+  await device.replica.syncChanges()
+  await beginAction(device.replica)(buildDeclinedDeploy(device))
+  assert.equal(await WRITES['a deploy'].fetchCount(device), 1)
+})
+
 test('an unconfirmed write leaves no client details in storage', async (t) => {
   const device = await setUpDevice(t)
   await sendWithLostResponse(device, eventRequests.addEvent(GALA))
