@@ -81,6 +81,12 @@ for (const [areaName, scenarios] of Object.entries(WORKSPACE_SCENARIOS_BY_AREA))
   })
 }
 
+test('icons are hidden from screen readers', async ({ page, owner, signIn }) => {
+  await signIn(page, owner)
+  await expect(page.locator('svg').first()).toBeVisible()
+  await expect(page.locator('svg:not([aria-hidden="true"])')).toHaveCount(0)
+})
+
 test('pressing the title of a switch toggles it', async ({ page, owner, signIn }) => {
   await signIn(page, owner, '/event-editor')
   await page.getByText('Set up early').click()

@@ -5,7 +5,7 @@ import { usePalette } from '../../hooks/usePalette.js'
 
 function Icon({ source: LucideIcon, color = 'foreground', size = 22 }) {
   const iconProps = { color: usePalette()[color], size, strokeWidth: 1.9 }
-  if (Platform.OS === 'web') return <LucideIcon {...iconProps} style={styles.icon} />
+  if (Platform.OS === 'web') return <LucideIcon {...iconProps} aria-hidden style={styles.icon} />
   // A native SVG view does its own hit testing, so a parent keeps touches away from it.
   return (
     <View aria-hidden style={styles.icon}>
