@@ -1,8 +1,9 @@
 // A virtualized list or photo grid of search results, with pull to refresh and multi-select.
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GAP, GUTTER } from '../../../constants/sizes.js'
 import { useAvailabilityWindow } from '../../../hooks/useAvailabilityWindow.js'
+import { useIsChangeUnpainted } from '../../../hooks/useIsChangeUnpainted.js'
 import VirtualList from '../../common/VirtualList.js'
 import SyncRefreshControl from '../../sync/SyncRefreshControl.js'
 import ItemCell, { getMinCellHeight } from './ItemCell.js'
@@ -31,8 +32,7 @@ export default function ItemList({
   const fittingTileCount = Math.floor(listSize.width / (MIN_TILE_WIDTH * fontScale))
   const columnCount = isGrid ? Math.max(MIN_GRID_COLUMN_COUNT, fittingTileCount) : 1
   const visibleCellCount = Math.ceil(listSize.height / getMinCellHeight(isGrid)) * columnCount
-  // True in the render that shows new results. React then re-renders with false, at low priority.
-  const isFilterNew = useDeferredValue(filterKey) !== filterKey
+  const isFilterNew = useIsChangeUnpainted(filterKey)
   const activeIndex = activeItemId && results?.findIndex(({ item }) => item.id === activeItemId)
 
   function handleLayout({ nativeEvent: { layout } }) {
