@@ -19,6 +19,9 @@ export const useTable = (kind) => useRecords((state) => state[kind])
 
 export const useRecord = (kind, id) => useRecords((state) => state[kind].get(id))
 
+/** Returns the current version of `record`, or `record` itself after its deletion. */
+export const useLatestRecord = (kind, record) => useRecord(kind, record?.id) ?? record
+
 export const useWorkspace = () => useRecord('workspaces', useReplica().workspaceId)
 
 export const useIsOwner = () => useWorkspace().ownerId === useReplica().userId

@@ -55,11 +55,35 @@ test('a covered screen shows a change only when it is uncovered', async ({
   await expect(getRow(page, 2)).toBeVisible()
 })
 
+test('an open item picker shows a colleague’s booking', async ({ page, owner, signIn }) => {
+  const item = await owner.addItem({ qtyOwned: 10 })
+  const event = await owner.book(item, 2)
+  await signIn(page, owner, `/events/${event.id}`)
+  await pressButton(page, 'Add items')
+  await expect(page.getByText('2 booked')).toBeVisible()
+  await owner.post(`/events/${event.id}/reservations`, { lines: [{ itemId: item.id, qty: 3 }] })
+  await runPoll(page)
+  await expect(page.getByText('5 booked')).toBeVisible()
+})
+
 test.describe('a tab that has not been visited', () => {
   test('is rendered but hidden', async ({ page, owner, signIn }) => {
     await signIn(page, owner)
     await expect(page.getByLabel('Search events')).toBeAttached()
     await expect(page.getByLabel('Search events')).toBeHidden()
+  })
+
+  test('follows a theme change', async ({ page, owner, signIn }) => {
+    await signIn(page, owner)
+    await expect(page.getByText('Mon', { exact: true })).toBeAttached()
+    await pressButton(page, 'Settings')
+    await pressButton(page, /^Theme/)
+    await page.getByText('Light', { exact: true }).click()
+    await pressButton(page, 'Back')
+
+    await openTab(page, 'Events')
+    const lightSubtleColor = 'rgb(107, 100, 91)'
+    await expect(page.getByText('Mon', { exact: true })).toHaveCSS('color', lightSubtleColor)
   })
 
   test('shows the changes since it was rendered', async ({ page, owner, signIn }) => {

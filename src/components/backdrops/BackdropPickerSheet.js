@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 import { byName } from '../../../rules/names.js'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
-import { useReplica, useTable } from '../../hooks/useReplica.js'
+import { useLatestRecord, useReplica, useTable } from '../../hooks/useReplica.js'
 import { formatCount } from '../../utils/text.js'
 import BookingSheet from '../booking/BookingSheet.js'
 import { submitDeployment } from '../booking/submitBooking.js'
@@ -15,7 +15,8 @@ import VirtualList from '../common/VirtualList.js'
 import BackdropCover from './BackdropCover.js'
 import BackdropFitTag from './BackdropFitTag.js'
 
-export default function BackdropPickerSheet({ event, onClose }) {
+export default function BackdropPickerSheet({ event: initialEvent, onClose }) {
+  const event = useLatestRecord('events', initialEvent)
   const replica = useReplica()
   const action = useAsyncAction()
   const backdrops = useTable('backdrops')

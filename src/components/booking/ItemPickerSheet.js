@@ -7,7 +7,7 @@ import { byName } from '../../../rules/names.js'
 import { FORM_PADDING } from '../../constants/sizes.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
 import { useFilteredItems } from '../../hooks/useFilteredItems.js'
-import { useTable } from '../../hooks/useReplica.js'
+import { useLatestRecord, useTable } from '../../hooks/useReplica.js'
 import { formatCount } from '../../utils/text.js'
 import ActionButton from '../common/ActionButton.js'
 import Chip from '../common/Chip.js'
@@ -33,7 +33,8 @@ const NO_MATCHES = {
 }
 
 /** Closes when `onSubmit(lines, sendRequest)` returns a truthy value. `lines` are `{ itemId, qty }`. */
-export default function ItemPickerSheet({ event, submitVerb, onSubmit, onClose }) {
+export default function ItemPickerSheet({ event: initialEvent, submitVerb, onSubmit, onClose }) {
+  const event = useLatestRecord('events', initialEvent)
   const action = useAsyncAction()
   const items = useTable('items')
   const categories = useTable('categories')

@@ -4,7 +4,7 @@ import { canLowerLines, withLineChanged } from '../../../rules/events/lines.js'
 import { isLive } from '../../../rules/holds.js'
 import { lineFormSchema } from '../../../rules/schemas/eventForms.js'
 import { useAsyncAction } from '../../hooks/useAsyncAction.js'
-import { useReplica } from '../../hooks/useReplica.js'
+import { useLatestRecord, useReplica } from '../../hooks/useReplica.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
 import { useStock } from '../../hooks/useStock.js'
 import { eventRequests } from '../../services/requests/eventRequests.js'
@@ -16,7 +16,8 @@ import FieldRow from '../common/FieldRow.js'
 import FormField from '../common/FormField.js'
 import Sheet from '../common/Sheet.js'
 
-export default function LineEditorSheet({ event, line, onClose }) {
+export default function LineEditorSheet({ event: initialEvent, line, onClose }) {
+  const event = useLatestRecord('events', initialEvent)
   const replica = useReplica()
   const stock = useStock()
   const removeAction = useAsyncAction()
