@@ -5,7 +5,8 @@ import { getCachePrefix } from './storageKeys.js'
 /** Returns `[key, value]` pairs. A key that another browser tab removes meanwhile is skipped. */
 export async function readEntries(storage, keyPrefix) {
   const keys = await storage.listKeys(keyPrefix)
-  const entries = await Promise.all(keys.map(async (key) => [key, await storage.getValue(key)]))
+  const values = await storage.getValues(keys)
+  const entries = keys.map((key, index) => [key, values[index]])
   return entries.filter(([, value]) => value !== null)
 }
 

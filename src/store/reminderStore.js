@@ -1,8 +1,7 @@
 // A device's notification permission, and the queue that runs its reminder tasks one at a time.
 import { createStore } from 'zustand/vanilla'
+import { memoizeByObject } from '../../rules/memoize.js'
 import { clearNotifications, reconcileNotifications } from '../services/reminderReconciliation.js'
-
-const storesByDevice = new WeakMap()
 
 export const findMemberByUserId = (members, userId) =>
   [...members.values()].find((member) => member.userId === userId)
@@ -58,7 +57,4 @@ function createReminderStore({ services, sessionStore }) {
   return { ...store, loadPermission, reconcileReminders, requestPermission }
 }
 
-export function getReminderStore(device) {
-  if (!storesByDevice.has(device)) storesByDevice.set(device, createReminderStore(device))
-  return storesByDevice.get(device)
-}
+export const getReminderStore = memoizeByObject(createReminderStore)

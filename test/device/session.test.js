@@ -113,7 +113,8 @@ for (const keyPrefix of ['account', 'cache/', 'outbox/']) {
     const expectedValues = new Map(services.storage.jsonByKey)
     const getValue = (key) =>
       key.startsWith(keyPrefix) ? rejectRead() : services.storage.getValue(key)
-    const storage = { ...services.storage, getValue }
+    const getValues = (keys) => Promise.all(keys.map(getValue))
+    const storage = { ...services.storage, getValue, getValues }
     await assert.rejects(restartDevice({ ...services, storage }), /Read failed/)
     assert.deepEqual(services.storage.jsonByKey, expectedValues)
   })
